@@ -1,0 +1,159 @@
+CREATE TYPE "public"."mail_state" AS ENUM('queued', 'accepted', 'refused');--> statement-breakpoint
+CREATE TYPE "public"."file_owner_kind" AS ENUM('upload', 'folder', 'document', 'transfer', 'message', 'notice', 'approval', 'fax');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('message', 'notice', 'approval', 'task', 'workLog', 'schedule', 'drive', 'transfer', 'community', 'fax');--> statement-breakpoint
+CREATE TYPE "public"."language" AS ENUM('ko', 'en');--> statement-breakpoint
+CREATE TYPE "public"."member_role" AS ENUM('employee', 'manager', 'admin', 'external', 'consultant');--> statement-breakpoint
+CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."org_kind" AS ENUM('company', 'association', 'union', 'consultancy');--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"sign_in_id" uuid NOT NULL,
+	"used_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"member_id" uuid NOT NULL,
+	"endpoint" text NOT NULL,
+	"key" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	CONSTRAINT "idempotency_keys_member_id_endpoint_key_pk" PRIMARY KEY("member_id","endpoint","key")
+);
+--> statement-breakpoint
+CREATE TABLE "mails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient" text NOT NULL,
+	"state" "mail_state" DEFAULT 'queued' NOT NULL,
+	"error" text,
+	"queued_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "blobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"size" integer DEFAULT 0 NOT NULL,
+	"mime" text DEFAULT '' NOT NULL,
+	"sha256" text DEFAULT '' NOT NULL,
+	"released_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "file_versions" (
+	"file_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"blob_id" uuid NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "file_versions_file_id_version_pk" PRIMARY KEY("file_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_kind" "file_owner_kind" NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"name" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"blob_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "storage_usage" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"bytes" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"text" jsonb NOT NULL,
+	"link" text NOT NULL,
+	"once_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "notifications_memberId_onceKey_unique" UNIQUE("member_id","once_key")
+);
+--> statement-breakpoint
+CREATE TABLE "departments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"parent_id" uuid,
+	"lineage" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"phone" text DEFAULT '' NOT NULL,
+	"login_id" text,
+	"dept_id" uuid,
+	"role" "member_role" NOT NULL,
+	"status" "member_status" NOT NULL,
+	"handles_documents" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "members_external_has_no_org" CHECK (("members"."role" = 'external') = ("members"."org_id" is null)),
+	CONSTRAINT "members_active_has_user" CHECK ("members"."status" <> 'active' or "members"."user_id" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "orgs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"biz_number" text NOT NULL,
+	"kind" "org_kind" NOT NULL,
+	"code" text NOT NULL,
+	"time_zone" text DEFAULT 'Asia/Seoul' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orgs_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text,
+	"language" "language" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email"))
+);
+--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_dept_id_departments_id_fk" FOREIGN KEY ("dept_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "refresh_tokens_sign_in_id_index" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
+CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "blobs_sha256_index" ON "blobs" USING btree ("sha256");--> statement-breakpoint
+CREATE INDEX "blobs_released_at_index" ON "blobs" USING btree ("released_at") WHERE "blobs"."released_at" is not null;--> statement-breakpoint
+CREATE INDEX "file_versions_blob_id_index" ON "file_versions" USING btree ("blob_id");--> statement-breakpoint
+CREATE INDEX "files_owner_kind_owner_id_index" ON "files" USING btree ("owner_kind","owner_id");--> statement-breakpoint
+CREATE INDEX "files_blob_id_index" ON "files" USING btree ("blob_id");--> statement-breakpoint
+CREATE INDEX "notifications_member_id_created_at_id_index" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "departments_org_id_index" ON "departments" USING btree ("org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_one_external_per_user" ON "members" USING btree ("user_id") WHERE "members"."org_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "members_one_per_address" ON "members" USING btree ("org_id","email") WHERE "members"."status" <> 'removed';--> statement-breakpoint
+CREATE UNIQUE INDEX "members_one_per_login_id" ON "members" USING btree ("org_id","login_id") WHERE "members"."status" <> 'removed';--> statement-breakpoint
+CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "members_org_id_name_id_index" ON "members" USING btree ("org_id","name","id");

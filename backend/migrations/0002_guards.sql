@@ -1,0 +1,11 @@
+CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE EXCEPTION '% is refused on %: its rows are permanent', TG_OP, TG_TABLE_NAME
+    USING ERRCODE = 'restrict_violation';
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER file_versions_are_immutable BEFORE UPDATE ON file_versions
+  FOR EACH ROW EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER archived_files_are_permanent BEFORE UPDATE OR DELETE ON files
+  FOR EACH ROW WHEN (OLD.owner_kind IN ('document', 'transfer')) EXECUTE FUNCTION refuse_change();

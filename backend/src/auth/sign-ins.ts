@@ -1,0 +1,101 @@
+import { errors } from '@pabal/contract/core/errors';
+import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../core/context';
+import { one, transaction } from '../core/db/database';
+import { issueAccessToken } from '../core/http/authenticate';
+import { closeSockets } from '../core/realtime/publish';
+import { Refusal, refuseUnless } from '../core/refusal';
+import { randomToken } from '../core/tokens';
+import { members, orgs } from '../orgs/tables';
+import { refreshTokens, signIns } from './tables';
+
+const IDLE_LIMIT_MS = 60 * 24 * 60 * 60 * 1000;
+// Tabs that refresh together present the same token; a thief presents it later.
+const REUSE_GRACE_MS = 30_000;
+
+const idleDeadline = (ctx: Context) => new Date(ctx.clock.now().getTime() + IDLE_LIMIT_MS);
+
+/** The named member of a user or, by default, their first company's. */
+export async function readIdentity(ctx: Context, userId: string, memberId?: string) {
+  const [identity] = await ctx.db
+    .select({ member: members, org: orgs })
+    .from(members)
+    .leftJoin(orgs, eq(orgs.id, members.orgId))
+    .where(
+      and(
+        eq(members.userId, userId),
+        eq(members.status, 'active'),
+        memberId ? eq(members.id, memberId) : undefined,
+      ),
+    )
+    .orderBy(desc(sql`${members.orgId} is not null`), asc(members.createdAt))
+    .limit(1);
+  refuseUnless(identity, errors.signedOut);
+  return identity;
+}
+
+async function issueSession(ctx: Context, signIn: { id: string; userId: string }, memberId?: string) {
+  const identity = await readIdentity(ctx, signIn.userId, memberId);
+  const refreshToken = randomToken();
+  await ctx.db.insert(refreshTokens).values({ hash: ctx.tokens.hash(refreshToken), signInId: signIn.id });
+  const accessToken = await issueAccessToken(ctx, { signInId: signIn.id, memberId: identity.member.id });
+  return { ...identity, signInId: signIn.id, accessToken, refreshToken };
+}
+
+export function startSignIn(ctx: Context, userId: string, memberId?: string) {
+  return transaction(ctx, async (ctx) => {
+    const signIn = one(
+      await ctx.db
+        .insert(signIns)
+        .values({ userId, expiresAt: idleDeadline(ctx) })
+        .returning(),
+    );
+    return issueSession(ctx, signIn, memberId);
+  });
+}
+
+export function endSignIns(ctx: Context, which: SQL) {
+  return transaction(ctx, async (ctx) => {
+    const ended = await ctx.db.delete(signIns).where(which).returning();
+    await closeSockets(
+      ctx,
+      ended.map((signIn) => signIn.id),
+    );
+  });
+}
+
+const holding = (ctx: Context, refreshToken: string) =>
+  inArray(
+    signIns.id,
+    ctx.db
+      .select({ id: refreshTokens.signInId })
+      .from(refreshTokens)
+      .where(eq(refreshTokens.hash, ctx.tokens.hash(refreshToken))),
+  );
+
+export const signOut = (ctx: Context, refreshToken: string) => endSignIns(ctx, holding(ctx, refreshToken));
+
+export function refreshSignIn(ctx: Context, refreshToken: string, memberId?: string) {
+  return transaction(ctx, async (ctx) => {
+    const now = ctx.clock.now();
+    const [signIn] = await ctx.db.select().from(signIns).where(holding(ctx, refreshToken)).for('update');
+    refuseUnless(signIn && signIn.expiresAt > now, errors.signedOut);
+
+    const { usedAt } = one(
+      await ctx.db
+        .update(refreshTokens)
+        .set({ usedAt: sql`coalesce(${refreshTokens.usedAt}, ${now})` })
+        .where(eq(refreshTokens.hash, ctx.tokens.hash(refreshToken)))
+        .returning(),
+    );
+    if (now.getTime() - Number(usedAt) > REUSE_GRACE_MS) {
+      throw new Refusal(errors.signedOut, { record: (ctx) => endSignIns(ctx, eq(signIns.id, signIn.id)) });
+    }
+
+    await ctx.db
+      .update(signIns)
+      .set({ expiresAt: idleDeadline(ctx) })
+      .where(eq(signIns.id, signIn.id));
+    return issueSession(ctx, signIn, memberId);
+  });
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../core/http/route';
+
+export const communitiesFeature: Feature = { routes: [] };

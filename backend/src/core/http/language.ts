@@ -1,0 +1,5 @@
+import type { Language } from '@pabal/contract/core/language';
+import type { Request } from 'express';
+
+export const languageOf = (req: Request): Language =>
+  req.acceptsLanguages('en', 'ko') === 'ko' ? 'ko' : 'en';

@@ -1,0 +1,3 @@
+import type { Feature } from '../core/http/route';
+
+export const homeFeature: Feature = { routes: [] };

@@ -1,0 +1,20 @@
+import { fileURLToPath } from 'node:url';
+import { createApp, type Dependencies } from './app';
+import { migrateDatabase } from './core/db/migrate';
+import { createLog } from './core/log';
+import { settingsOrExit } from './core/settings';
+import { openStorage } from './core/storage/open-storage';
+
+/** Migrates, and builds the app on the real dependencies, except for those handed in. */
+export async function openApp(handedIn: Partial<Dependencies> = {}) {
+  const settings = handedIn.settings ?? settingsOrExit();
+  await migrateDatabase(settings.DATABASE_URL);
+  return createApp({
+    settings,
+    storage: await openStorage(settings),
+    clock: { now: () => new Date() },
+    log: createLog(),
+    webDir: fileURLToPath(new URL('../../frontend/dist/web', import.meta.url)),
+    ...handedIn,
+  });
+}

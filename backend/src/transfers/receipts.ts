@@ -1,0 +1,5 @@
+import { errors } from '@pabal/contract/core/errors';
+import { Refusal } from '../core/refusal';
+import type { OpenItem } from '../receipts/routes';
+
+export const openTransfer: OpenItem = () => Promise.reject(new Refusal(errors.notFound));
