@@ -1,0 +1,65 @@
+import type { EventName } from '@pabal/contract/core/events';
+import {
+  focusManager,
+  QueryCache,
+  QueryClient,
+  QueryClientProvider,
+  type Query,
+} from '@tanstack/react-query';
+import memoize from 'lodash/memoize';
+import throttle from 'lodash/throttle';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { hasStatus } from './api-error';
+import { persistCache } from './cache-persistence';
+import { online } from './connection';
+import { keepSocketOpen } from './socket';
+
+const EVENT_BURST_MS = 250;
+
+const createQueryClient = (gcTime: number) =>
+  new QueryClient({
+    queryCache: new QueryCache({
+      // The cache stands in for an unreachable server, never for one that says no.
+      onError(error, query) {
+        if (hasStatus(error, 403, 404)) query.setState({ data: undefined });
+      },
+    }),
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+function keepFresh(client: QueryClient) {
+  // The first event of a kind refreshes at once; a burst of them, only a few times a second.
+  const refresherFor = memoize((name: EventName) =>
+    throttle(() => {
+      const predicate = ({ meta }: Query) =>
+        (meta?.refreshOn as EventName[] | undefined)?.includes(name) ?? false;
+      void client.invalidateQueries({ predicate });
+    }, EVENT_BURST_MS),
+  );
+  const refreshAll = () => void client.invalidateQueries();
+
+  const stopWatching = online.subscribe(() => online.get() && refreshAll());
+  const foreground = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  const closeSocket = keepSocketOpen({ onReady: refreshAll, onEvent: ({ event }) => refresherFor(event)() });
+
+  return () => {
+    stopWatching();
+    foreground.remove();
+    closeSocket();
+  };
+}
+
+/** One member's cache, kept fresh by their socket; key it by the member. Without one, nothing is cached. */
+export function ServerData({ memberId, children }: { memberId?: string; children: ReactNode }) {
+  const [client] = useState(() => createQueryClient(memberId ? Infinity : 0));
+  useEffect(() => (memberId ? persistCache(client, memberId) : undefined), [client, memberId]);
+  useEffect(() => (memberId ? keepFresh(client) : undefined), [client, memberId]);
+
+  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+}

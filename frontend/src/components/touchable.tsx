@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  hoverStyle?: StyleProp<ViewStyle>;
+  onPress?: () => unknown;
+}
+
+/** Everything that can be tapped: it has a role, and shows hover, press and disabled states. */
+export function Touchable({ style, hoverStyle = styles.hovered, onPress, ...rest }: TouchableProps) {
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      onPress={() => void onPress?.()}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={({ pressed }) => [
+        style,
+        isHovered && hoverStyle,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: { opacity: 0.92 },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

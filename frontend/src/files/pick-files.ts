@@ -1,0 +1,55 @@
+import dayjs from 'dayjs';
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import { showMenu } from '@/src/components/overlays/prompts';
+import { toast } from '@/src/components/overlays/toasts';
+import { contentAt } from './device-files';
+import type { LocalFile } from './local-file';
+import { translate } from './strings';
+
+const describe = async (uri: string, name: string, mime = 'application/octet-stream') => ({
+  name,
+  mime,
+  ...(await contentAt(uri)),
+});
+
+async function pickDocuments(multiple: boolean) {
+  const { assets } = await getDocumentAsync({ multiple });
+  return Promise.all((assets ?? []).map(({ uri, name, mimeType }) => describe(uri, name, mimeType)));
+}
+
+function describePictures({ assets }: ImagePickerResult, name?: string) {
+  return Promise.all(
+    (assets ?? []).map(({ uri, fileName, mimeType = 'image/jpeg' }) =>
+      describe(uri, name ?? fileName ?? uri.slice(uri.lastIndexOf('/') + 1), mimeType),
+    ),
+  );
+}
+
+/** One shot. When the camera is denied, the file picker opens instead. */
+export async function takePhoto(): Promise<LocalFile[]> {
+  if ((await requestCameraPermissionsAsync()).granted) {
+    return describePictures(
+      await launchCameraAsync({ quality: 1 }),
+      `${dayjs().format('YYYYMMDD_HHmmss')}.jpg`,
+    );
+  }
+  toast(translate('cameraDenied'), { tone: 'amber' });
+  return pickDocuments(true);
+}
+
+export async function pickFiles(multiple: boolean): Promise<LocalFile[]> {
+  const pickPhotos = async () =>
+    describePictures(await launchImageLibraryAsync({ quality: 1, allowsMultipleSelection: multiple }));
+  const picked = await showMenu(translate('addFiles'), [
+    { label: translate('camera'), icon: 'camera-outline', onPress: takePhoto },
+    { label: translate('photos'), icon: 'images-outline', onPress: pickPhotos },
+    { label: translate('files'), icon: 'document-outline', onPress: () => pickDocuments(multiple) },
+  ]);
+  return ((picked ?? []) as LocalFile[]).slice(0, multiple ? undefined : 1);
+}

@@ -1,0 +1,141 @@
+import { useQueryClient } from '@tanstack/react-query';
+import throttle from 'lodash/throttle';
+import { useEffect } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { messageOf } from '@/src/api/api-error';
+import { useIdentity } from '@/src/api/session';
+import { Button, IconButton } from '@/src/components/button';
+import { Icon } from '@/src/components/icon';
+import { Column, Inline, layout } from '@/src/components/layout';
+import { Text } from '@/src/components/text';
+import { useCommon } from '@/src/i18n/common';
+import { palette, space, tones } from '@/src/theme';
+import { useObservable } from '@/src/utils/observable';
+import { useStrings } from './strings';
+import { cancelUpload, finishedUploads, retryUpload, uploads, type QueuedUpload } from './upload-queue';
+
+const MOST_SHOWN = 3;
+const REFRESH_MS = 500;
+
+export function UploadLine({ upload }: { upload: QueuedUpload }) {
+  const t = useStrings();
+  const common = useCommon();
+  const {
+    file: { name },
+    state,
+    progress,
+    error,
+  } = upload;
+  const hasFailed = state === 'failed';
+
+  return (
+    <Inline>
+      <Icon name={hasFailed ? 'alert-circle' : 'cloud-upload-outline'} tone={hasFailed ? 'red' : 'blue'} />
+      <Column grow gap="xs">
+        <Text numberOfLines={1}>{name}</Text>
+        {hasFailed ? (
+          <Text variant="second" tone="red" role="alert">
+            {messageOf(error)}
+          </Text>
+        ) : (
+          <View
+            role="progressbar"
+            aria-label={t('uploading', { name })}
+            aria-valuenow={Math.round(progress * 100)}
+          >
+            <Bar
+              progress={progress}
+              animated={false}
+              width={null}
+              height={4}
+              borderWidth={0}
+              color={tones.green.ink}
+              unfilledColor={palette.edge}
+            />
+          </View>
+        )}
+      </Column>
+      {hasFailed && (
+        <Button
+          small
+          kind="outline"
+          icon="refresh"
+          label={common('retry')}
+          onPress={() => retryUpload(upload)}
+        />
+      )}
+      <IconButton
+        plain
+        icon="close"
+        label={t('cancelUpload', { name })}
+        onPress={() => cancelUpload(upload)}
+      />
+    </Inline>
+  );
+}
+
+function useWarningOnClose(isUploading: boolean) {
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isUploading) return;
+    const warn = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', warn);
+    return () => window.removeEventListener('beforeunload', warn);
+  }, [isUploading]);
+}
+
+/** The upload queue, under whichever screen is open. */
+export function UploadTray() {
+  const t = useStrings();
+  const client = useQueryClient();
+  const { member } = useIdentity();
+  const mine = useObservable(uploads).filter((upload) => !upload.fieldId && upload.memberId === member.id);
+  const inState = (state: QueuedUpload['state']) => mine.filter((upload) => upload.state === state);
+  useEffect(
+    () => finishedUploads.subscribe(throttle(() => void client.invalidateQueries(), REFRESH_MS)),
+    [client],
+  );
+  useWarningOnClose(mine.length > 0);
+  if (mine.length === 0) return null;
+
+  return (
+    <Column gap="xs" role="region" aria-label={t('uploads')} style={styles.tray}>
+      {mine.length > 1 && (
+        <Inline>
+          <Text variant="label" style={layout.grow}>
+            {t('filesLeft', { count: mine.length })}
+          </Text>
+          {inState('failed').length > 1 && (
+            <Button
+              small
+              kind="quiet"
+              label={t('retryAll')}
+              onPress={() => inState('failed').forEach(retryUpload)}
+            />
+          )}
+          <Button
+            small
+            kind="quiet"
+            tone="grey"
+            label={t('cancelAll')}
+            onPress={() => mine.forEach(cancelUpload)}
+          />
+        </Inline>
+      )}
+      {[...inState('sending'), ...inState('failed')].slice(0, MOST_SHOWN).map((upload) => (
+        <UploadLine key={upload.id} upload={upload} />
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: {
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.edge,
+    backgroundColor: palette.opaque,
+  },
+});

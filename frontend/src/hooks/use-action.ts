@@ -1,0 +1,35 @@
+import type { Endpoint, InputOf, OutputOf } from '@pabal/contract/core/endpoint';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { call } from '@/src/api/client';
+import { toast, toastError } from '@/src/components/overlays/toasts';
+import { newId } from '@/src/utils/new-id';
+
+interface ActionOptions<Result> {
+  /** A toast for when it worked. */
+  success?: string;
+  onDone?: (result: Result) => unknown;
+}
+
+/** Rereads everything on screen, so that no list misses a change. */
+export function useRefresh() {
+  const client = useQueryClient();
+  return () => void client.invalidateQueries();
+}
+
+/** A change made by a button. A failure shows a toast, with a retry where one could help. */
+export function useAction<E extends Endpoint>(
+  endpoint: E,
+  { success, onDone }: ActionOptions<OutputOf<E>> = {},
+) {
+  const { mutate, isPending } = useMutation({
+    mutationFn: ({ input, idempotencyKey }: { input: InputOf<E>; idempotencyKey: string }) =>
+      call(endpoint, input, { idempotencyKey }),
+    onSettled: useRefresh(),
+    onError: (error, attempt): void => toastError(error, () => mutate(attempt)),
+    onSuccess(result) {
+      if (success) toast(success);
+      return onDone?.(result);
+    },
+  });
+  return { run: (input: InputOf<E>) => mutate({ input, idempotencyKey: newId() }), isPending };
+}

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { Endpoint, InputOf, OutputOf } from '@pabal/contract/core/endpoint';
+import { issuesIn } from '@pabal/contract/core/issues';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+import { ApiError, hasStatus, isTransient, messageOf } from '@/src/api/api-error';
+import { call } from '@/src/api/client';
+import { toast, toastError } from '@/src/components/overlays/toasts';
+import { useLanguage } from '@/src/i18n';
+import { newId } from '@/src/utils/new-id';
+import { useRefresh } from './use-action';
+import { useLeaveGuard } from './use-leave-guard';
+
+export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
+  submit: () => void;
+  /** Reasons to hold a submit back, by field, such as an upload that is still running. */
+  holds: Map<Path<Values>, string>;
+}
+
+interface FormOptions<Values extends FieldValues, Result> {
+  defaultValues: DefaultValues<Values>;
+  success?: string;
+  onDone?: (result: Result) => unknown;
+  /** Returns true when it has dealt with the error itself. */
+  onError?: (error: unknown) => boolean;
+  /** Off for sign-in, for dialogs, and for forms whose drafts are kept. */
+  asksBeforeLeaving?: boolean;
+}
+
+/** A form checked by a schema, whose values go to `save`. The idempotency key lasts until a save succeeds. */
+export function useSchemaForm<Values extends FieldValues, Result>(
+  schema: z.ZodType<unknown, Values>,
+  save: (values: Values, idempotencyKey: string) => Promise<Result>,
+  { defaultValues, success, onDone, onError, asksBeforeLeaving = true }: FormOptions<NoInfer<Values>, Result>,
+): Form<Values> {
+  const resolver = zodResolver(schema, issuesIn(useLanguage()), { raw: true }) as Resolver<Values>;
+  const form = useForm<Values>({ defaultValues, resolver });
+  const { letGo } = useLeaveGuard(asksBeforeLeaving && form.formState.isDirty);
+  const refresh = useRefresh();
+  const [holds] = useState(() => new Map<Path<Values>, string>());
+  const draftKey = useRef<string>(undefined);
+  const isBusy = useRef(false);
+
+  function showError(error: unknown) {
+    if (isTransient(error) && !hasStatus(error, 401, 429)) return toastError(error, submit);
+    form.setError('root', { message: messageOf(error) });
+    const fields = Object.entries(error instanceof ApiError ? error.fields : {});
+    for (const [name, message] of fields) if (name) form.setError(name as Path<Values>, { message });
+  }
+
+  async function saveValid(values: Values) {
+    if (holds.size > 0) return holds.forEach((message, name) => form.setError(name, { message }));
+    try {
+      const result = await save(values, (draftKey.current ??= newId()));
+      draftKey.current = undefined;
+      letGo();
+      form.reset(values);
+      refresh();
+      if (success) toast(success);
+      await onDone?.(result);
+    } catch (error) {
+      if (!onError?.(error)) showError(error);
+    }
+  }
+
+  function submit() {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    void form
+      .handleSubmit(saveValid)()
+      .finally(() => (isBusy.current = false));
+  }
+
+  return { ...form, submit, holds };
+}
+
+/** A form whose fields, rules and messages are an endpoint's input. */
+export const useApiForm = <E extends Endpoint<z.ZodType<unknown, FieldValues>>>(
+  endpoint: E,
+  options: FormOptions<InputOf<E>, OutputOf<E>>,
+) =>
+  useSchemaForm<InputOf<E>, OutputOf<E>>(
+    endpoint.input as z.ZodType<unknown, InputOf<E>>,
+    (values, idempotencyKey) => call(endpoint, values, { idempotencyKey }),
+    options,
+  );

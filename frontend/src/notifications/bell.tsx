@@ -1,0 +1,1 @@
+export const Bell = (_props: { onPress: () => unknown }) => null;
