@@ -1,6 +1,7 @@
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
+import { openApi } from './openapi';
 
 await rm('dist', { recursive: true, force: true });
 await build({
@@ -15,3 +16,4 @@ await build({
   sourcemap: true,
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@pabal/')),
 });
+await writeFile('dist/openapi.json', JSON.stringify(openApi, null, 2));

@@ -31,4 +31,5 @@ const seeds = [
 export async function seedDemo(ctx: Context) {
   const demo = await beginDemo(ctx);
   for (const seed of seeds) await seed(demo);
+  return demo;
 }

@@ -1,0 +1,79 @@
+import { readdirSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
+import { seedDemo } from '@pabal/dev/demo/seed';
+import { test as base, expect } from './support/fixtures';
+import { viewports } from './support/viewports';
+
+// `SCREENS=drive` tours one feature, and `SHOTS=<folder>` saves a picture of each screen.
+const { SCREENS, SHOTS } = process.env;
+
+const features = readdirSync(new URL('screens', import.meta.url))
+  .map((file) => file.replace('.screens.ts', ''))
+  .filter((feature) => !SCREENS || SCREENS.split(',').includes(feature));
+
+const views = [
+  { width: 'phone', language: 'ko', narrowest: 360 },
+  { width: 'pc', language: 'en', narrowest: 900 },
+];
+
+const test = base.extend({
+  demo: [
+    async ({ pabal }, provide) => {
+      const demo = await seedDemo(pabal.ctx);
+      await pabal.runJobs();
+      await provide(demo);
+    },
+    { scope: 'worker', timeout: 300_000 },
+  ],
+});
+
+/** Text that runs off the window, outside any strip that is meant to scroll sideways. */
+function textBeyondTheEdge() {
+  const scrollsSideways = (element) =>
+    element !== null &&
+    (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) ||
+      scrollsSideways(element.parentElement));
+  return [...document.querySelectorAll('#root [dir], #root input, #root select')]
+    .filter((element) => element.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(element))
+    .map((element) => element.textContent || element.ariaLabel);
+}
+
+async function settle(page) {
+  await page.waitForLoadState('networkidle');
+  await expect(page).toHaveTitle(/ · (Pabal|파발)$/);
+  await expect(page.getByRole('progressbar', { name: /^(Loading|불러오는 중)$/ })).toHaveCount(0);
+}
+
+async function seriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`);
+}
+
+for (const feature of features) {
+  for (const { width, language, narrowest } of views) {
+    test(`${feature} screens fit, read and are accessible: ${width}, ${language}`, async ({
+      pabal,
+      demo,
+      open,
+    }) => {
+      test.slow();
+      const { screens } = await import(`./screens/${feature}.screens.ts`);
+      for (const { name, as, path } of await screens({ pabal, demo })) {
+        const page = await open(as && { userId: as.userId, id: as.memberId }, path, { width, language });
+        await settle(page);
+        if (SHOTS) await page.screenshot({ path: `${SHOTS}/${width}-${feature}-${name}.png` });
+
+        const text = await page.locator('#root').innerText();
+        expect
+          .soft(text, name)
+          .not.toMatch(/[\da-f]{8}-[\da-f]{4}-|\{\{|undefined|NaN|Invalid Date|\[object/);
+        expect.soft(await seriousViolations(page), name).toEqual([]);
+        await page.setViewportSize({ ...viewports[width], width: narrowest });
+        await expect.poll(() => page.evaluate(textBeyondTheEdge), name).toEqual([]);
+        await page.context().close();
+      }
+    });
+  }
+}
