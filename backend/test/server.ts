@@ -41,7 +41,7 @@ export async function startPabal({ environment = {}, handIn = (_mailbox) => ({})
   const url = `http://127.0.0.1:${port}`;
   const settings = readSettings(
     localEnvironment({
-      DATABASE_URL: await ensureDatabase(`${template}_${unique()}`, template),
+      DATABASE_URL: environment.DATABASE_URL ?? (await ensureDatabase(`${template}_${unique()}`, template)),
       SMTP_URL: mailbox.smtpUrl,
       STORAGE_DIR: await mkdtemp(path.join(tmpdir(), 'pabal-test-')),
       PUBLIC_URL: url,

@@ -1,14 +1,52 @@
-import { Logger, parseCronItems, run, runOnce, type RunnerOptions, type Task } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  runOnce,
+  type RunnerOptions,
+  type Task,
+  type WorkerEvents,
+} from 'graphile-worker';
+import partition from 'lodash/partition.js';
 import type { Pool } from 'pg';
 import type { Context } from './context';
+import { recoverJobs } from './job-recovery';
 import type { Job } from './jobs';
 
 const QUICK_WORKERS = 4;
 const SLOW_WORKERS = 2;
+const RESTART_MS = 5000;
+
+// Only in batches does the queue retry recording a job's outcome while the database is away.
+const retryingOutcomes = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+
+/** The queue gives up after a long outage, so it is started again until the returned function is called. */
+async function keepRunning(options: RunnerOptions) {
+  let isStopped = false;
+  let runner = await run(options);
+
+  async function restartWhenEnded() {
+    for (;;) {
+      await runner.promise.catch(() => {});
+      await setTimeout(RESTART_MS, undefined, { ref: false });
+      if (isStopped) return;
+      runner = await run({ ...options }).catch(() => runner);
+    }
+  }
+  void restartWhenEnded();
+
+  return () => {
+    isStopped = true;
+    return runner.stop().catch(() => {});
+  };
+}
 
 export function createJobRunner(ctx: Context, pgPool: Pool, jobs: Job[]) {
   const logger = new Logger(() => (level, message) => {
-    if (String(level) === 'error') ctx.log.warn(message);
+    // Later lines may hold a failed query's parameters, which are users' text.
+    if (String(level) === 'error') ctx.log.warn(message.split('\n')[0]);
   });
 
   const toTask =
@@ -28,25 +66,22 @@ export function createJobRunner(ctx: Context, pgPool: Pool, jobs: Job[]) {
     ),
   });
 
-  const lanes = [
-    lane(
-      jobs.filter((job) => !job.slow),
-      QUICK_WORKERS,
-    ),
-    lane(
-      jobs.filter((job) => job.slow),
-      SLOW_WORKERS,
-    ),
-  ];
-  const everything = lane(jobs, QUICK_WORKERS);
-
   return {
     /** Works until the returned function is called. */
     async start() {
-      const runners = await Promise.all(lanes.map((options) => run(options)));
-      return () => Promise.all(runners.map((runner) => runner.stop()));
+      const poolIds: string[] = [];
+      const events: WorkerEvents = new EventEmitter();
+      events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
+
+      const [slow, quick] = partition(jobs, 'slow');
+      const lanes = [lane(quick, QUICK_WORKERS), lane(slow, SLOW_WORKERS)];
+      const stops = await Promise.all(
+        lanes.map((options) => keepRunning({ ...options, events, preset: retryingOutcomes })),
+      );
+      const stopRecovery = await recoverJobs(ctx, poolIds);
+      return () => Promise.all(stops.map((stop) => stop())).finally(stopRecovery);
     },
     /** Runs the jobs that are due, and those that they queue, and returns. */
-    drain: () => runOnce(everything),
+    drain: () => runOnce(lane(jobs, QUICK_WORKERS)),
   };
 }

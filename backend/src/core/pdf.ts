@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 
-const fontFile = (weight: string) =>
+export const fontFile = (weight: string) =>
   createRequire(import.meta.url).resolve(
     `@expo-google-fonts/noto-sans-kr/${weight}/NotoSansKR_${weight}.ttf`,
   );

@@ -29,3 +29,6 @@ export const mails = pgTable('mails', {
   error: text(),
   queuedAt: instant().notNull(),
 });
+
+/** Each running server's job workers, and when they last showed a sign of life. */
+export const workerPools = pgTable('worker_pools', { id: text().primaryKey(), seenAt: instant().notNull() });

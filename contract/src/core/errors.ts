@@ -41,6 +41,10 @@ export const errors = {
     en: 'Something went wrong on the server. Try again',
     ko: '서버에 문제가 생겼습니다. 다시 시도해 주세요',
   }),
+  diskFull: refusal(507, 'disk_full', {
+    en: 'The server has no room left for files. Tell its operator',
+    ko: '서버에 파일을 저장할 공간이 없습니다. 운영자에게 알려 주세요',
+  }),
   unavailable: refusal(503, 'unavailable', {
     en: 'The service is unavailable for a moment. Try again',
     ko: '잠시 서비스를 이용할 수 없습니다. 다시 시도해 주세요',
