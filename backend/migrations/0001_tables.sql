@@ -5,6 +5,8 @@ CREATE TYPE "public"."language" AS ENUM('ko', 'en');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('employee', 'manager', 'admin', 'external', 'consultant');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."org_kind" AS ENUM('company', 'association', 'union', 'consultancy');--> statement-breakpoint
+CREATE TYPE "public"."project_status" AS ENUM('active', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."work_log_state" AS ENUM('draft', 'submitted', 'approved', 'rejected');--> statement-breakpoint
 CREATE TABLE "refresh_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"sign_in_id" uuid NOT NULL,
@@ -136,6 +138,49 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email"))
 );
 --> statement-breakpoint
+CREATE TABLE "projects" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"client" text NOT NULL,
+	"status" "project_status" DEFAULT 'active' NOT NULL,
+	CONSTRAINT "projects_one_per_name" UNIQUE("org_id","client","name")
+);
+--> statement-breakpoint
+CREATE TABLE "work_log_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"log_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"state" "work_log_state" NOT NULL,
+	"position" integer NOT NULL,
+	"client" text NOT NULL,
+	"client_key" uuid NOT NULL,
+	"project_id" uuid,
+	"activity" text NOT NULL,
+	"hours" numeric(4, 2) NOT NULL,
+	"note" text,
+	CONSTRAINT "work_log_entries_in_order" UNIQUE("log_id","position"),
+	CONSTRAINT "work_log_entries_hours" CHECK ("work_log_entries"."hours" between 0.25 and 24)
+);
+--> statement-breakpoint
+CREATE TABLE "work_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"state" "work_log_state" DEFAULT 'draft' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"approver_id" uuid,
+	"comment" text,
+	"submitted_at" timestamp (3) with time zone,
+	"decided_at" timestamp (3) with time zone,
+	CONSTRAINT "work_logs_one_per_day" UNIQUE("member_id","date"),
+	CONSTRAINT "work_logs_copied_to_entries" UNIQUE("id","org_id","date","state"),
+	CONSTRAINT "work_logs_not_own_approver" CHECK ("work_logs"."approver_id" <> "work_logs"."member_id"),
+	CONSTRAINT "work_logs_sent_has_approver" CHECK ("work_logs"."state" = 'draft' or "work_logs"."approver_id" is not null)
+);
+--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -148,6 +193,12 @@ ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_f
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_dept_id_departments_id_fk" FOREIGN KEY ("dept_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_log_entries" ADD CONSTRAINT "work_log_entries_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_log_entries" ADD CONSTRAINT "work_log_entries_follow_log" FOREIGN KEY ("log_id","org_id","date","state") REFERENCES "public"."work_logs"("id","org_id","date","state") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "work_logs" ADD CONSTRAINT "work_logs_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_logs" ADD CONSTRAINT "work_logs_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_logs" ADD CONSTRAINT "work_logs_approver_id_members_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_sign_in_id_index" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blobs_sha256_index" ON "blobs" USING btree ("sha256");--> statement-breakpoint
@@ -161,4 +212,9 @@ CREATE UNIQUE INDEX "members_one_external_per_user" ON "members" USING btree ("u
 CREATE UNIQUE INDEX "members_one_per_address" ON "members" USING btree ("org_id","email") WHERE "members"."status" <> 'removed';--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_per_login_id" ON "members" USING btree ("org_id","login_id") WHERE "members"."status" <> 'removed';--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "members_org_id_name_id_index" ON "members" USING btree ("org_id","name","id");
+CREATE INDEX "members_org_id_name_id_index" ON "members" USING btree ("org_id","name","id");--> statement-breakpoint
+CREATE INDEX "projects_org_id_name_id_index" ON "projects" USING btree ("org_id","name","id");--> statement-breakpoint
+CREATE INDEX "work_log_entries_by_client" ON "work_log_entries" USING btree ("org_id","client_key","date","id") WHERE "work_log_entries"."state" = 'approved';--> statement-breakpoint
+CREATE INDEX "work_log_entries_by_project" ON "work_log_entries" USING btree ("org_id","project_id","date","id") WHERE "work_log_entries"."state" = 'approved';--> statement-breakpoint
+CREATE INDEX "work_logs_approver_id_date_id_index" ON "work_logs" USING btree ("approver_id","date","id");--> statement-breakpoint
+CREATE INDEX "work_logs_waiting" ON "work_logs" USING btree ("approver_id","date","id") WHERE "work_logs"."state" = 'submitted';
