@@ -1,0 +1,94 @@
+import { MAX_COMMUNITY_PEOPLE } from '@pabal/contract/communities';
+import type { PageInput } from '@pabal/contract/core/fields';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { allowed, type Actor, type Staff } from '../core/actor';
+import type { Context } from '../core/context';
+import { one, transaction } from '../core/db/database';
+import { keyset } from '../core/db/keyset';
+import { found } from '../core/refusal';
+import { members, orgs } from '../orgs/tables';
+import { announceToCommunity } from './audience';
+import { belongsTo, communityIdsOf, isHostedBy, seatsIn } from './policy';
+import { communities, memberships } from './tables';
+
+const hasJoined = sql`seat.community_id = ${communities.id} and seat.state = 'active'`;
+
+const summaryColumns = {
+  id: communities.id,
+  name: communities.name,
+  hostOrgId: communities.hostOrgId,
+  hostOrgName: orgs.name,
+  memberCount: sql<number>`(select count(*)::int from ${memberships} seat where ${hasJoined})`,
+};
+
+export async function listCommunities(ctx: Context, actor: Actor, input: PageInput) {
+  const page = keyset(input, 'asc', [communities.name, communities.id]);
+  const rows = await ctx.db
+    .select(summaryColumns)
+    .from(communities)
+    .innerJoin(orgs, eq(orgs.id, communities.hostOrgId))
+    .where(and(belongsTo(actor, communities.id), page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return page.toPage(rows, (row) => [row.name, row.id]);
+}
+
+export async function readCommunity(ctx: Context, actor: Actor, { id }: { id: string }) {
+  const memberOrgs = sql`${memberships} seat join ${orgs} firm on firm.id = seat.org_id where ${hasJoined}`;
+  const community = found(
+    await ctx.db
+      .select({
+        ...summaryColumns,
+        memberOrgIds: sql<string[]>`array(select firm.id from ${memberOrgs})`,
+        adviserNames: sql<
+          string[]
+        >`array(select firm.name from ${memberOrgs} and seat.is_adviser order by 1)`,
+        isHosted: isHostedBy(actor),
+      })
+      .from(communities)
+      .innerJoin(orgs, eq(orgs.id, communities.hostOrgId))
+      .where(and(eq(communities.id, id), belongsTo(actor, communities.id))),
+  );
+  return { ...community, actions: allowed({ invite: community.isHosted }) };
+}
+
+export function createCommunity(ctx: Context, actor: Staff, { name }: { name: string }) {
+  return transaction(ctx, async (ctx) => {
+    const createdAt = ctx.clock.now();
+    const { id } = one(
+      await ctx.db.insert(communities).values({ name, hostOrgId: actor.orgId, createdAt }).returning(),
+    );
+    await ctx.db
+      .insert(memberships)
+      .values({ communityId: id, orgId: actor.orgId, state: 'active', createdAt });
+    await announceToCommunity(ctx, id);
+    return id;
+  });
+}
+
+/** Await it, or use it as a column of a larger query. */
+export const countCommunities = (ctx: Context, actor: Actor) =>
+  ctx.db.$count(communities, belongsTo(actor, communities.id));
+
+export const listCommunityPeople = async (ctx: Context, actor: Actor) => ({
+  members: await ctx.db
+    .select({
+      id: members.id,
+      name: members.name,
+      orgName: orgs.name,
+      communityIds: sql<string[]>`array_agg(distinct seats.community_id)`,
+    })
+    .from(members)
+    .innerJoin(sql`${seatsIn(communityIdsOf(actor))} seats`, sql`seats.member_id = ${members.id}`)
+    .leftJoin(orgs, eq(orgs.id, members.orgId))
+    .where(
+      and(
+        eq(members.status, 'active'),
+        ne(members.id, actor.memberId),
+        sql`(${members.orgId} = ${actor.orgId}) is not true`,
+      ),
+    )
+    .groupBy(members.id, orgs.name)
+    .orderBy(orgs.name, members.name)
+    .limit(MAX_COMMUNITY_PEOPLE),
+});
