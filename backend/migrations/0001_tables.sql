@@ -1,3 +1,5 @@
+CREATE TYPE "public"."community_membership_state" AS ENUM('invited', 'active');--> statement-breakpoint
+CREATE TYPE "public"."post_kind" AS ENUM('board', 'advice');--> statement-breakpoint
 CREATE TYPE "public"."mail_state" AS ENUM('queued', 'accepted', 'refused');--> statement-breakpoint
 CREATE TYPE "public"."file_owner_kind" AS ENUM('upload', 'folder', 'document', 'transfer', 'message', 'notice', 'approval', 'fax');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'notice', 'approval', 'task', 'workLog', 'schedule', 'drive', 'transfer', 'community', 'fax');--> statement-breakpoint
@@ -17,6 +19,50 @@ CREATE TABLE "sign_ins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "communities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"host_org_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "community_memberships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"org_id" uuid,
+	"email" text,
+	"member_id" uuid,
+	"state" "community_membership_state" NOT NULL,
+	"is_adviser" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "community_memberships_orgId_communityId_unique" UNIQUE("org_id","community_id"),
+	CONSTRAINT "community_memberships_email_communityId_unique" UNIQUE("email","community_id"),
+	CONSTRAINT "community_memberships_org_or_address" CHECK (("community_memberships"."org_id" is null) <> ("community_memberships"."email" is null)),
+	CONSTRAINT "community_memberships_adviser_is_org" CHECK (not "community_memberships"."is_adviser" or "community_memberships"."org_id" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"community_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"kind" "post_kind" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"is_open" boolean NOT NULL,
+	"answered_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "posts_board_is_open" CHECK ("posts"."kind" = 'advice' or "posts"."is_open")
+);
+--> statement-breakpoint
+CREATE TABLE "post_replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"by_consultant" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -183,6 +229,15 @@ CREATE TABLE "work_logs" (
 --> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "communities" ADD CONSTRAINT "communities_host_org_id_orgs_id_fk" FOREIGN KEY ("host_org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_memberships" ADD CONSTRAINT "community_memberships_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_memberships" ADD CONSTRAINT "community_memberships_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_memberships" ADD CONSTRAINT "community_memberships_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_answered_by_members_id_fk" FOREIGN KEY ("answered_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_replies" ADD CONSTRAINT "post_replies_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_replies" ADD CONSTRAINT "post_replies_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -201,6 +256,10 @@ ALTER TABLE "work_logs" ADD CONSTRAINT "work_logs_member_id_members_id_fk" FOREI
 ALTER TABLE "work_logs" ADD CONSTRAINT "work_logs_approver_id_members_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_sign_in_id_index" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "community_memberships_member_id_index" ON "community_memberships" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "community_memberships_community_id_created_at_id_index" ON "community_memberships" USING btree ("community_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_community_id_kind_created_at_id_index" ON "posts" USING btree ("community_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "post_replies_post_id_created_at_id_index" ON "post_replies" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "blobs_sha256_index" ON "blobs" USING btree ("sha256");--> statement-breakpoint
 CREATE INDEX "blobs_released_at_index" ON "blobs" USING btree ("released_at") WHERE "blobs"."released_at" is not null;--> statement-breakpoint
 CREATE INDEX "file_versions_blob_id_index" ON "file_versions" USING btree ("blob_id");--> statement-breakpoint
