@@ -1,6 +1,9 @@
 CREATE TYPE "public"."community_membership_state" AS ENUM('invited', 'active');--> statement-breakpoint
 CREATE TYPE "public"."post_kind" AS ENUM('board', 'advice');--> statement-breakpoint
 CREATE TYPE "public"."mail_state" AS ENUM('queued', 'accepted', 'refused');--> statement-breakpoint
+CREATE TYPE "public"."share_action" AS ENUM('upload', 'download', 'preview', 'new_version', 'new_folder', 'rename', 'move', 'delete', 'restore', 'invite', 'accept', 'rights', 'expiry', 'ask_for_time', 'remind', 'revoke', 'refused');--> statement-breakpoint
+CREATE TYPE "public"."folder_area" AS ENUM('fileroom', 'webdrive');--> statement-breakpoint
+CREATE TYPE "public"."drive_item_kind" AS ENUM('file', 'folder');--> statement-breakpoint
 CREATE TYPE "public"."file_owner_kind" AS ENUM('upload', 'folder', 'document', 'transfer', 'message', 'notice', 'approval', 'fax');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'notice', 'approval', 'task', 'workLog', 'schedule', 'drive', 'transfer', 'community', 'fax');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('ko', 'en');--> statement-breakpoint
@@ -90,6 +93,98 @@ CREATE TABLE "rate_limits" (
 CREATE TABLE "worker_pools" (
 	"id" text PRIMARY KEY NOT NULL,
 	"seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "share_activity" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "share_activity_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"root_id" uuid NOT NULL,
+	"share_id" uuid,
+	"actor_id" uuid NOT NULL,
+	"actor_name" text NOT NULL,
+	"actor_org_name" text,
+	"action" "share_action" NOT NULL,
+	"file_id" uuid,
+	"file_name" text,
+	"version" integer,
+	"detail" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drive_grants" (
+	"root_id" uuid NOT NULL,
+	"member_id" uuid,
+	"dept_id" uuid,
+	CONSTRAINT "drive_grants_rootId_memberId_deptId_unique" UNIQUE NULLS NOT DISTINCT("root_id","member_id","dept_id"),
+	CONSTRAINT "drive_grants_name_one" CHECK (num_nonnulls("drive_grants"."member_id", "drive_grants"."dept_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "drive_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "drive_item_kind" NOT NULL,
+	"file_id" uuid,
+	"root_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"lineage" uuid[] NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"size" integer DEFAULT 0 NOT NULL,
+	"share_id" uuid,
+	"author_share_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"trashed_at" timestamp (3) with time zone,
+	"trashed_by" uuid,
+	"trashed_with" uuid,
+	CONSTRAINT "drive_items_file_has_bytes" CHECK ("drive_items"."file_id" is not distinct from (case when "drive_items"."kind" = 'file' then "drive_items"."id" end))
+);
+--> statement-breakpoint
+CREATE TABLE "share_reads" (
+	"file_id" uuid NOT NULL,
+	"action" "share_action" NOT NULL,
+	"share_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "share_reads_file_id_action_share_id_version_pk" PRIMARY KEY("file_id","action","share_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "drive_roots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"area" "folder_area" NOT NULL,
+	"owner_id" uuid,
+	"company_wide" boolean DEFAULT false NOT NULL,
+	"partners_see_all" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "drive_roots_shared_has_owner" CHECK (("drive_roots"."area" = 'webdrive') = ("drive_roots"."owner_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "shares" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"folder_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"partner_email" text NOT NULL,
+	"partner_member_id" uuid,
+	"can_upload" boolean NOT NULL,
+	"expires_on" date,
+	"expires_at" timestamp (3) with time zone,
+	"note" text NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"mail_id" uuid,
+	"reminded_at" timestamp (3) with time zone,
+	"more_time_asked_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "shares_folderId_partnerEmail_unique" UNIQUE("folder_id","partner_email")
+);
+--> statement-breakpoint
+CREATE TABLE "drive_visits" (
+	"member_id" uuid NOT NULL,
+	"root_id" uuid NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "drive_visits_member_id_root_id_pk" PRIMARY KEY("member_id","root_id")
 );
 --> statement-breakpoint
 CREATE TABLE "blobs" (
@@ -238,6 +333,31 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_members_id_fk" FOREIGN KEY (
 ALTER TABLE "posts" ADD CONSTRAINT "posts_answered_by_members_id_fk" FOREIGN KEY ("answered_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_replies" ADD CONSTRAINT "post_replies_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_replies" ADD CONSTRAINT "post_replies_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_activity" ADD CONSTRAINT "share_activity_root_id_drive_roots_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."drive_roots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_activity" ADD CONSTRAINT "share_activity_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_activity" ADD CONSTRAINT "share_activity_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_grants" ADD CONSTRAINT "drive_grants_root_id_drive_roots_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."drive_roots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_grants" ADD CONSTRAINT "drive_grants_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_grants" ADD CONSTRAINT "drive_grants_dept_id_departments_id_fk" FOREIGN KEY ("dept_id") REFERENCES "public"."departments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_items" ADD CONSTRAINT "drive_items_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_items" ADD CONSTRAINT "drive_items_root_id_drive_roots_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."drive_roots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_items" ADD CONSTRAINT "drive_items_parent_id_drive_items_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."drive_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_items" ADD CONSTRAINT "drive_items_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_items" ADD CONSTRAINT "drive_items_author_share_id_shares_id_fk" FOREIGN KEY ("author_share_id") REFERENCES "public"."shares"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_items" ADD CONSTRAINT "drive_items_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_items" ADD CONSTRAINT "drive_items_updated_by_members_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_items" ADD CONSTRAINT "drive_items_trashed_by_members_id_fk" FOREIGN KEY ("trashed_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_reads" ADD CONSTRAINT "share_reads_file_id_drive_items_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."drive_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_reads" ADD CONSTRAINT "share_reads_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_roots" ADD CONSTRAINT "drive_roots_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_roots" ADD CONSTRAINT "drive_roots_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_folder_id_drive_roots_id_fk" FOREIGN KEY ("folder_id") REFERENCES "public"."drive_roots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_partner_member_id_members_id_fk" FOREIGN KEY ("partner_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_invited_by_members_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shares" ADD CONSTRAINT "shares_mail_id_mails_id_fk" FOREIGN KEY ("mail_id") REFERENCES "public"."mails"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_visits" ADD CONSTRAINT "drive_visits_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drive_visits" ADD CONSTRAINT "drive_visits_root_id_drive_roots_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."drive_roots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +380,26 @@ CREATE INDEX "community_memberships_member_id_index" ON "community_memberships" 
 CREATE INDEX "community_memberships_community_id_created_at_id_index" ON "community_memberships" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_community_id_kind_created_at_id_index" ON "posts" USING btree ("community_id","kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "post_replies_post_id_created_at_id_index" ON "post_replies" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "share_activity_root_id_at_seq_index" ON "share_activity" USING btree ("root_id","at","seq");--> statement-breakpoint
+CREATE INDEX "share_activity_root_id_actor_id_at_seq_index" ON "share_activity" USING btree ("root_id","actor_id","at","seq");--> statement-breakpoint
+CREATE INDEX "share_activity_root_id_action_at_seq_index" ON "share_activity" USING btree ("root_id","action","at","seq");--> statement-breakpoint
+CREATE INDEX "share_activity_file_id_at_seq_index" ON "share_activity" USING btree ("file_id","at","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "drive_items_one_name_per_audience" ON "drive_items" USING btree ("parent_id","name_key",coalesce("share_id", "root_id")) WHERE "drive_items"."trashed_at" is null;--> statement-breakpoint
+CREATE INDEX "drive_items_by_name" ON "drive_items" USING btree ("parent_id","kind","name_key","id");--> statement-breakpoint
+CREATE INDEX "drive_items_by_date" ON "drive_items" USING btree ("parent_id","kind","updated_at","id");--> statement-breakpoint
+CREATE INDEX "drive_items_by_size" ON "drive_items" USING btree ("parent_id","kind","size","id");--> statement-breakpoint
+CREATE INDEX "drive_items_root_id_kind_updated_at_index" ON "drive_items" USING btree ("root_id","kind","updated_at");--> statement-breakpoint
+CREATE INDEX "drive_items_file_id_index" ON "drive_items" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "drive_items_lineage_index" ON "drive_items" USING gin ("lineage");--> statement-breakpoint
+CREATE INDEX "drive_items_author_share_id_index" ON "drive_items" USING btree ("author_share_id") WHERE "drive_items"."author_share_id" is not null;--> statement-breakpoint
+CREATE INDEX "drive_items_root_id_trashed_at_id_index" ON "drive_items" USING btree ("root_id","trashed_at","id") WHERE "drive_items"."trashed_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "drive_roots_one_file_room" ON "drive_roots" USING btree ("org_id") WHERE "drive_roots"."area" = 'fileroom';--> statement-breakpoint
+CREATE INDEX "drive_roots_org_id_created_at_id_index" ON "drive_roots" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "drive_roots_owner_id_index" ON "drive_roots" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "shares_partner_email_created_at_id_index" ON "shares" USING btree ("partner_email","created_at","id");--> statement-breakpoint
+CREATE INDEX "shares_org_id_created_at_id_index" ON "shares" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "shares_partner_member_id_index" ON "shares" USING btree ("partner_member_id");--> statement-breakpoint
+CREATE INDEX "shares_expires_at_index" ON "shares" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blobs_sha256_index" ON "blobs" USING btree ("sha256");--> statement-breakpoint
 CREATE INDEX "blobs_released_at_index" ON "blobs" USING btree ("released_at") WHERE "blobs"."released_at" is not null;--> statement-breakpoint
 CREATE INDEX "file_versions_blob_id_index" ON "file_versions" USING btree ("blob_id");--> statement-breakpoint
