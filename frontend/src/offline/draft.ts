@@ -1,0 +1,43 @@
+import type { Endpoint, InputOf } from '@pabal/contract/core/endpoint';
+import type { LocalFile } from '@/src/files/local-file';
+import { newId } from '@/src/utils/new-id';
+
+/** An attachment whose bytes are in the device's lasting storage. */
+export type KeptFile = Pick<LocalFile, 'name' | 'size' | 'mime' | 'original'> & { id: string };
+
+/** One request of a queued draft. It is plain data, so it can be sent after a restart. */
+export interface QueuedCall {
+  endpoint: Pick<Endpoint, 'method' | 'path'>;
+  input: { attachmentIds?: string[] };
+  idempotencyKey: string;
+  /** Still to be uploaded and added to the input's `attachmentIds`. */
+  files: KeptFile[];
+  /** Fields of the input that come from the answer to the call before it. */
+  fromAnswer: string[];
+}
+
+export const queuedCall = <E extends Endpoint, Carried extends keyof InputOf<E> & string = never>(
+  { method, path }: E,
+  input: Omit<InputOf<E>, NoInfer<Carried>>,
+  { files = [], fromAnswer = [] }: { files?: KeptFile[]; fromAnswer?: Carried[] } = {},
+): QueuedCall => ({ endpoint: { method, path }, input, idempotencyKey: newId(), files, fromAnswer });
+
+/** Where one form keeps its draft. */
+export interface DraftSlot {
+  authorId: string;
+  kind: string;
+  id: string;
+}
+
+export interface Draft<Values = object> extends DraftSlot {
+  values: Values & { files?: KeptFile[] };
+  savedAt: string;
+  /** What is left to send. While there is any, the draft is queued. */
+  calls: QueuedCall[];
+  /** A call has left the device, so the server may have it although no answer came. */
+  wasTried?: boolean;
+  /** Why it came back from the queue. */
+  reason?: string;
+}
+
+export const isQueued = (draft: Draft) => draft.calls.length > 0;
