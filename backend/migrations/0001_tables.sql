@@ -1,3 +1,6 @@
+CREATE TYPE "public"."approval_form_type" AS ENUM('expense', 'leave', 'general');--> statement-breakpoint
+CREATE TYPE "public"."approval_state" AS ENUM('draft', 'pending', 'approved', 'rejected', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."approval_step_state" AS ENUM('waiting', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."community_membership_state" AS ENUM('invited', 'active');--> statement-breakpoint
 CREATE TYPE "public"."post_kind" AS ENUM('board', 'advice');--> statement-breakpoint
 CREATE TYPE "public"."mail_state" AS ENUM('queued', 'accepted', 'refused');--> statement-breakpoint
@@ -12,6 +15,35 @@ CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'removed');-->
 CREATE TYPE "public"."org_kind" AS ENUM('company', 'association', 'union', 'consultancy');--> statement-breakpoint
 CREATE TYPE "public"."project_status" AS ENUM('active', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."work_log_state" AS ENUM('draft', 'submitted', 'approved', 'rejected');--> statement-breakpoint
+CREATE TABLE "approval_steps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"doc_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"approver_id" uuid NOT NULL,
+	"state" "approval_step_state" DEFAULT 'waiting' NOT NULL,
+	"comment" text,
+	"turn_since" timestamp (3) with time zone,
+	"acted_at" timestamp (3) with time zone,
+	CONSTRAINT "approval_steps_docId_order_unique" UNIQUE("doc_id","order"),
+	CONSTRAINT "approval_steps_acted_unless_waiting" CHECK (("approval_steps"."state" = 'waiting') = ("approval_steps"."acted_at" is null)),
+	CONSTRAINT "approval_steps_rejection_has_reason" CHECK ("approval_steps"."state" <> 'rejected' or "approval_steps"."comment" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "approvals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"form_type" "approval_form_type" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"state" "approval_state" DEFAULT 'draft' NOT NULL,
+	"current_step" integer DEFAULT 1 NOT NULL,
+	"step_count" integer NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "approvals_submitted_unless_draft" CHECK (("approvals"."state" = 'draft') = ("approvals"."submitted_at" is null))
+);
+--> statement-breakpoint
 CREATE TABLE "refresh_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"sign_in_id" uuid NOT NULL,
@@ -221,6 +253,46 @@ CREATE TABLE "storage_usage" (
 	"bytes" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "message_receipts" (
+	"message_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	CONSTRAINT "message_receipts_message_id_recipient_id_pk" PRIMARY KEY("message_id","recipient_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"body" text NOT NULL,
+	"reply_to_id" uuid,
+	"has_attachments" boolean DEFAULT false NOT NULL,
+	"first_recipient_id" uuid NOT NULL,
+	"read" integer DEFAULT 0 NOT NULL,
+	"total" integer NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_read_within_total" CHECK ("messages"."read" between 0 and "messages"."total")
+);
+--> statement-breakpoint
+CREATE TABLE "notice_receipts" (
+	"notice_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notice_receipts_notice_id_recipient_id_pk" PRIMARY KEY("notice_id","recipient_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"pinned" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -322,6 +394,10 @@ CREATE TABLE "work_logs" (
 	CONSTRAINT "work_logs_sent_has_approver" CHECK ("work_logs"."state" = 'draft' or "work_logs"."approver_id" is not null)
 );
 --> statement-breakpoint
+ALTER TABLE "approval_steps" ADD CONSTRAINT "approval_steps_doc_id_approvals_id_fk" FOREIGN KEY ("doc_id") REFERENCES "public"."approvals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_steps" ADD CONSTRAINT "approval_steps_approver_id_members_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_requester_id_members_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "communities" ADD CONSTRAINT "communities_host_org_id_orgs_id_fk" FOREIGN KEY ("host_org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -362,6 +438,15 @@ ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" F
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_receipts" ADD CONSTRAINT "message_receipts_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_receipts" ADD CONSTRAINT "message_receipts_recipient_id_members_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_reply_to_id_messages_id_fk" FOREIGN KEY ("reply_to_id") REFERENCES "public"."messages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_first_recipient_id_members_id_fk" FOREIGN KEY ("first_recipient_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_receipts" ADD CONSTRAINT "notice_receipts_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_receipts" ADD CONSTRAINT "notice_receipts_recipient_id_members_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -374,6 +459,10 @@ ALTER TABLE "work_log_entries" ADD CONSTRAINT "work_log_entries_follow_log" FORE
 ALTER TABLE "work_logs" ADD CONSTRAINT "work_logs_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_logs" ADD CONSTRAINT "work_logs_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_logs" ADD CONSTRAINT "work_logs_approver_id_members_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "approval_steps_turns" ON "approval_steps" USING btree ("approver_id","turn_since","doc_id") WHERE "approval_steps"."turn_since" is not null;--> statement-breakpoint
+CREATE INDEX "approval_steps_approver_id_acted_at_doc_id_index" ON "approval_steps" USING btree ("approver_id","acted_at","doc_id");--> statement-breakpoint
+CREATE INDEX "approvals_requester_id_updated_at_id_index" ON "approvals" USING btree ("requester_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "approvals_ended" ON "approvals" USING btree ("requester_id","updated_at","id") WHERE "approvals"."state" in ('approved', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE INDEX "refresh_tokens_sign_in_id_index" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "community_memberships_member_id_index" ON "community_memberships" USING btree ("member_id");--> statement-breakpoint
@@ -405,6 +494,12 @@ CREATE INDEX "blobs_released_at_index" ON "blobs" USING btree ("released_at") WH
 CREATE INDEX "file_versions_blob_id_index" ON "file_versions" USING btree ("blob_id");--> statement-breakpoint
 CREATE INDEX "files_owner_kind_owner_id_index" ON "files" USING btree ("owner_kind","owner_id");--> statement-breakpoint
 CREATE INDEX "files_blob_id_index" ON "files" USING btree ("blob_id");--> statement-breakpoint
+CREATE INDEX "message_receipts_inbox" ON "message_receipts" USING btree ("recipient_id","sent_at","message_id");--> statement-breakpoint
+CREATE INDEX "message_receipts_unread" ON "message_receipts" USING btree ("recipient_id") WHERE "message_receipts"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_sender_id_sent_at_id_index" ON "messages" USING btree ("sender_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "notice_receipts_recipient_id_index" ON "notice_receipts" USING btree ("recipient_id");--> statement-breakpoint
+CREATE INDEX "notices_org_id_pinned_created_at_id_index" ON "notices" USING btree ("org_id","pinned","created_at","id");--> statement-breakpoint
+CREATE INDEX "notices_org_id_created_at_id_index" ON "notices" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_member_id_created_at_id_index" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "departments_org_id_index" ON "departments" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_external_per_user" ON "members" USING btree ("user_id") WHERE "members"."org_id" is null;--> statement-breakpoint

@@ -10,5 +10,11 @@ CREATE TRIGGER file_versions_are_immutable BEFORE UPDATE ON file_versions
 CREATE TRIGGER archived_files_are_permanent BEFORE UPDATE OR DELETE ON files
   FOR EACH ROW WHEN (OLD.owner_kind IN ('document', 'transfer')) EXECUTE FUNCTION refuse_change();
 --> statement-breakpoint
+CREATE TRIGGER ended_approvals_are_permanent BEFORE UPDATE OR DELETE ON approvals
+  FOR EACH ROW WHEN (OLD.state IN ('approved', 'rejected', 'withdrawn')) EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER approval_decisions_are_permanent BEFORE UPDATE OR DELETE ON approval_steps
+  FOR EACH ROW WHEN (OLD.state <> 'waiting') EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
 CREATE TRIGGER share_activity_is_append_only BEFORE UPDATE OR DELETE ON share_activity
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
