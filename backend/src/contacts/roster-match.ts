@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { addressFields, type ContactDetails, type RosterOutcome } from '@pabal/contract/contacts';
+import groupBy from 'lodash/groupBy.js';
+import type { RosterRow } from './roster';
+
+type Known = ContactDetails & { id: string };
+export type MatchedRow = RosterRow & { id: string; outcome: RosterOutcome };
+
+const namesOf = ({ company, person }: ContactDetails) =>
+  `${company}\n${person}`.replace(/ /g, '').toLowerCase();
+
+const addsNothing = (row: ContactDetails, contact: ContactDetails) =>
+  addressFields.every((field) => !row[field] || row[field] === contact[field]);
+
+const sharesAddress = (row: ContactDetails, contact: ContactDetails) =>
+  addressFields.some((field) => row[field] && row[field] === contact[field]);
+
+/**
+ * Gives each row the id of the contact that it is, or will be. A row with a contact's names and one of its
+ * addresses updates that contact, unless another row of the roster stands for it. An empty cell erases nothing.
+ */
+export function matchRows(rows: RosterRow[], book: Known[]) {
+  const byNames = groupBy(book, namesOf);
+  const unchanged = rows.map((row) => byNames[namesOf(row)]?.find((contact) => addsNothing(row, contact)));
+  const spokenFor = new Set(unchanged);
+  const earlier = new Map<string, MatchedRow[]>();
+
+  function match(row: RosterRow, same?: Known): MatchedRow {
+    const twin = earlier.get(namesOf(row))?.find((other) => addsNothing(row, other));
+    if (twin) return { ...row, id: twin.id, outcome: 'repeated' };
+    if (same) return { ...row, id: same.id, outcome: 'known' };
+
+    const older = byNames[namesOf(row)]?.find(
+      (contact) => !spokenFor.has(contact) && sharesAddress(row, contact),
+    );
+    if (!older) return { ...row, id: randomUUID(), outcome: 'new' };
+    spokenFor.add(older);
+    const addresses = Object.fromEntries(addressFields.map((field) => [field, row[field] || older[field]]));
+    return { ...row, ...addresses, id: older.id, outcome: 'changed' };
+  }
+
+  return rows.map((row, index) => {
+    const matched = match(row, unchanged[index]);
+    earlier.set(namesOf(row), [...(earlier.get(namesOf(row)) ?? []), matched]);
+    return matched;
+  });
+}

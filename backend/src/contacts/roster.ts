@@ -1,0 +1,69 @@
+import {
+  contactErrors,
+  MAX_ROSTER_ROWS,
+  rosterColumn,
+  rosterEntry,
+  type RosterColumn,
+  type RosterEntry,
+  type RosterReport,
+} from '@pabal/contract/contacts';
+import { cleanText } from '@pabal/contract/core/fields';
+import { issuesIn } from '@pabal/contract/core/issues';
+import type { Language } from '@pabal/contract/core/language';
+import isEqual from 'lodash/isEqual.js';
+import { Refusal, refuseUnless } from '../core/refusal';
+import { findHeader } from './roster-header';
+
+export type RosterRow = RosterEntry & { line: number };
+
+/** What people write in a cell to say that there is nothing. */
+const NOTHING = /^([-–—.]+|없음|n\/a)$/i;
+
+function tidy(cell = '') {
+  const value = cleanText(cell.replace(/\p{Cf}/gu, '').replace(/\s+/g, ' '));
+  return NOTHING.test(value) ? '' : value;
+}
+
+function firstTable(grids: Iterable<string[][]>) {
+  for (const grid of grids) {
+    const header = findHeader(grid);
+    if (header) return { grid, header };
+  }
+  throw new Refusal(contactErrors.rosterHasNoHeader);
+}
+
+/** Reads the first grid that has a header. Lines are numbered as the spreadsheet numbers its rows. */
+export function readRoster(grids: Iterable<string[][]>, language: Language) {
+  const { grid, header } = firstTable(grids);
+  const valuesOf = (cells: string[]) =>
+    Object.fromEntries(
+      rosterColumn.options.map((column) => [column, tidy(cells[header.columns.get(column) ?? -1])]),
+    ) as Record<RosterColumn, string>;
+  const headings = valuesOf(header.cells);
+
+  const rows: RosterRow[] = [];
+  const badRows: RosterReport['badRows'] = [];
+  for (const [index, cells] of grid.entries()) {
+    if (index <= header.index || !cells.some(Boolean)) continue;
+    const values = valuesOf(cells);
+    // A roster made for printing repeats its header on each page.
+    if (!Object.values(values).some(Boolean) || isEqual(values, headings)) continue;
+    refuseUnless(rows.length + badRows.length < MAX_ROSTER_ROWS, contactErrors.rosterTooLarge);
+
+    const line = index + 1;
+    const groups = values.groups.split(/[,;]/).map(tidy).filter(Boolean);
+    const { data, error } = rosterEntry.safeParse({ ...values, groups }, issuesIn(language));
+    if (data) rows.push({ ...data, line });
+    else {
+      const faults = error.issues.map(({ path, message }) => {
+        const column = rosterColumn.parse(path[0]);
+        return { column, value: values[column], message };
+      });
+      badRows.push({ line, name: values.company || values.person, faults });
+    }
+  }
+
+  const read = [...header.columns.values()];
+  const unreadColumns = header.cells.map(tidy).filter((name, index) => name && !read.includes(index));
+  return { rows, badRows, unreadColumns };
+}

@@ -1,0 +1,75 @@
+import { contactsApi } from '@pabal/contract/contacts';
+import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
+import { router } from 'expo-router';
+import { useApi, useList } from '@/src/api/queries';
+import { Button } from '@/src/components/button';
+import { Capsule } from '@/src/components/capsule';
+import { FeaturedCard } from '@/src/components/card';
+import { Facts } from '@/src/components/facts';
+import { confirm } from '@/src/components/overlays/prompts';
+import { DetailScreen } from '@/src/components/screens/screen';
+import { goBack } from '@/src/components/screens/screen-head';
+import { useAction } from '@/src/hooks/use-action';
+import { useIsWide } from '@/src/hooks/use-is-wide';
+import { useCommon } from '@/src/i18n/common';
+import { useStrings } from './strings';
+
+export function ContactDetail({ id }: { id: string }) {
+  const t = useStrings();
+  const common = useCommon();
+  const isWide = useIsWide();
+  const query = useApi(contactsApi.read, { id });
+  const groups = useList(contactsApi.groups, {}).items ?? [];
+  const remove = useAction(contactsApi.remove, {
+    success: t('deleted'),
+    onDone: () => (isWide ? router.replace('/contacts') : goBack('/contacts')),
+  });
+
+  async function askToRemove(name: string) {
+    const question = { title: t('deleteContact', { name }), text: t('deleteContactText') };
+    if (await confirm({ ...question, action: common('delete'), danger: true })) remove.run({ id });
+  }
+
+  return (
+    <DetailScreen title={t('contact')} back="/contacts" query={query}>
+      {(contact) => (
+        <>
+          <FeaturedCard
+            headline={contact.name}
+            capsules={
+              contact.groupIds.length > 0 &&
+              groups
+                .filter((group) => contact.groupIds.includes(group.id))
+                .map((group) => <Capsule key={group.id} tone="blue" label={group.name} />)
+            }
+          />
+          <Facts
+            facts={[
+              [t('person'), contact.company && contact.person],
+              [t('email'), contact.email],
+              [t('mobile'), formatPhoneNumber(contact.mobile)],
+              [t('fax'), formatPhoneNumber(contact.fax)],
+              [t('orgCode'), contact.orgCode],
+            ]}
+          />
+          {contact.actions.includes('edit') && (
+            <Button
+              icon="create-outline"
+              label={common('edit')}
+              onPress={() => router.push(`/contacts/edit/${id}`)}
+            />
+          )}
+          {contact.actions.includes('delete') && (
+            <Button
+              kind="outline"
+              tone="red"
+              label={common('delete')}
+              busy={remove.isPending}
+              onPress={() => askToRemove(contact.name)}
+            />
+          )}
+        </>
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { contactInput, contactsApi, type Contact } from '@pabal/contract/contacts';
+import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
+import { call } from '@/src/api/client';
+import { useApi, useList } from '@/src/api/queries';
+import { Card } from '@/src/components/card';
+import { MultiPickerField, TextField } from '@/src/components/inputs/fields';
+import { keypads } from '@/src/components/inputs/text-box';
+import { FormLoader, FormScreen } from '@/src/components/screens/form-screen';
+import { goBack } from '@/src/components/screens/screen-head';
+import { useSchemaForm } from '@/src/hooks/use-form';
+import { useUrlState } from '@/src/hooks/use-url-state';
+import { useCommon } from '@/src/i18n/common';
+import { useStrings } from './strings';
+
+const blank = { company: '', person: '', email: '', mobile: '', fax: '', orgCode: '', groupIds: [] };
+
+function ContactForm({ contact }: { contact?: Contact }) {
+  const t = useStrings();
+  const common = useCommon();
+  const groups =
+    useList(contactsApi.groups, {}).items?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+  const form = useSchemaForm(
+    contactInput,
+    (values, idempotencyKey) =>
+      contact
+        ? call(contactsApi.replace, { ...values, id: contact.id })
+        : call(contactsApi.create, values, { idempotencyKey }),
+    {
+      defaultValues: contact
+        ? { ...contact, mobile: formatPhoneNumber(contact.mobile), fax: formatPhoneNumber(contact.fax) }
+        : blank,
+      success: common('saved'),
+      onDone: () => goBack('/contacts'),
+    },
+  );
+
+  return (
+    <FormScreen title={t(contact ? 'editContact' : 'newContact')} back="/contacts" form={form}>
+      <Card>
+        <TextField form={form} name="company" label={t('company')} />
+        <TextField form={form} name="person" label={t('person')} />
+        <TextField form={form} name="email" label={t('email')} {...keypads.email} />
+        <TextField form={form} name="mobile" label={t('mobile')} {...keypads.phone} />
+        <TextField form={form} name="fax" label={t('fax')} {...keypads.phone} />
+        <TextField
+          form={form}
+          name="orgCode"
+          label={t('orgCode')}
+          hint={t('orgCodeHint')}
+          {...keypads.verbatim}
+        />
+        {groups.length > 0 && (
+          <MultiPickerField form={form} name="groupIds" label={t('groups')} options={groups} />
+        )}
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function NewContactScreen() {
+  return <ContactForm />;
+}
+
+export function EditContactScreen() {
+  const t = useStrings();
+  const [id] = useUrlState('id');
+  return (
+    <FormLoader title={t('editContact')} back="/contacts" query={useApi(contactsApi.read, { id })}>
+      {(contact) => <ContactForm contact={contact} />}
+    </FormLoader>
+  );
+}

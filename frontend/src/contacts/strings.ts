@@ -1,0 +1,76 @@
+import { defineStrings } from '@/src/i18n';
+
+export const { useStrings } = defineStrings('contacts', {
+  contacts: { en: 'Contacts', ko: '주소록' },
+  contact: { en: 'Contact', ko: '연락처' },
+  contactCount: { en: '{{count}} contacts', enOne: '1 contact', ko: '연락처 {{count}}개' },
+  search: { en: 'Search names, addresses and numbers', ko: '이름, 이메일, 번호 검색' },
+  empty: { en: 'No contacts yet', ko: '저장된 연락처가 없습니다' },
+  emptyHint: {
+    en: 'Documents, faxes and text messages all go out from this address book.',
+    ko: '주소록은 문서 발송, 팩스, 문자에서 함께 씁니다.',
+  },
+  newContact: { en: 'New contact', ko: '연락처 추가' },
+  editContact: { en: 'Edit contact', ko: '연락처 수정' },
+  deleteContact: { en: 'Delete {{name}}?', ko: '‘{{name}}’ 연락처를 삭제할까요?' },
+  deleteContactText: {
+    en: 'It leaves the address book for the whole company. What was sent stays on record.',
+    ko: '회사 전체 주소록에서 사라집니다. 발송 기록은 그대로 남습니다.',
+  },
+  deleted: { en: 'Deleted', ko: '삭제했습니다' },
+
+  company: { en: 'Company', ko: '회사명' },
+  person: { en: 'Person', ko: '담당자' },
+  email: { en: 'E-mail', ko: '이메일' },
+  mobile: { en: 'Mobile', ko: '휴대폰' },
+  fax: { en: 'Fax', ko: '팩스' },
+  orgCode: { en: 'Organization code', ko: '조직 코드' },
+  orgCodeHint: {
+    en: 'If they use Pabal, documents go to their Inbox instead of the e-mail address.',
+    ko: '파발을 쓰는 곳이면 문서가 이메일 대신 그 조직의 수신함으로 갑니다.',
+  },
+  usesPabal: { en: 'Uses Pabal', ko: '파발 사용' },
+
+  groups: { en: 'Groups', ko: '그룹' },
+  manageGroups: { en: 'Manage groups', ko: '그룹 관리' },
+  noGroups: { en: 'No groups yet', ko: '그룹이 없습니다' },
+  noGroupsHint: {
+    en: 'A group lets you send to all its contacts at once.',
+    ko: '그룹을 만들면 여러 곳에 한 번에 보낼 수 있습니다.',
+  },
+  newGroup: { en: 'New group', ko: '그룹 만들기' },
+  groupName: { en: 'Group name', ko: '그룹 이름' },
+  rename: { en: 'Rename', ko: '이름 바꾸기' },
+  chooseContacts: { en: 'Choose contacts', ko: '연락처 선택' },
+  deleteGroup: { en: 'Delete the group {{name}}?', ko: '‘{{name}}’ 그룹을 삭제할까요?' },
+  deleteGroupText: {
+    en: 'Its contacts stay in the address book.',
+    ko: '그룹에 속한 연락처는 그대로 남습니다.',
+  },
+
+  importRoster: { en: 'Import a roster', ko: '명단 가져오기' },
+  rosterFile: { en: 'XLSX or CSV file', ko: 'XLSX 또는 CSV 파일' },
+  pastedRows: { en: 'Or paste from a spreadsheet', ko: '또는 엑셀에서 복사해 붙여넣기' },
+  pasteExample: {
+    en: 'Company, Person, E-mail, Mobile\nHanul Trading, Kim Minsu, kim@hanul.example, 010-2345-6789',
+    ko: '회사명, 담당자, 이메일, 휴대폰\n한울무역, 김민수, kim@hanul.example, 010-2345-6789',
+  },
+  rosterHint: {
+    en: 'Include the header row. Company, Person, E-mail, Mobile, Fax, Organization code and Group are read, in Korean or English, up to 2,000 rows.',
+    ko: '제목 행을 함께 넣어 주세요. 회사명, 담당자, 이메일, 휴대폰, 팩스, 조직 코드, 그룹 열을 2,000행까지 읽습니다.',
+  },
+  importGroup: { en: 'Put them in a group (optional)', ko: '넣을 그룹 (선택)' },
+  importGroupHint: { en: 'A new name makes a new group.', ko: '없는 이름을 입력하면 새 그룹을 만듭니다.' },
+  preview: { en: 'Preview', ko: '미리 보기' },
+  importCount: { en: 'Import {{count}} contacts', enOne: 'Import 1 contact', ko: '{{count}}개 가져오기' },
+  imported: { en: 'The roster was imported', ko: '명단을 가져왔습니다' },
+  line: { en: 'Row {{line}}', ko: '{{line}}행' },
+  new: { en: 'New', ko: '신규' },
+  changed: { en: 'Updated', ko: '변경' },
+  known: { en: 'Already saved', ko: '기존' },
+  repeated: { en: 'Repeated', ko: '중복' },
+  badRows: { en: 'Bad rows', ko: '오류' },
+  badRowsTitle: { en: 'Rows that will be skipped', ko: '가져오지 않는 행' },
+  goodRowsTitle: { en: 'Rows to import', ko: '가져올 행' },
+  unreadColumns: { en: 'Columns not read: {{names}}', ko: '읽지 않은 열: {{names}}' },
+});
