@@ -100,6 +100,34 @@ CREATE TABLE "post_replies" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contact_groupings" (
+	"group_id" uuid NOT NULL,
+	"contact_id" uuid NOT NULL,
+	CONSTRAINT "contact_groupings_group_id_contact_id_pk" PRIMARY KEY("group_id","contact_id")
+);
+--> statement-breakpoint
+CREATE TABLE "contact_groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	CONSTRAINT "contact_groups_one_per_name" UNIQUE("org_id","name")
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"company" text NOT NULL,
+	"person" text NOT NULL,
+	"name" text GENERATED ALWAYS AS (coalesce(nullif(company, ''), person)) STORED NOT NULL,
+	"email" text NOT NULL,
+	"mobile" text NOT NULL,
+	"fax" text NOT NULL,
+	"org_code" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"member_id" uuid NOT NULL,
 	"endpoint" text NOT NULL,
@@ -409,6 +437,12 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_members_id_fk" FOREIGN KEY (
 ALTER TABLE "posts" ADD CONSTRAINT "posts_answered_by_members_id_fk" FOREIGN KEY ("answered_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_replies" ADD CONSTRAINT "post_replies_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "post_replies" ADD CONSTRAINT "post_replies_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_groupings" ADD CONSTRAINT "contact_groupings_group_id_contact_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."contact_groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_groupings" ADD CONSTRAINT "contact_groupings_contact_id_contacts_id_fk" FOREIGN KEY ("contact_id") REFERENCES "public"."contacts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_groups" ADD CONSTRAINT "contact_groups_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_groups" ADD CONSTRAINT "contact_groups_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_activity" ADD CONSTRAINT "share_activity_root_id_drive_roots_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."drive_roots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_activity" ADD CONSTRAINT "share_activity_share_id_shares_id_fk" FOREIGN KEY ("share_id") REFERENCES "public"."shares"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_activity" ADD CONSTRAINT "share_activity_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -469,6 +503,8 @@ CREATE INDEX "community_memberships_member_id_index" ON "community_memberships" 
 CREATE INDEX "community_memberships_community_id_created_at_id_index" ON "community_memberships" USING btree ("community_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "posts_community_id_kind_created_at_id_index" ON "posts" USING btree ("community_id","kind","created_at","id");--> statement-breakpoint
 CREATE INDEX "post_replies_post_id_created_at_id_index" ON "post_replies" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "contact_groupings_contact_id_index" ON "contact_groupings" USING btree ("contact_id");--> statement-breakpoint
+CREATE INDEX "contacts_org_id_name_id_index" ON "contacts" USING btree ("org_id","name","id");--> statement-breakpoint
 CREATE INDEX "share_activity_root_id_at_seq_index" ON "share_activity" USING btree ("root_id","at","seq");--> statement-breakpoint
 CREATE INDEX "share_activity_root_id_actor_id_at_seq_index" ON "share_activity" USING btree ("root_id","actor_id","at","seq");--> statement-breakpoint
 CREATE INDEX "share_activity_root_id_action_at_seq_index" ON "share_activity" USING btree ("root_id","action","at","seq");--> statement-breakpoint
