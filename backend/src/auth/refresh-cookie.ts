@@ -1,9 +1,9 @@
 import type { CookieOptions } from 'express';
 import type { Context } from '../core/context';
 import type { Http } from '../core/http/route';
+import { IDLE_LIMIT_MS } from './sign-ins';
 
 export const REFRESH_COOKIE = 'pabal_refresh';
-const COOKIE_LIFE_MS = 60 * 24 * 60 * 60 * 1000;
 
 const cookieOptions = (ctx: Context): CookieOptions => ({
   httpOnly: true,
@@ -28,6 +28,6 @@ export function deliverSession<Session extends { refreshToken: string }>(
   useCookie: boolean,
 ) {
   if (!useCookie) return session;
-  res.cookie(REFRESH_COOKIE, session.refreshToken, { ...cookieOptions(ctx), maxAge: COOKIE_LIFE_MS });
+  res.cookie(REFRESH_COOKIE, session.refreshToken, { ...cookieOptions(ctx), maxAge: IDLE_LIMIT_MS });
   return { ...session, refreshToken: undefined };
 }

@@ -1,5 +1,6 @@
 import { errors } from '@pabal/contract/core/errors';
-import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
 import { issueAccessToken } from '../core/http/authenticate';
@@ -9,7 +10,7 @@ import { randomToken } from '../core/tokens';
 import { members, orgs } from '../orgs/tables';
 import { refreshTokens, signIns } from './tables';
 
-const IDLE_LIMIT_MS = 60 * 24 * 60 * 60 * 1000;
+export const IDLE_LIMIT_MS = 60 * 24 * 60 * 60 * 1000;
 // Tabs that refresh together present the same token; a thief presents it later.
 const REUSE_GRACE_MS = 30_000;
 
@@ -54,15 +55,27 @@ export function startSignIn(ctx: Context, userId: string, memberId?: string) {
   });
 }
 
-export function endSignIns(ctx: Context, which: SQL) {
+/** Keeps the caller's sign-in if it is this user's, so that one sign-out still ends every tab. */
+export const continueSignIn = (ctx: Context, actor: Actor | undefined, userId: string, memberId?: string) =>
+  actor?.userId === userId
+    ? issueSession(ctx, { id: actor.signInId, userId }, memberId ?? actor.memberId)
+    : startSignIn(ctx, userId, memberId);
+
+export function endSignIns(ctx: Context, ...which: [SQL, SQL?]) {
   return transaction(ctx, async (ctx) => {
-    const ended = await ctx.db.delete(signIns).where(which).returning();
+    const ended = await ctx.db
+      .delete(signIns)
+      .where(and(...which))
+      .returning();
     await closeSockets(
       ctx,
       ended.map((signIn) => signIn.id),
     );
   });
 }
+
+export const endOtherSignIns = (ctx: Context, actor: Actor | undefined, userId: string) =>
+  endSignIns(ctx, eq(signIns.userId, userId), actor && ne(signIns.id, actor.signInId));
 
 const holding = (ctx: Context, refreshToken: string) =>
   inArray(

@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../core/db/columns';
 import { users } from '../orgs/tables';
 
@@ -26,3 +26,11 @@ export const refreshTokens = pgTable(
   },
   (table) => [index().on(table.signInId)],
 );
+
+/** The one six-digit code that an address holds. */
+export const mailedCodes = pgTable('mailed_codes', {
+  email: text().primaryKey(),
+  hash: text().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});

@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { idArray } from '../core/db/columns';
 import { publish } from '../core/realtime/publish';
-import { notifications } from './tables';
+import { mutedKinds, notifications } from './tables';
 
 export interface NewNotification {
   /** Member ids. */
@@ -23,8 +23,10 @@ export async function notify(ctx: Context, { to, kind, text, subjectId, link, on
   if (to.length === 0) return;
   const { rows } = await ctx.db.execute<{ member_id: string }>(sql`
     insert into ${notifications} (member_id, kind, text, link, once_key, created_at)
-    select member_id, ${kind}, ${JSON.stringify(text)}, ${link}, ${onceKey ?? null}, ${ctx.clock.now()}
-    from unnest(${idArray([...new Set(to)])}) member_id
+    select recipient, ${kind}, ${JSON.stringify(text)}, ${link}, ${onceKey ?? null}, ${ctx.clock.now()}
+    from unnest(${idArray([...new Set(to)])}) recipient
+    where not exists (
+      select from ${mutedKinds} where ${mutedKinds.memberId} = recipient and ${mutedKinds.kind} = ${kind})
     on conflict do nothing
     returning member_id`);
   await publish(ctx, { event: 'notification.new', id: subjectId, to: rows.map((row) => row.member_id) });

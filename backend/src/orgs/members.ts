@@ -1,7 +1,11 @@
 import type { Role } from '@pabal/contract/core/roles';
+import { orgErrors } from '@pabal/contract/orgs';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
+import type { Announcement } from '../core/realtime/publish';
+import { refuseUnless } from '../core/refusal';
+import { isActiveIn } from './people';
 import { members, orgs } from './tables';
 import { localPartOf } from './users';
 
@@ -19,6 +23,20 @@ interface NewMember {
 /** Makes changes to one organization's members and departments take turns. */
 export const lockOrg = (ctx: Context, orgId: string) =>
   ctx.db.select({ id: orgs.id }).from(orgs).where(eq(orgs.id, orgId)).for('no key update');
+
+/** Tells an organization's screens that a member or a department changed. */
+export const staffChanged = (orgId: string, id: string): Announcement => ({
+  event: 'member.updated',
+  id,
+  to: [orgId],
+});
+
+/** Call it in the transaction that demotes or removes the member. It takes the organization's lock. */
+export async function requireAnotherAdmin(ctx: Context, orgId: string, memberId: string) {
+  await lockOrg(ctx, orgId);
+  const others = and(isActiveIn(orgId), eq(members.role, 'admin'), ne(members.id, memberId));
+  refuseUnless(await ctx.db.$count(members, others), orgErrors.lastAdmin);
+}
 
 async function freeLoginId(ctx: Context, orgId: string, wanted: string) {
   const rows = await ctx.db

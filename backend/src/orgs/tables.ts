@@ -15,6 +15,7 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from '../core/db/columns';
+import { mails } from '../core/tables';
 
 export const language = pgEnum('language', languages);
 export const orgKind = pgEnum('org_kind', orgKinds);
@@ -91,8 +92,19 @@ export const members = pgTable(
       .on(table.orgId, table.loginId)
       .where(sql`${table.status} <> 'removed'`),
     index().on(table.userId),
+    index().on(table.deptId),
     index().on(table.orgId, table.name, table.id),
   ],
 );
 
 export const memberRef = () => uuid().references(() => members.id);
+
+/** The code that an invited member was last mailed. */
+export const memberInvites = pgTable('member_invites', {
+  memberId: memberRef().primaryKey(),
+  hash: text().notNull().unique(),
+  mailId: uuid()
+    .notNull()
+    .references(() => mails.id),
+  expiresAt: instant().notNull(),
+});
