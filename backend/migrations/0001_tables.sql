@@ -44,6 +44,13 @@ CREATE TABLE "approvals" (
 	CONSTRAINT "approvals_submitted_unless_draft" CHECK (("approvals"."state" = 'draft') = ("approvals"."submitted_at" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "refresh_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"sign_in_id" uuid NOT NULL,
@@ -321,6 +328,21 @@ CREATE TABLE "notices" (
 	"edited_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"sign_in_id" uuid NOT NULL,
+	"push_token" text NOT NULL,
+	"platform" text NOT NULL,
+	CONSTRAINT "devices_pushToken_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "muted_kinds" (
+	"member_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	CONSTRAINT "muted_kinds_member_id_kind_pk" PRIMARY KEY("member_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -339,6 +361,14 @@ CREATE TABLE "departments" (
 	"name" text NOT NULL,
 	"parent_id" uuid,
 	"lineage" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "member_invites" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"hash" text NOT NULL,
+	"mail_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "member_invites_hash_unique" UNIQUE("hash")
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -481,9 +511,14 @@ ALTER TABLE "notice_receipts" ADD CONSTRAINT "notice_receipts_notice_id_notices_
 ALTER TABLE "notice_receipts" ADD CONSTRAINT "notice_receipts_recipient_id_members_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "muted_kinds" ADD CONSTRAINT "muted_kinds_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "departments" ADD CONSTRAINT "departments_parent_id_departments_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_invites" ADD CONSTRAINT "member_invites_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_invites" ADD CONSTRAINT "member_invites_mail_id_mails_id_fk" FOREIGN KEY ("mail_id") REFERENCES "public"."mails"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_dept_id_departments_id_fk" FOREIGN KEY ("dept_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -536,12 +571,15 @@ CREATE INDEX "messages_sender_id_sent_at_id_index" ON "messages" USING btree ("s
 CREATE INDEX "notice_receipts_recipient_id_index" ON "notice_receipts" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "notices_org_id_pinned_created_at_id_index" ON "notices" USING btree ("org_id","pinned","created_at","id");--> statement-breakpoint
 CREATE INDEX "notices_org_id_created_at_id_index" ON "notices" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "devices_sign_in_id_index" ON "devices" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "notifications_member_id_created_at_id_index" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("member_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "departments_org_id_index" ON "departments" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_external_per_user" ON "members" USING btree ("user_id") WHERE "members"."org_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_per_address" ON "members" USING btree ("org_id","email") WHERE "members"."status" <> 'removed';--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_per_login_id" ON "members" USING btree ("org_id","login_id") WHERE "members"."status" <> 'removed';--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "members_dept_id_index" ON "members" USING btree ("dept_id");--> statement-breakpoint
 CREATE INDEX "members_org_id_name_id_index" ON "members" USING btree ("org_id","name","id");--> statement-breakpoint
 CREATE INDEX "projects_org_id_name_id_index" ON "projects" USING btree ("org_id","name","id");--> statement-breakpoint
 CREATE INDEX "work_log_entries_by_client" ON "work_log_entries" USING btree ("org_id","client_key","date","id") WHERE "work_log_entries"."state" = 'approved';--> statement-breakpoint
