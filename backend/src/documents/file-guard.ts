@@ -1,5 +1,10 @@
 import { errors } from '@pabal/contract/core/errors';
-import { Refusal } from '../core/refusal';
+import { isStaff } from '../core/actor';
+import { refuseUnless } from '../core/refusal';
 import type { FileGuard } from '../files/policy';
+import { findDocument } from './read';
 
-export const guardDocumentFile: FileGuard = () => Promise.reject(new Refusal(errors.notFound));
+export const guardDocumentFile: FileGuard = async (ctx, actor, file) => {
+  refuseUnless(isStaff(actor), errors.notFound);
+  await findDocument(ctx, actor, file.ownerId);
+};

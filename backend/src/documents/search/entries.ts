@@ -1,0 +1,75 @@
+import { fold, initialsOf } from '@pabal/contract/documents/matching';
+import { eq } from 'drizzle-orm';
+import union from 'lodash/union.js';
+import type { Context } from '../../core/context';
+import { isAnyOf } from '../../core/db/columns';
+import type { DocumentRow } from '../policy';
+import { filesOf, loadVersion, type Version } from '../version-store';
+import { filterKey, textKeys } from './keys';
+import { contentsIndex, detailsIndex, passages, type SearchIndex } from './tables';
+
+type Indexed = Pick<DocumentRow, 'id' | 'orgId' | 'serial' | 'docNumber' | 'audience'> & Partial<DocumentRow>;
+
+/** What both indexes know about a document without reading its files. */
+export function detailsEntry(
+  document: Indexed,
+  { title, type, tags, date }: Pick<Version, 'title' | 'type' | 'tags' | 'date'>,
+) {
+  const { id, orgId, serial, audience, docNumber, senderNumber, senderName, voidedAt } = document;
+  const fields = [title, docNumber, senderNumber ?? '', senderName ?? '', ...tags].map(fold);
+  const lines = union(fields, [initialsOf(fold(title))]).filter(Boolean);
+  const filterKeys = [
+    filterKey('org', orgId),
+    filterKey('type', type),
+    ...audience.map((readerId) => filterKey('reader', readerId)),
+    ...tags.flatMap((tag) => [filterKey('tag', tag), filterKey('tagged')]),
+    ...(voidedAt ? [filterKey('void')] : []),
+  ];
+  return {
+    documentId: id,
+    orgId,
+    serial,
+    date,
+    isVoid: Boolean(voidedAt),
+    audience,
+    details: lines.join('\n'),
+    type,
+    tags,
+    foldedTags: tags.map(fold).join('\n'),
+    blobIds: [],
+    keys: union(filterKeys, textKeys(lines)),
+  };
+}
+
+const put = (ctx: Context, index: SearchIndex, entry: SearchIndex['$inferInsert']) =>
+  ctx.db.insert(index).values(entry).onConflictDoUpdate({ target: index.documentId, set: entry });
+
+/**
+ * Files a document's current version under its details and whatever text has been read. Call it with the
+ * document locked. Says whether any file is still unread.
+ */
+export async function writeEntries(ctx: Context, document: DocumentRow) {
+  const version = await loadVersion(ctx, document.id, document.latestVersion);
+  const isWaiting = filesOf(version).some((file) => file.textState === 'pending');
+  const { textState } = version.file;
+  const entry = {
+    ...detailsEntry(document, version),
+    outcome: isWaiting || textState === 'pending' ? null : textState,
+  };
+  await put(ctx, detailsIndex, entry);
+
+  const blobIds = filesOf(version)
+    .filter((file) => file.textState === 'ready')
+    .map((file) => file.blobId);
+  if (blobIds.length === 0) {
+    await ctx.db.delete(contentsIndex).where(eq(contentsIndex.documentId, document.id));
+  } else {
+    const read = await ctx.db
+      .select({ folded: passages.folded })
+      .from(passages)
+      .where(isAnyOf(passages.blobId, blobIds));
+    const keys = union(entry.keys, textKeys(read.map((passage) => passage.folded)));
+    await put(ctx, contentsIndex, { ...entry, blobIds, keys });
+  }
+  return { isWaiting };
+}
