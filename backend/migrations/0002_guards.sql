@@ -16,5 +16,21 @@ CREATE TRIGGER ended_approvals_are_permanent BEFORE UPDATE OR DELETE ON approval
 CREATE TRIGGER approval_decisions_are_permanent BEFORE UPDATE OR DELETE ON approval_steps
   FOR EACH ROW WHEN (OLD.state <> 'waiting') EXECUTE FUNCTION refuse_change();
 --> statement-breakpoint
+CREATE TRIGGER documents_are_permanent BEFORE DELETE OR TRUNCATE ON documents
+  FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER documents_keep_their_identity
+  BEFORE UPDATE OF id, org_id, doc_number, author_id, created_at, transfer_id, sender_name, sender_number ON documents
+  FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER void_documents_stay_void BEFORE UPDATE OF voided_at, voided_by, void_reason ON documents
+  FOR EACH ROW WHEN (OLD.voided_at IS NOT NULL) EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER document_versions_are_permanent BEFORE UPDATE OR DELETE OR TRUNCATE ON document_versions
+  FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER document_attachments_are_permanent BEFORE UPDATE OR DELETE OR TRUNCATE ON document_attachments
+  FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
 CREATE TRIGGER share_activity_is_append_only BEFORE UPDATE OR DELETE ON share_activity
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
