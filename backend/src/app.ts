@@ -110,7 +110,7 @@ export async function createApp({ settings, storage, clock, log, carriers = {}, 
     tokens: await createTokens(settings.TOKEN_SECRET, () => clock.now()),
     publicUrl: settings.PUBLIC_URL,
     storageQuotaGb: settings.STORAGE_QUOTA_GB,
-    links: { fileGuards, folderUploads, mailedLinks, carriers },
+    links: { fileGuards, folderUploads, mailedLinks, carriers, mailChecks: {} },
   };
 
   const routes = bindRoutes(

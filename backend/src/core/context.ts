@@ -11,8 +11,10 @@ export interface Clock {
 }
 
 /** Functions that a lower feature needs from higher ones. It declares them here and `app.ts` fills them. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export interface Links {}
+export interface Links {
+  /** Whether a letter about the record is still worth sending. */
+  mailChecks: Record<string, (ctx: Context, id: string) => Promise<boolean>>;
+}
 
 /** The first argument of every service. Inside `transaction`, its `db` is that transaction. */
 export interface Context {

@@ -20,7 +20,7 @@ export const rateLimits = pgTable('rate_limits', {
 });
 
 /** `accepted` means that our mail server took it, which is not proof of delivery. */
-export const mailState = pgEnum('mail_state', ['queued', 'accepted', 'refused']);
+export const mailState = pgEnum('mail_state', ['queued', 'accepted', 'refused', 'dropped']);
 
 export const mails = pgTable('mails', {
   id: primaryId(),

@@ -3,19 +3,9 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { members } from '../../src/orgs/tables';
 import { pabalForFile } from '../harness';
-
-/*
- * Each `*.cases.ts` exports `[endpoint, arrange]` pairs. `arrange({pabal, host, partner})` makes real records
- * and returns:
- *   as       the rightful caller
- *   input    what they send, and `init` for anything else that `fetch` needs
- *   openTo   strangers who may call it too, because it acts on their own data or is open to the company
- *   secrets  ids and words that no stranger's answer may contain (a colleague's may, with `companyWide`)
- */
-const cases = Object.values(import.meta.glob('./*.cases.ts', { eager: true })).flatMap((file) => file.cases);
+import { cases, titledCases, titleOf } from './all-cases';
 
 const pabal = await pabalForFile();
-const titleOf = (endpoint) => `${endpoint.method} ${endpoint.path}`;
 
 async function strangersTo(host) {
   const removed = await host.hire({ role: 'admin' });
@@ -34,25 +24,22 @@ test('every endpoint has an access case', () => {
   expect(allEndpoints.filter((endpoint) => !covered.has(endpoint)).map(titleOf)).toEqual([]);
 });
 
-test.for(cases.map(([endpoint, arrange]) => [titleOf(endpoint), endpoint, arrange]))(
-  '%s serves the rightful caller and no stranger',
-  async ([, endpoint, arrange]) => {
-    const host = await pabal.company();
-    const strangers = await strangersTo(host);
-    const arranged = await arrange({ pabal, host, partner: await pabal.company() });
-    const { as, input, init, openTo = [], secrets = [], companyWide } = arranged;
+test.for(titledCases)('%s serves the rightful caller and no stranger', async ([, endpoint, arrange]) => {
+  const host = await pabal.company();
+  const strangers = await strangersTo(host);
+  const arranged = await arrange({ pabal, host, partner: await pabal.company() });
+  const { as, input, init, openTo = [], secrets = [], companyWide } = arranged;
 
-    for (const [who, stranger] of Object.entries(strangers)) {
-      const response = await stranger.request(endpoint, input, init);
-      const answer = await response.text();
-      if (openTo.includes(who)) expect(response.status, `${who}: ${answer}`).toBeLessThan(500);
-      else expect([401, 403, 404], `${who}: ${answer}`).toContain(response.status);
+  for (const [who, stranger] of Object.entries(strangers)) {
+    const response = await stranger.request(endpoint, input, init);
+    const answer = await response.text();
+    if (openTo.includes(who)) expect(response.status, `${who}: ${answer}`).toBeLessThan(500);
+    else expect([401, 403, 404], `${who}: ${answer}`).toContain(response.status);
 
-      if (companyWide && who === 'colleague') continue;
-      for (const secret of secrets) expect(answer, who).not.toContain(secret);
-    }
+    if (companyWide && who === 'colleague') continue;
+    for (const secret of secrets) expect(answer, who).not.toContain(secret);
+  }
 
-    const response = await as.request(endpoint, input, init);
-    expect(response.ok, await response.text()).toBe(true);
-  },
-);
+  const response = await as.request(endpoint, input, init);
+  expect(response.ok, await response.text()).toBe(true);
+});

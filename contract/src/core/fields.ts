@@ -38,7 +38,8 @@ export const day = z.iso
 /** An instant that a caller sends, as ISO 8601 text. */
 export const instant = z.iso
   .datetime({ offset: true })
-  .refine((value) => day.safeParse(value.slice(0, 10)).success);
+  // PostgreSQL knows no offset beyond 15 hours.
+  .refine((value) => day.safeParse(value.slice(0, 10)).success && !/[+-](1[6-9]|2\d):\d\d$/.test(value));
 
 /** An instant in an answer: the server returns a Date and the caller reads ISO 8601 text. */
 export const timestamp = z

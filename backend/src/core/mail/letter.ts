@@ -8,6 +8,8 @@ export interface Letter {
   subject: Localized;
   paragraphs: (Localized | string)[];
   action?: { label: Localized; url: string };
+  /** The letter is dropped unless this one of `Links.mailChecks` still holds when it goes out. */
+  about?: { check: string; id: string };
 }
 
 const footer = { en: 'Sent with Pabal', ko: '파발에서 보낸 메일입니다' };

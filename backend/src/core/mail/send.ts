@@ -26,6 +26,10 @@ export function createMailer(smtpUrl: string, from: string) {
 
       const opened =
         typeof letter === 'string' ? (JSON.parse(await ctx.tokens.unseal(letter)) as Letter) : letter;
+      const { about } = opened;
+      if (about && !(await ctx.links.mailChecks[about.check]?.(ctx, about.id))) {
+        return ctx.db.update(mails).set({ state: 'dropped' }).where(stillQueued);
+      }
       try {
         await transport.sendMail(renderLetter(opened));
       } catch (thrown) {
