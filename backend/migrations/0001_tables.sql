@@ -3,7 +3,7 @@ CREATE TYPE "public"."approval_state" AS ENUM('draft', 'pending', 'approved', 'r
 CREATE TYPE "public"."approval_step_state" AS ENUM('waiting', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."community_membership_state" AS ENUM('invited', 'active');--> statement-breakpoint
 CREATE TYPE "public"."post_kind" AS ENUM('board', 'advice');--> statement-breakpoint
-CREATE TYPE "public"."mail_state" AS ENUM('queued', 'accepted', 'refused');--> statement-breakpoint
+CREATE TYPE "public"."mail_state" AS ENUM('queued', 'accepted', 'refused', 'dropped');--> statement-breakpoint
 CREATE TYPE "public"."reading_outcome" AS ENUM('ready', 'none', 'locked', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."share_action" AS ENUM('upload', 'download', 'preview', 'new_version', 'new_folder', 'rename', 'move', 'delete', 'restore', 'invite', 'accept', 'rights', 'expiry', 'ask_for_time', 'remind', 'revoke', 'refused');--> statement-breakpoint
 CREATE TYPE "public"."folder_area" AS ENUM('fileroom', 'webdrive');--> statement-breakpoint
