@@ -33,7 +33,8 @@ export const answerError =
     if (res.headersSent) return void res.destroy();
 
     const { spec, details } = refusal ?? new Refusal(faultOf(error as Error));
-    await details.record?.(ctx).catch((err: unknown) => ctx.log.error({ err }, 'a refusal went unrecorded'));
+    const record = req.method === 'HEAD' ? undefined : details.record;
+ await record?.(ctx).catch((err: unknown) => ctx.log.error({ err }, 'a refusal went unrecorded'));
 
     const language = languageOf(req);
     const fields = details.fields && mapValues(details.fields, language);
