@@ -1,0 +1,49 @@
+import type { Localized } from '@pabal/contract/core/language';
+import type { TaskMove } from '@pabal/contract/tasks/moves';
+import { eq } from 'drizzle-orm';
+import type { Actor } from '../core/actor';
+import type { Context } from '../core/context';
+import { one } from '../core/db/database';
+import { publish } from '../core/realtime/publish';
+import { notify } from '../notifications/notify';
+import { taskAssignees, tasks } from './tables';
+
+const deeds: Record<TaskMove | 'issue' | 'comment', Localized> = {
+  issue: { en: 'gave you a task order', ko: '업무를 지시했습니다' },
+  accept: { en: 'accepted a task order', ko: '업무지시를 접수했습니다' },
+  start: { en: 'started a task order', ko: '업무를 시작했습니다' },
+  resolve: { en: 'resolved a task order', ko: '업무 처리를 완료했습니다' },
+  confirm: { en: 'confirmed a task order', ko: '처리 결과를 확인했습니다' },
+  reopen: { en: 'reopened a task order', ko: '업무 보완을 요청했습니다' },
+  cancel: { en: 'cancelled a task order', ko: '업무지시를 취소했습니다' },
+  comment: { en: 'commented on a task order', ko: '진행 의견을 남겼습니다' },
+};
+
+/** Refreshes the screens of an order's issuer and assignees, and notifies them. */
+export async function announceTask(ctx: Context, id: string, news: Localized, exceptId?: string) {
+  const rows = await ctx.db
+    .select({ title: tasks.title, issuerId: tasks.issuerId, assigneeId: taskAssignees.memberId })
+    .from(tasks)
+    .innerJoin(taskAssignees, eq(taskAssignees.taskId, tasks.id))
+    .where(eq(tasks.id, id));
+  const { title, issuerId } = one(rows);
+  const parties = [issuerId, ...rows.map((row) => row.assigneeId)];
+
+  await notify(ctx, {
+    to: parties.filter((memberId) => memberId !== exceptId),
+    kind: 'task',
+    text: { en: `${news.en}: ${title}`, ko: `${news.ko}: ${title}` },
+    subjectId: id,
+    link: `/tasks/${id}`,
+  });
+  await publish(ctx, { event: 'task.updated', id, to: parties });
+}
+
+export function announceDeed(ctx: Context, { name, memberId }: Actor, deed: keyof typeof deeds, id: string) {
+  return announceTask(
+    ctx,
+    id,
+    { en: `${name} ${deeds[deed].en}`, ko: `${name}님이 ${deeds[deed].ko}` },
+    memberId,
+  );
+}
