@@ -14,6 +14,9 @@ CREATE TYPE "public"."language" AS ENUM('ko', 'en');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('employee', 'manager', 'admin', 'external', 'consultant');--> statement-breakpoint
 CREATE TYPE "public"."member_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."org_kind" AS ENUM('company', 'association', 'union', 'consultancy');--> statement-breakpoint
+CREATE TYPE "public"."event_recurrence" AS ENUM('weekly', 'monthly');--> statement-breakpoint
+CREATE TYPE "public"."task_priority" AS ENUM('low', 'normal', 'high');--> statement-breakpoint
+CREATE TYPE "public"."task_state" AS ENUM('issued', 'accepted', 'in_progress', 'resolved', 'confirmed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."project_status" AS ENUM('active', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."work_log_state" AS ENUM('draft', 'submitted', 'approved', 'rejected');--> statement-breakpoint
 CREATE TABLE "approval_steps" (
@@ -511,6 +514,62 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email"))
 );
 --> statement-breakpoint
+CREATE TABLE "event_attendees" (
+	"event_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	CONSTRAINT "event_attendees_event_id_member_id_pk" PRIMARY KEY("event_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"community_id" uuid,
+	"title" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"all_day" boolean NOT NULL,
+	"time_zone" text NOT NULL,
+	"location" text,
+	"shared" boolean NOT NULL,
+	"recurrence" "event_recurrence",
+	"repeat_until" date,
+	CONSTRAINT "events_run_forward" CHECK ("events"."start" <= "events"."end")
+);
+--> statement-breakpoint
+CREATE TABLE "task_assignees" (
+	"task_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"state" "task_state" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "task_assignees_task_id_member_id_pk" PRIMARY KEY("task_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "task_comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "task_comments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"task_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"state" "task_state",
+	"text" text DEFAULT '' NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "task_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"issuer_id" uuid NOT NULL,
+	"community_id" uuid,
+	"title" text NOT NULL,
+	"detail" text NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"priority" "task_priority" NOT NULL,
+	"state" "task_state" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"overdue_notified_at" timestamp (3) with time zone,
+	CONSTRAINT "task_orders_copied_to_assignees" UNIQUE("id","state","created_at")
+);
+--> statement-breakpoint
 CREATE TABLE "projects" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -638,6 +697,17 @@ ALTER TABLE "member_invites" ADD CONSTRAINT "member_invites_mail_id_mails_id_fk"
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_dept_id_departments_id_fk" FOREIGN KEY ("dept_id") REFERENCES "public"."departments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_owner_id_members_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_assignees" ADD CONSTRAINT "task_assignees_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_assignees" ADD CONSTRAINT "task_assignees_follow_order" FOREIGN KEY ("task_id","state","created_at") REFERENCES "public"."task_orders"("id","state","created_at") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_task_id_task_orders_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."task_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_orders" ADD CONSTRAINT "task_orders_issuer_id_members_id_fk" FOREIGN KEY ("issuer_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_orders" ADD CONSTRAINT "task_orders_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_log_entries" ADD CONSTRAINT "work_log_entries_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_log_entries" ADD CONSTRAINT "work_log_entries_follow_log" FOREIGN KEY ("log_id","org_id","date","state") REFERENCES "public"."work_logs"("id","org_id","date","state") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
@@ -705,6 +775,14 @@ CREATE UNIQUE INDEX "members_one_per_login_id" ON "members" USING btree ("org_id
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_dept_id_index" ON "members" USING btree ("dept_id");--> statement-breakpoint
 CREATE INDEX "members_org_id_name_id_index" ON "members" USING btree ("org_id","name","id");--> statement-breakpoint
+CREATE INDEX "events_org_id_recurrence_end_start_index" ON "events" USING btree ("org_id","recurrence","end","start");--> statement-breakpoint
+CREATE INDEX "events_community_id_recurrence_end_start_index" ON "events" USING btree ("community_id","recurrence","end","start") WHERE "events"."community_id" is not null;--> statement-breakpoint
+CREATE INDEX "task_assignees_member_id_created_at_task_id_index" ON "task_assignees" USING btree ("member_id","created_at","task_id");--> statement-breakpoint
+CREATE INDEX "task_assignees_member_id_state_created_at_task_id_index" ON "task_assignees" USING btree ("member_id","state","created_at","task_id");--> statement-breakpoint
+CREATE INDEX "task_comments_task_id_position_index" ON "task_comments" USING btree ("task_id","position");--> statement-breakpoint
+CREATE INDEX "task_orders_issuer_id_created_at_id_index" ON "task_orders" USING btree ("issuer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "task_orders_issuer_id_state_created_at_id_index" ON "task_orders" USING btree ("issuer_id","state","created_at","id");--> statement-breakpoint
+CREATE INDEX "task_orders_state_due_at_index" ON "task_orders" USING btree ("state","due_at") WHERE "task_orders"."overdue_notified_at" is null;--> statement-breakpoint
 CREATE INDEX "projects_org_id_name_id_index" ON "projects" USING btree ("org_id","name","id");--> statement-breakpoint
 CREATE INDEX "work_log_entries_by_client" ON "work_log_entries" USING btree ("org_id","client_key","date","id") WHERE "work_log_entries"."state" = 'approved';--> statement-breakpoint
 CREATE INDEX "work_log_entries_by_project" ON "work_log_entries" USING btree ("org_id","project_id","date","id") WHERE "work_log_entries"."state" = 'approved';--> statement-breakpoint

@@ -34,3 +34,6 @@ CREATE TRIGGER document_attachments_are_permanent BEFORE UPDATE OR DELETE OR TRU
 --> statement-breakpoint
 CREATE TRIGGER share_activity_is_append_only BEFORE UPDATE OR DELETE ON share_activity
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER task_history_is_permanent BEFORE UPDATE OR DELETE ON task_comments
+  FOR EACH ROW EXECUTE FUNCTION refuse_change();
