@@ -1,9 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
+import { idArray, isAnyOf } from '../core/db/columns';
 import { transaction } from '../core/db/database';
 import type { Owner } from './policy';
-import { fileColumns, linkFile, openFile } from './service';
+import { dropFiles, fileColumns, linkFile, openFile } from './service';
 import { blobs, files } from './tables';
 
 const isOwnedBy = (owner: Owner) => and(eq(files.ownerKind, owner.kind), eq(files.ownerId, owner.id));
@@ -32,6 +33,18 @@ export function attachFiles(ctx: Context, actor: Actor, fileIds: string[], owner
     for (const id of new Set(fileIds))
       attached.push(await attachFile(ctx, actor, id, owner, attached.length));
     return attached;
+  });
+}
+
+/** Leaves the owner with exactly these files, in this order. */
+export function replaceAttachments(ctx: Context, actor: Actor, fileIds: string[], owner: Owner) {
+  return transaction(ctx, async (ctx) => {
+    const kept = await attachFiles(ctx, actor, fileIds, owner);
+    await ctx.db
+      .update(files)
+      .set({ position: sql`array_position(${idArray(kept)}, ${files.id})` })
+      .where(isAnyOf(files.id, kept));
+    await dropFiles(ctx, sql`${isOwnedBy(owner)} and not ${isAnyOf(files.id, kept)}`);
   });
 }
 

@@ -34,7 +34,7 @@ export const answerError =
 
     const { spec, details } = refusal ?? new Refusal(faultOf(error as Error));
     const record = req.method === 'HEAD' ? undefined : details.record;
- await record?.(ctx).catch((err: unknown) => ctx.log.error({ err }, 'a refusal went unrecorded'));
+    await record?.(ctx).catch((err: unknown) => ctx.log.error({ err }, 'a refusal went unrecorded'));
 
     const language = languageOf(req);
     const fields = details.fields && mapValues(details.fields, language);
