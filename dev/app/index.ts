@@ -1,3 +1,4 @@
 import { start } from '@/src/start';
+import { localPushGateway } from './local-push-gateway';
 
-start({ mailboxUrl: process.env.EXPO_PUBLIC_MAILBOX_URL });
+start({ pushGateway: localPushGateway, mailboxUrl: process.env.EXPO_PUBLIC_MAILBOX_URL });

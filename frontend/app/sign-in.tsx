@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/shell/dead-ends';
+export { SignInScreen as default } from '@/src/auth/sign-in-screen';

@@ -1,0 +1,1 @@
+export { EditMemberScreen as default } from '@/src/orgs/member-forms';

@@ -1,0 +1,56 @@
+import { defineStrings } from '@/src/i18n';
+
+export const { useStrings } = defineStrings('more', {
+  more: { en: 'More', ko: '더보기' },
+  orgCode: { en: 'Organization code', ko: '조직 코드' },
+  orgCodeHint: {
+    en: 'Other organizations send documents to this code. You can sign in with it and your login ID, {{loginId}}.',
+    ko: '다른 조직이 공문을 보낼 때 쓰는 코드입니다. 이 코드와 아이디({{loginId}})로 로그인할 수도 있습니다.',
+  },
+  copy: { en: 'Copy', ko: '복사' },
+  signOut: { en: 'Sign out', ko: '로그아웃' },
+
+  services: { en: 'Services', ko: '서비스' },
+  administration: { en: 'Administration', ko: '조직 관리' },
+  account: { en: 'My account', ko: '내 계정' },
+  notices: { en: 'Notices', ko: '공지사항' },
+  noticesHint: { en: 'Company announcements', ko: '사내 공지 확인' },
+  communities: { en: 'Community', ko: '커뮤니티' },
+  communitiesHint: { en: 'Associations, partners and advice', ko: '협회·협력사 게시판과 자문' },
+  faxSms: { en: 'Fax & SMS', ko: '팩스·문자' },
+  faxSmsHint: { en: 'Web fax and bulk sending', ko: '웹팩스 수발신과 대량 발송' },
+  contacts: { en: 'Contacts', ko: '주소록' },
+  contactsHint: { en: 'Customers and partners', ko: '고객과 거래처 연락처' },
+  members: { en: 'Members', ko: '구성원' },
+  membersHint: { en: 'Invite people and set their roles', ko: '초대, 권한 변경, 내보내기' },
+  departments: { en: 'Departments', ko: '부서' },
+  departmentsHint: { en: 'Arrange the organization’s teams', ko: '부서 추가, 이동, 삭제' },
+  profile: { en: 'Profile and language', ko: '내 정보와 언어' },
+  profileHint: { en: 'Name, phone, 한국어 or English', ko: '이름, 전화번호, 한국어·English' },
+  password: { en: 'Password', ko: '비밀번호' },
+  passwordHint: { en: 'Change it and sign out elsewhere', ko: '비밀번호 변경과 다른 기기 로그아웃' },
+  notifications: { en: 'Notification settings', ko: '알림 설정' },
+  notificationsHint: { en: 'Choose what you hear about', ko: '받을 알림 선택' },
+  switchCompany: { en: 'Switch organization', ko: '조직 전환' },
+  switchCompanyHint: { en: 'Or create or join another', ko: '다른 소속으로 전환하거나 새 조직 추가' },
+
+  name: { en: 'Name', ko: '이름' },
+  phone: { en: 'Phone', ko: '전화번호' },
+  languageHint: {
+    en: 'It applies at once, and to the mail that Pabal sends you.',
+    ko: '바로 적용되며, 파발이 보내는 메일도 이 언어로 받습니다.',
+  },
+  currentPassword: { en: 'Current password', ko: '현재 비밀번호' },
+  changePassword: { en: 'Change password', ko: '비밀번호 변경' },
+  changeHint: {
+    en: 'Changing it signs you out on every other device.',
+    ko: '비밀번호를 바꾸면 다른 기기에서는 모두 로그아웃됩니다.',
+  },
+  passwordChanged: { en: 'Password changed', ko: '비밀번호를 변경했습니다' },
+  noPassword: { en: 'You have no password yet', ko: '아직 비밀번호가 없습니다' },
+  noPasswordHint: {
+    en: 'You sign in with a mailed code. With a password, you need not wait for one.',
+    ko: '지금은 이메일 인증번호로 로그인합니다. 비밀번호를 설정하면 바로 로그인할 수 있습니다.',
+  },
+  setPassword: { en: 'Set a password', ko: '비밀번호 설정' },
+});
