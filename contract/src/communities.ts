@@ -16,11 +16,12 @@ const communitySummary = z.object({
   /** Organizations and single people. */
   memberCount: z.number(),
 });
-export type CommunitySummary = z.output<typeof communitySummary>;
 
 const community = communitySummary.extend({
   memberOrgIds: z.array(id),
   adviserNames: z.array(z.string()),
+  /** The membership that the caller may end by leaving. */
+  ownMembershipId: id.nullable(),
   actions: z.array(z.enum(['invite'])),
 });
 export type Community = z.output<typeof community>;

@@ -11,7 +11,7 @@ const WITHOUT_AREA_CODE = /^[2-9]\d{0,7}$/;
 /** A typed or pasted number in E.164, or undefined when it is not one. Without a country code it is Korean. */
 export function toE164(typed: string): string | undefined {
   const dialled = typed.normalize('NFKC').trim().replace(PUNCTUATION, '');
-  if (!/^\+?\d+$/.test(dialled) || WITHOUT_AREA_CODE.test(dialled)) return undefined;
+  if (!/^\+?\d{7,20}$/.test(dialled) || WITHOUT_AREA_CODE.test(dialled)) return undefined;
 
   const parsed = parsePhoneNumberFromString(dialled, 'KR');
   return parsed?.isValid() && !MOBILE_WITH_A_DIGIT_MISSING.test(parsed.number) ? parsed.number : undefined;

@@ -8,7 +8,7 @@ import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
 import { members, orgs } from '../orgs/tables';
 import { announceToCommunity } from './audience';
-import { belongsTo, communityIdsOf, isHostedBy, seatsIn } from './policy';
+import { belongsTo, communityIdsOf, isAnsweredBy, isHostedBy, seatsIn } from './policy';
 import { communities, memberships } from './tables';
 
 const hasJoined = sql`seat.community_id = ${communities.id} and seat.state = 'active'`;
@@ -43,6 +43,11 @@ export async function readCommunity(ctx: Context, actor: Actor, { id }: { id: st
         adviserNames: sql<
           string[]
         >`array(select firm.name from ${memberOrgs} and seat.is_adviser order by 1)`,
+        ownMembershipId: sql<string | null>`(
+          select ${memberships.id} from ${memberships}
+          where ${memberships.communityId} = ${communities.id} and ${memberships.state} = 'active'
+            and ${memberships.orgId} is distinct from ${communities.hostOrgId} and ${isAnsweredBy(actor)}
+          limit 1)`,
         isHosted: isHostedBy(actor),
       })
       .from(communities)

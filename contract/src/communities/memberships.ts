@@ -34,18 +34,14 @@ const membership = z.object({
 });
 export type Membership = z.output<typeof membership>;
 
-export const orgInvite = byId.extend({ orgCode: requiredText(20).toUpperCase() });
-export const personInvite = byId.extend({ email });
-
 export const membershipEndpoints = {
   invite: endpoint({
     method: 'POST',
     path: '/communities/:id/memberships',
     summary: 'The host invites an organization by its code, or one person by e-mail',
     caller: 'admin',
-    input: orgInvite
-      .extend(personInvite.shape)
-      .partial({ orgCode: true, email: true })
+    input: byId
+      .extend({ orgCode: requiredText(20).toUpperCase().optional(), email: email.optional() })
       .refine(
         (input) => Boolean(input.orgCode) !== Boolean(input.email),
         rule(

@@ -23,7 +23,6 @@ const postSummary = z.object({
 export type PostSummary = z.output<typeof postSummary>;
 
 const post = postSummary.extend({ body: z.string(), actions: z.array(z.enum(['setOpen', 'delete'])) });
-export type Post = z.output<typeof post>;
 
 const reply = z.object({
   id,
@@ -32,7 +31,6 @@ const reply = z.object({
   byConsultant: z.boolean(),
   createdAt: timestamp,
 });
-export type Reply = z.output<typeof reply>;
 
 export const postEndpoints = {
   posts: endpoint({
