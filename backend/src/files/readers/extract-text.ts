@@ -1,0 +1,16 @@
+import type { Context } from '../../core/context';
+import { askReader, type ReadableFile } from './ask-reader';
+
+interface ExtractedText {
+  /** `none` is a picture, a scan or a format without a reader; `failed` is damaged or over the limits. */
+  state: 'ready' | 'none' | 'locked' | 'failed';
+  text: string;
+}
+
+const stateFor = { locked: 'locked', unsupported: 'none', damaged: 'failed', too_large: 'failed' } as const;
+
+/** A file's text, in NFC and fit to store. It throws when storage fails, and never because of the file. */
+export async function extractText(ctx: Context, file: ReadableFile): Promise<ExtractedText> {
+  const { value: text = '', reason } = await askReader(ctx, file, 'text');
+  return { state: text ? 'ready' : stateFor[reason ?? 'unsupported'], text };
+}

@@ -1,0 +1,61 @@
+import { fork } from 'node:child_process';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { limits } from './limits';
+import type { Answer, Outcome, OutcomeOf, Question, TaskName } from './messages';
+import type { Tasks } from './tasks';
+
+const { dir, ext } = path.parse(fileURLToPath(import.meta.url));
+const makesPdf = new Set<TaskName>(['pagesAsPdf', 'textAsPdf', 'join']);
+
+/** A child process that does one task at a time, and is killed when one goes over its limits. */
+export class ReaderProcess {
+  isAlive = true;
+  isWorn = false;
+  #settle?: (outcome: Outcome<unknown>) => void;
+
+  readonly #child = fork(path.join(dir, `reader.worker${ext}`), {
+    cwd: dir,
+    execArgv: ext === '.ts' ? ['--import', 'tsx'] : [],
+    // It parses strangers' files, so it gets none of the server's settings.
+    env: {
+      PANGOCAIRO_BACKEND: 'fontconfig',
+      MALLOC_ARENA_MAX: '2',
+      FONTCONFIG_FILE: process.env.FONTCONFIG_FILE,
+    },
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+
+  constructor() {
+    this.#child
+      .on('message', ({ outcome, isWorn }: Answer) => {
+        this.isWorn = isWorn;
+        this.#settle?.(outcome);
+      })
+      .on('exit', (code, signal) => this.stop(signal ?? `exit code ${code}`, signal === 'SIGKILL'))
+      .on('error', (error) => this.stop(error.message))
+      .unref();
+    this.#child.channel?.unref();
+  }
+
+  async ask<Name extends TaskName>(task: Name, ...args: Parameters<Tasks[Name]>) {
+    const allowedMs = makesPdf.has(task) ? limits.pdfMakingMs : limits.readingMs;
+    const deadline = setTimeout(() => this.stop('out of time', true), allowedMs);
+    try {
+      return (await new Promise<Outcome<unknown>>((settle) => {
+        this.#settle = settle;
+        this.#child.send({ task, args } satisfies Question);
+      })) as OutcomeOf<Name>;
+    } finally {
+      clearTimeout(deadline);
+      this.#settle = undefined;
+    }
+  }
+
+  stop(cause = 'stopped', isOverLimit = false) {
+    this.isAlive = false;
+    this.#child.kill('SIGKILL');
+    this.#settle?.({ reason: isOverLimit ? 'too_large' : 'damaged', cause });
+  }
+}
