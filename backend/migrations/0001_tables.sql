@@ -359,6 +359,11 @@ CREATE TABLE "drive_visits" (
 	CONSTRAINT "drive_visits_member_id_root_id_pk" PRIMARY KEY("member_id","root_id")
 );
 --> statement-breakpoint
+CREATE TABLE "thumbnails" (
+	"blob_id" uuid PRIMARY KEY NOT NULL,
+	"jpeg" "bytea"
+);
+--> statement-breakpoint
 CREATE TABLE "blobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"account_id" uuid NOT NULL,
@@ -673,6 +678,7 @@ ALTER TABLE "shares" ADD CONSTRAINT "shares_invited_by_members_id_fk" FOREIGN KE
 ALTER TABLE "shares" ADD CONSTRAINT "shares_mail_id_mails_id_fk" FOREIGN KEY ("mail_id") REFERENCES "public"."mails"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drive_visits" ADD CONSTRAINT "drive_visits_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drive_visits" ADD CONSTRAINT "drive_visits_root_id_drive_roots_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."drive_roots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thumbnails" ADD CONSTRAINT "thumbnails_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
