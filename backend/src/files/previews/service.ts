@@ -37,7 +37,8 @@ export async function describeFile(ctx: Context, actor: Actor, input: FileVersio
   const actions = allowed({
     readText: isShown && !isPicture(file),
     print: isShown,
-    archive: mayCall(actor.role, 'staff') && file.ownerKind !== 'document',
+    archive:
+      mayCall(actor.role, 'staff') && file.ownerKind !== 'document' && file.version === file.latestVersion,
   });
   return { ...file, preview, actions };
 }

@@ -1,0 +1,1 @@
+export { FileScreen as default } from '@/src/files/viewer/file-screen';
