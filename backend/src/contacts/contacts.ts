@@ -123,3 +123,15 @@ export function removeContact(ctx: Context, actor: Staff, { id }: { id: string }
     await ctx.db.delete(contacts).where(eq(contacts.id, id));
   });
 }
+
+/** Gives every contact that has a wrong e-mail address the right one, or their organization's code. */
+export const correctContacts = (
+  ctx: Context,
+  actor: Staff,
+  wrongEmail: string,
+  right: { email: string } | { orgCode: string },
+) =>
+  ctx.db
+    .update(contacts)
+    .set('email' in right ? { email: right.email } : { orgCode: right.orgCode })
+    .where(and(isOwnContact(actor), eq(contacts.email, wrongEmail)));

@@ -1,0 +1,79 @@
+import type { Language } from '@pabal/contract/core/language';
+import { OUTSIDE_MAILS_PER_DAY, transferErrors } from '@pabal/contract/transfers/rules';
+import { sql } from 'drizzle-orm';
+import compact from 'lodash/compact.js';
+import type { Actor } from '../core/actor';
+import type { Context } from '../core/context';
+import { idArray } from '../core/db/columns';
+import { queueMails } from '../core/mail/queue';
+import { rateLimit } from '../core/rate-limit';
+import { publish } from '../core/realtime/publish';
+import { notify } from '../notifications/notify';
+import { memberIdsOf, sendersSideOf, withPeople, type Recipient } from './audience';
+import { headlineOf, letterAbout } from './letters';
+import type { Occasion } from './mail-check';
+import { transferRecipients, type TransferRow } from './tables';
+
+const outsideMail = rateLimit({
+  name: 'transfer-mail',
+  points: OUTSIDE_MAILS_PER_DAY,
+  seconds: 24 * 60 * 60,
+  error: transferErrors.mailLimit,
+});
+
+export interface Asker {
+  /** The sender's, for addresses that have no account. */
+  language: Language;
+  /** The member who asks. The automatic reminder has none. */
+  askerId?: string;
+}
+
+export const askedBy = (actor: Actor): Asker => ({ language: actor.language, askerId: actor.memberId });
+
+/** Asks recipients to open a transfer, in the app and by mail, and keeps track of those mails. */
+export async function announce(
+  ctx: Context,
+  transfer: TransferRow,
+  recipients: Recipient[],
+  occasion: Occasion,
+  { language, askerId }: Asker,
+) {
+  const outsideCount = recipients.filter((recipient) => recipient.email).length;
+  if (outsideCount > 0 && askerId) await outsideMail.spend(ctx, transfer.fromOrgId, outsideCount);
+
+  const reached = await withPeople(ctx, recipients);
+  const mailings = reached.flatMap((recipient) => {
+    const { email, people } = recipient;
+    const readers = email ? [{ email, language: people[0]?.language ?? language }] : people;
+    const letter = letterAbout(ctx, transfer, recipient, occasion);
+    return readers.map(({ email, language }) => ({
+      id: recipient.id,
+      letter: { ...letter, to: email, language },
+    }));
+  });
+
+  const change = { event: 'transfer.updated', id: transfer.id } as const;
+  const mailIds = await queueMails(
+    ctx,
+    mailings.map(({ letter }) => letter),
+    { onRefused: { ...change, to: compact([transfer.senderId, askerId]) } },
+  );
+  await ctx.db.execute(sql`
+    update ${transferRecipients} set mail_ids = sent.mail_ids
+    from (
+      select recipient_id, array_agg(mail_id) as mail_ids
+      from unnest(${idArray(mailings.map(({ id }) => id))}, ${idArray(mailIds)}) mailing (recipient_id, mail_id)
+      group by recipient_id) sent
+    where id = sent.recipient_id`);
+
+  const to = memberIdsOf(reached);
+  const text = headlineOf(transfer, occasion);
+  await notify(ctx, {
+    to,
+    kind: 'transfer',
+    text,
+    subjectId: transfer.id,
+    link: `/transfers/${transfer.id}`,
+  });
+  await publish(ctx, { ...change, to: [...(await sendersSideOf(ctx, transfer)), ...to] });
+}
