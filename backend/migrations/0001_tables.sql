@@ -575,6 +575,58 @@ CREATE TABLE "task_orders" (
 	CONSTRAINT "task_orders_copied_to_assignees" UNIQUE("id","state","created_at")
 );
 --> statement-breakpoint
+CREATE TABLE "correspondents" (
+	"from_org_id" uuid NOT NULL,
+	"to_org_id" uuid NOT NULL,
+	CONSTRAINT "correspondents_from_org_id_to_org_id_pk" PRIMARY KEY("from_org_id","to_org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "transfer_recipients" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"transfer_id" uuid NOT NULL,
+	"org_id" uuid,
+	"email" text,
+	"name" text NOT NULL,
+	"member_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"mail_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"read_by" uuid,
+	"read_by_name" text,
+	"recalled_at" timestamp (3) with time zone,
+	"recalled_by_name" text,
+	CONSTRAINT "transfer_recipients_org_or_address" CHECK (num_nulls("transfer_recipients"."org_id", "transfer_recipients"."email") = 1),
+	CONSTRAINT "transfer_recipients_opened_or_recalled" CHECK (num_nulls("transfer_recipients"."read_at", "transfer_recipients"."recalled_at") > 0),
+	CONSTRAINT "transfer_recipients_receipt_is_whole" CHECK (num_nulls("transfer_recipients"."read_at", "transfer_recipients"."read_by", "transfer_recipients"."read_by_name") in (0, 3))
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"document_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"from_org_id" uuid NOT NULL,
+	"from_org_name" text NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"sender_name" text NOT NULL,
+	"title" text NOT NULL,
+	"doc_number" text NOT NULL,
+	"type" text NOT NULL,
+	"date" date NOT NULL,
+	"note" text NOT NULL,
+	"open_by" date,
+	"search_text" text NOT NULL,
+	"supersedes_id" uuid,
+	"reply_to_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"received" integer DEFAULT 0 NOT NULL,
+	"total" integer DEFAULT 0 NOT NULL,
+	"superseded_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone,
+	"remind_at" timestamp (3) with time zone,
+	CONSTRAINT "transfers_supersedesId_unique" UNIQUE("supersedes_id"),
+	CONSTRAINT "transfers_counts" CHECK ("transfers"."received" between 0 and "transfers"."total")
+);
+--> statement-breakpoint
 CREATE TABLE "projects" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -714,6 +766,17 @@ ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_task_id_task_orders_id
 ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_orders" ADD CONSTRAINT "task_orders_issuer_id_members_id_fk" FOREIGN KEY ("issuer_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_orders" ADD CONSTRAINT "task_orders_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "correspondents" ADD CONSTRAINT "correspondents_from_org_id_orgs_id_fk" FOREIGN KEY ("from_org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "correspondents" ADD CONSTRAINT "correspondents_to_org_id_orgs_id_fk" FOREIGN KEY ("to_org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_recipients" ADD CONSTRAINT "transfer_recipients_transfer_id_transfers_id_fk" FOREIGN KEY ("transfer_id") REFERENCES "public"."transfers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_recipients" ADD CONSTRAINT "transfer_recipients_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_recipients" ADD CONSTRAINT "transfer_recipients_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_recipients" ADD CONSTRAINT "transfer_recipients_read_by_members_id_fk" FOREIGN KEY ("read_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_org_id_orgs_id_fk" FOREIGN KEY ("from_org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_supersedes_id_transfers_id_fk" FOREIGN KEY ("supersedes_id") REFERENCES "public"."transfers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_reply_to_id_transfers_id_fk" FOREIGN KEY ("reply_to_id") REFERENCES "public"."transfers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_version_fk" FOREIGN KEY ("document_id","version") REFERENCES "public"."document_versions"("document_id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_log_entries" ADD CONSTRAINT "work_log_entries_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_log_entries" ADD CONSTRAINT "work_log_entries_follow_log" FOREIGN KEY ("log_id","org_id","date","state") REFERENCES "public"."work_logs"("id","org_id","date","state") ON DELETE no action ON UPDATE cascade;--> statement-breakpoint
@@ -789,6 +852,18 @@ CREATE INDEX "task_comments_task_id_position_index" ON "task_comments" USING btr
 CREATE INDEX "task_orders_issuer_id_created_at_id_index" ON "task_orders" USING btree ("issuer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "task_orders_issuer_id_state_created_at_id_index" ON "task_orders" USING btree ("issuer_id","state","created_at","id");--> statement-breakpoint
 CREATE INDEX "task_orders_state_due_at_index" ON "task_orders" USING btree ("state","due_at") WHERE "task_orders"."overdue_notified_at" is null;--> statement-breakpoint
+CREATE INDEX "correspondents_to_org_id_index" ON "correspondents" USING btree ("to_org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "transfer_recipients_one_per_org" ON "transfer_recipients" USING btree ("transfer_id","org_id") WHERE "transfer_recipients"."recalled_at" is null and "transfer_recipients"."org_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "transfer_recipients_one_per_address" ON "transfer_recipients" USING btree ("transfer_id","email") WHERE "transfer_recipients"."recalled_at" is null and "transfer_recipients"."email" is not null;--> statement-breakpoint
+CREATE INDEX "transfer_recipients_transfer_id_name_id_index" ON "transfer_recipients" USING btree ("transfer_id","name","id");--> statement-breakpoint
+CREATE INDEX "transfer_recipients_org_id_sent_at_transfer_id_index" ON "transfer_recipients" USING btree ("org_id","sent_at","transfer_id") WHERE "transfer_recipients"."org_id" is not null;--> statement-breakpoint
+CREATE INDEX "transfer_recipients_email_sent_at_transfer_id_index" ON "transfer_recipients" USING btree ("email","sent_at","transfer_id") WHERE "transfer_recipients"."email" is not null;--> statement-breakpoint
+CREATE INDEX "transfer_recipients_unopened" ON "transfer_recipients" USING btree ("org_id","sent_at","transfer_id") WHERE "transfer_recipients"."org_id" is not null and "transfer_recipients"."read_at" is null and "transfer_recipients"."recalled_at" is null;--> statement-breakpoint
+CREATE INDEX "transfers_from_org_id_sent_at_id_index" ON "transfers" USING btree ("from_org_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "transfers_not_received" ON "transfers" USING btree ("from_org_id","sent_at","id") WHERE "transfers"."received" < "transfers"."total" and "transfers"."superseded_at" is null;--> statement-breakpoint
+CREATE INDEX "transfers_document_id_index" ON "transfers" USING btree ("document_id");--> statement-breakpoint
+CREATE INDEX "transfers_reply_to_id_index" ON "transfers" USING btree ("reply_to_id");--> statement-breakpoint
+CREATE INDEX "transfers_remind_at_index" ON "transfers" USING btree ("remind_at") WHERE "transfers"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "projects_org_id_name_id_index" ON "projects" USING btree ("org_id","name","id");--> statement-breakpoint
 CREATE INDEX "work_log_entries_by_client" ON "work_log_entries" USING btree ("org_id","client_key","date","id") WHERE "work_log_entries"."state" = 'approved';--> statement-breakpoint
 CREATE INDEX "work_log_entries_by_project" ON "work_log_entries" USING btree ("org_id","project_id","date","id") WHERE "work_log_entries"."state" = 'approved';--> statement-breakpoint

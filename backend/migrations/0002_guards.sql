@@ -37,3 +37,15 @@ CREATE TRIGGER share_activity_is_append_only BEFORE UPDATE OR DELETE ON share_ac
 --> statement-breakpoint
 CREATE TRIGGER task_history_is_permanent BEFORE UPDATE OR DELETE ON task_comments
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER sent_transfers_are_fixed
+  BEFORE DELETE OR UPDATE OF document_id, version, from_org_id, from_org_name, sender_id, sender_name, title,
+    doc_number, type, date, note, open_by, supersedes_id, reply_to_id, sent_at ON transfers
+  FOR EACH ROW EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER transfer_recipients_are_permanent
+  BEFORE DELETE OR UPDATE OF transfer_id, org_id, email, name, sent_at ON transfer_recipients
+  FOR EACH ROW EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+CREATE TRIGGER receipts_and_recalls_are_final BEFORE UPDATE ON transfer_recipients
+  FOR EACH ROW WHEN (OLD.read_at IS NOT NULL OR OLD.recalled_at IS NOT NULL) EXECUTE FUNCTION refuse_change();
