@@ -1,14 +1,13 @@
 import * as z from 'zod';
 import { endpoint } from './core/endpoint';
 import { refusal } from './core/errors';
-import { byId, email, id, nothing, requiredText, rule, text } from './core/fields';
-import { managedMember, personName, staffRole } from './orgs';
+import { email, nothing, requiredText, rule, text } from './core/fields';
+import { personName } from './orgs';
 import { orgKinds } from './people';
 import { session, useCookie } from './sessions';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
-export const INVITE_DAYS = 7;
 export const INVITES_PER_DAY = 1000;
 export const MIN_PASSWORD_LENGTH = 8;
 
@@ -125,36 +124,6 @@ export const authApi = {
     summary: 'Changes the password and ends every other sign-in',
     caller: 'member',
     input: z.object({ currentPassword: password, password: newPassword }),
-    output: nothing,
-  }),
-  invite: endpoint({
-    method: 'POST',
-    path: '/members',
-    summary: 'Invites someone to the staff. The invite code is only ever mailed',
-    caller: 'admin',
-    input: z.object({
-      email,
-      name: personName,
-      role: staffRole,
-      deptId: id.nullish(),
-      handlesDocuments: z.boolean().default(false),
-    }),
-    output: managedMember,
-  }),
-  resendInvite: endpoint({
-    method: 'POST',
-    path: '/members/:id/resend',
-    summary: 'Mails a new invite code, which replaces the old one',
-    caller: 'admin',
-    input: byId,
-    output: managedMember,
-  }),
-  cancelInvite: endpoint({
-    method: 'POST',
-    path: '/members/:id/cancel-invite',
-    summary: 'Withdraws an invite that has not been accepted',
-    caller: 'admin',
-    input: byId,
     output: nothing,
   }),
   readInvite: endpoint({

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { endpoint } from './core/endpoint';
 import { refusal } from './core/errors';
-import { byId, id, nothing, pageInput, pageOf, requiredText, text, timestamp } from './core/fields';
+import { byId, email, id, nothing, pageInput, pageOf, requiredText, text, timestamp } from './core/fields';
 import { languages } from './core/language';
 import { roles } from './core/roles';
 import { memberStatuses } from './people';
 import { member } from './sessions';
 
+export const INVITE_DAYS = 7;
 export const MAX_DEPARTMENTS = 500;
 export const MAX_DEPARTMENT_DEPTH = 6;
 
@@ -136,6 +137,36 @@ export const orgsApi = {
       handlesDocuments: z.boolean().optional(),
     }),
     output: managedMember,
+  }),
+  invite: endpoint({
+    method: 'POST',
+    path: '/members',
+    summary: 'Invites someone to the staff. The invite code is only ever mailed',
+    caller: 'admin',
+    input: z.object({
+      email,
+      name: personName,
+      role: staffRole,
+      deptId: id.nullish(),
+      handlesDocuments: z.boolean().default(false),
+    }),
+    output: managedMember,
+  }),
+  resendInvite: endpoint({
+    method: 'POST',
+    path: '/members/:id/resend',
+    summary: 'Mails a new invite code, which replaces the old one',
+    caller: 'admin',
+    input: byId,
+    output: managedMember,
+  }),
+  cancelInvite: endpoint({
+    method: 'POST',
+    path: '/members/:id/cancel-invite',
+    summary: 'Withdraws an invite that has not been accepted',
+    caller: 'admin',
+    input: byId,
+    output: nothing,
   }),
   listDepartments: endpoint({
     method: 'GET',

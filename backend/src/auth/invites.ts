@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { authErrors, INVITE_DAYS, INVITES_PER_DAY, newLogin, type authApi } from '@pabal/contract/auth';
+import { authErrors, INVITES_PER_DAY, newLogin, type authApi } from '@pabal/contract/auth';
 import type { InputOf } from '@pabal/contract/core/endpoint';
+import { INVITE_DAYS, type orgsApi } from '@pabal/contract/orgs';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
@@ -48,7 +49,7 @@ async function mailInvite(ctx: Context, actor: Staff, { id, email }: { id: strin
   await publish(ctx, changed);
 }
 
-export const inviteMember = (ctx: Context, actor: Staff, invitee: InputOf<typeof authApi.invite>) =>
+export const inviteMember = (ctx: Context, actor: Staff, invitee: InputOf<typeof orgsApi.invite>) =>
   transaction(ctx, async (ctx) => {
     await lockOrg(ctx, actor.orgId);
     if (invitee.deptId) await requireDepartments(ctx, actor, [invitee.deptId]);

@@ -1,4 +1,5 @@
-import { CODE_MINUTES, INVITE_DAYS } from '@pabal/contract/auth';
+import { CODE_MINUTES } from '@pabal/contract/auth';
+import { INVITE_DAYS } from '@pabal/contract/orgs';
 import type { Staff } from '../core/actor';
 import type { Letter } from '../core/mail/letter';
 

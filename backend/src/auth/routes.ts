@@ -1,5 +1,6 @@
 import { authApi } from '@pabal/contract/auth';
 import { linksApi } from '@pabal/contract/links';
+import { orgsApi } from '@pabal/contract/orgs';
 import { sessionsApi } from '@pabal/contract/sessions';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
@@ -34,9 +35,9 @@ export const authFeature: Feature = {
     route(authApi.passwordState, readPasswordState),
     route(authApi.changePassword, changePassword),
 
-    creatingRoute(authApi.invite, inviteMember, readMember),
-    route(authApi.resendInvite, resendInvite),
-    route(authApi.cancelInvite, cancelInvite),
+    creatingRoute(orgsApi.invite, inviteMember, readMember),
+    route(orgsApi.resendInvite, resendInvite),
+    route(orgsApi.cancelInvite, cancelInvite),
     route(authApi.readInvite, (ctx, _actor, { code }) => readInvite(ctx, code)),
     route(authApi.acceptInvite, signingIn(acceptInvite)),
 

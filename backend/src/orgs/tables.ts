@@ -93,6 +93,9 @@ export const members = pgTable(
       .where(sql`${table.status} <> 'removed'`),
     index().on(table.userId),
     index().on(table.deptId),
+    index('members_admins')
+      .on(table.orgId)
+      .where(sql`${table.role} = 'admin'`),
     index().on(table.orgId, table.name, table.id),
   ],
 );

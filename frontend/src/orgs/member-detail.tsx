@@ -1,4 +1,3 @@
-import { authApi } from '@pabal/contract/auth';
 import { orgsApi, type ManagedMember } from '@pabal/contract/orgs';
 import { router } from 'expo-router';
 import { useApi } from '@/src/api/queries';
@@ -18,8 +17,8 @@ import { useStrings } from './strings';
 function MemberButtons({ id, name, actions }: ManagedMember) {
   const t = useStrings();
   const common = useCommon();
-  const resend = useAction(authApi.resendInvite, { success: t('inviteSent') });
-  const cancel = useAction(authApi.cancelInvite, {
+  const resend = useAction(orgsApi.resendInvite, { success: t('inviteSent') });
+  const cancel = useAction(orgsApi.cancelInvite, {
     success: t('inviteCancelled'),
     onDone: () => router.replace('/members'),
   });

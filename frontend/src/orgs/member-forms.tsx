@@ -1,5 +1,4 @@
-import { authApi, INVITE_DAYS } from '@pabal/contract/auth';
-import { orgsApi, staffRole, type ManagedMember } from '@pabal/contract/orgs';
+import { INVITE_DAYS, orgsApi, staffRole, type ManagedMember } from '@pabal/contract/orgs';
 import { router } from 'expo-router';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useApi } from '@/src/api/queries';
@@ -34,7 +33,7 @@ function PositionCard<Values extends FieldValues>({ form }: { form: Form<Values>
 
 export function InviteMemberScreen() {
   const t = useStrings();
-  const form = useApiForm(authApi.invite, {
+  const form = useApiForm(orgsApi.invite, {
     defaultValues: { name: '', email: '', role: 'employee', deptId: null, handlesDocuments: false },
     success: t('inviteSent'),
     onDone: ({ id }) => router.replace(`/members/${id}`),

@@ -1,0 +1,32 @@
+import { authApi } from '@pabal/contract/auth';
+import { orgsApi } from '@pabal/contract/orgs';
+import { unique } from './server';
+
+export const newAddress = () => `n${unique()}@test.example`;
+
+/** Sends what is queued, and returns the address's newest mail. */
+export async function lastMail(pabal, email) {
+  await pabal.runJobs();
+  return pabal.mailTo(email).at(-1);
+}
+
+export const lastCode = async (pabal, email) => (await lastMail(pabal, email)).subject.match(/\d{6}/)[0];
+
+export const lastInviteCode = async (pabal, email) =>
+  (await lastMail(pabal, email)).text.match(/\/invite\/(\S+)/)[1];
+
+export async function codeFor(pabal, email) {
+  await pabal.nobody.call(authApi.requestCode, { email });
+  return lastCode(pabal, email);
+}
+
+/** The invited member, with the code from their mail. */
+export async function invited(pabal, admin, details = {}) {
+  const member = await admin.call(orgsApi.invite, {
+    email: newAddress(),
+    name: 'Newcomer',
+    role: 'employee',
+    ...details,
+  });
+  return { ...member, code: await lastInviteCode(pabal, member.email) };
+}
