@@ -843,6 +843,7 @@ CREATE UNIQUE INDEX "members_one_per_address" ON "members" USING btree ("org_id"
 CREATE UNIQUE INDEX "members_one_per_login_id" ON "members" USING btree ("org_id","login_id") WHERE "members"."status" <> 'removed';--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "members_dept_id_index" ON "members" USING btree ("dept_id");--> statement-breakpoint
+CREATE INDEX "members_admins" ON "members" USING btree ("org_id") WHERE "members"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "members_org_id_name_id_index" ON "members" USING btree ("org_id","name","id");--> statement-breakpoint
 CREATE INDEX "events_org_id_recurrence_end_start_index" ON "events" USING btree ("org_id","recurrence","end","start");--> statement-breakpoint
 CREATE INDEX "events_community_id_recurrence_end_start_index" ON "events" USING btree ("community_id","recurrence","end","start") WHERE "events"."community_id" is not null;--> statement-breakpoint
