@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 import { online } from '@/src/api/connection';
 import { useIdentity } from '@/src/api/session';
+import { useCommunityMembers } from '@/src/communities/use-community-members';
 import { useDirectory } from '@/src/orgs/use-directory';
+import { prefetchRichText } from '@/src/rich-text/library';
 import { isQueued } from './draft';
 import { drafts, readDrafts } from './draft-store';
 import { isUnderWay } from './outbox';
@@ -14,6 +16,8 @@ export function OutboxRunner() {
   const { member } = useIdentity();
   const flush = useFlush();
   useDirectory();
+  useCommunityMembers();
+  useEffect(() => prefetchRichText(), []);
 
   const sendAll = useEffectEvent(async () => {
     const queue = (drafts.get() ?? [])
