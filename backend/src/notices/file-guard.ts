@@ -1,5 +1,6 @@
-import { errors } from '@pabal/contract/core/errors';
-import { Refusal } from '../core/refusal';
 import type { FileGuard } from '../files/policy';
+import { requireNotice } from './policy';
 
-export const guardNoticeFile: FileGuard = () => Promise.reject(new Refusal(errors.notFound));
+export const guardNoticeFile: FileGuard = async (ctx, actor, file) => {
+  await requireNotice(ctx, actor, file.ownerId);
+};

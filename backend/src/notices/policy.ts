@@ -1,0 +1,22 @@
+import { and, eq, ne, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Actor } from '../core/actor';
+import type { Context } from '../core/context';
+import { found } from '../core/refusal';
+import { isActiveIn } from '../orgs/people';
+import { members } from '../orgs/tables';
+import { notices } from './tables';
+
+export const maySeeNotice = ({ orgId }: { orgId: Actor['orgId'] | SQLWrapper }) =>
+  sql`${notices.orgId} = ${orgId}`;
+
+/** The members whom a notice is for. */
+export const isAddressedBy = ({ orgId, authorId }: { orgId: string; authorId: string }) =>
+  and(isActiveIn(orgId), ne(members.id, authorId));
+
+export const requireNotice = async (ctx: Context, actor: Actor, id: string) =>
+  found(
+    await ctx.db
+      .select({ id: notices.id, orgId: notices.orgId, authorId: notices.authorId })
+      .from(notices)
+      .where(and(eq(notices.id, id), maySeeNotice(actor))),
+  );

@@ -1,0 +1,60 @@
+import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
+import type { noticesApi } from '@pabal/contract/notices';
+import { and, eq } from 'drizzle-orm';
+import type { Staff } from '../core/actor';
+import type { Context } from '../core/context';
+import { one, transaction } from '../core/db/database';
+import { publish } from '../core/realtime/publish';
+import { found } from '../core/refusal';
+import { attachFiles, replaceAttachments } from '../files/attachments';
+import { notify } from '../notifications/notify';
+import { members } from '../orgs/tables';
+import { toSafeHtml } from '../rich-text/sanitize';
+import { isAddressedBy, maySeeNotice } from './policy';
+import { noticeReceipts, notices } from './tables';
+
+export function postNotice(ctx: Context, actor: Staff, input: ParsedInputOf<typeof noticesApi.create>) {
+  const { title, pinned, attachmentIds } = input;
+  const { orgId, memberId } = actor;
+  const now = ctx.clock.now();
+
+  return transaction(ctx, async (ctx) => {
+    const { id } = one(
+      await ctx.db
+        .insert(notices)
+        .values({ orgId, authorId: memberId, title, body: toSafeHtml(input.body), pinned, createdAt: now })
+        .returning({ id: notices.id }),
+    );
+    await ctx.db.insert(noticeReceipts).values({ noticeId: id, recipientId: memberId, readAt: now });
+    await attachFiles(ctx, actor, attachmentIds, { kind: 'notice', id });
+
+    const others = await ctx.db
+      .select({ id: members.id })
+      .from(members)
+      .where(isAddressedBy({ orgId, authorId: memberId }));
+    await notify(ctx, {
+      to: others.map((member) => member.id),
+      kind: 'notice',
+      text: { en: `New notice: ${title}`, ko: `새 공지사항: ${title}` },
+      subjectId: id,
+      link: `/notices/${id}`,
+    });
+    await publish(ctx, { event: 'notice.updated', id, to: [orgId] });
+    return id;
+  });
+}
+
+export function editNotice(ctx: Context, actor: Staff, input: ParsedInputOf<typeof noticesApi.update>) {
+  const { id, title, body, pinned, attachmentIds } = input;
+  return transaction(ctx, async (ctx) => {
+    found(
+      await ctx.db
+        .update(notices)
+        .set({ title, body: body && toSafeHtml(body), pinned, editedAt: ctx.clock.now() })
+        .where(and(eq(notices.id, id), maySeeNotice(actor)))
+        .returning({ id: notices.id }),
+    );
+    if (attachmentIds) await replaceAttachments(ctx, actor, attachmentIds, { kind: 'notice', id });
+    await publish(ctx, { event: 'notice.updated', id, to: [actor.orgId] });
+  });
+}

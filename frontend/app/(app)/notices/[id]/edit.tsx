@@ -1,0 +1,1 @@
+export { EditNoticeScreen as default } from '@/src/notices/notice-forms';

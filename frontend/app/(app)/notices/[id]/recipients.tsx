@@ -1,0 +1,1 @@
+export { NoticeRecipientsScreen as default } from '@/src/notices/notice-recipients-screen';

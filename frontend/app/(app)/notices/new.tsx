@@ -1,0 +1,1 @@
+export { NewNoticeScreen as default } from '@/src/notices/notice-forms';
