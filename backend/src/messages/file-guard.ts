@@ -1,5 +1,10 @@
-import { errors } from '@pabal/contract/core/errors';
-import { Refusal } from '../core/refusal';
+import { found } from '../core/refusal';
 import type { FileGuard } from '../files/policy';
+import { findMessage } from './policy';
+import { openMessage } from './receipts';
 
-export const guardMessageFile: FileGuard = () => Promise.reject(new Refusal(errors.notFound));
+/** A recipient who reads an attachment has opened its message. */
+export const guardMessageFile: FileGuard = async (ctx, actor, file) => {
+  const { id, recipientId } = found(await findMessage(ctx, actor, file.ownerId));
+  if (recipientId) return (ctx) => openMessage(ctx, actor, id);
+};

@@ -1,0 +1,1 @@
+export { MessageRecipientsScreen as default } from '@/src/messages/message-recipients-screen';
