@@ -1,0 +1,111 @@
+import { approvalsApi, formTypes, type Approval } from '@pabal/contract/approvals';
+import type { InputOf } from '@pabal/contract/core/endpoint';
+import { router } from 'expo-router';
+import { useApi } from '@/src/api/queries';
+import { Button } from '@/src/components/button';
+import { Card } from '@/src/components/card';
+import { MultiPickerField, SelectField } from '@/src/components/inputs/fields';
+import { toast } from '@/src/components/overlays/toasts';
+import { FormLoader } from '@/src/components/screens/form-screen';
+import { useUrlState } from '@/src/hooks/use-url-state';
+import { queuedCall } from '@/src/offline/draft';
+import { DraftFilesField, type Attachments } from '@/src/offline/draft-files-field';
+import { DraftFormScreen } from '@/src/offline/draft-form-screen';
+import { useDraftForm } from '@/src/offline/use-draft-form';
+import { useDraftSlot, type FormSlot } from '@/src/offline/use-drafts';
+import { useDirectory } from '@/src/orgs/use-directory';
+import { RichTextField } from '@/src/rich-text/rich-text-field';
+import { TitleField } from '@/src/rich-text/title-field';
+import { useStrings } from './strings';
+
+export const REQUEST_DRAFT = 'approval';
+
+/** With an `id`, it continues a draft that the server holds. */
+export type RequestValues = InputOf<typeof approvalsApi.create> & Attachments & { id?: string };
+
+const blank: RequestValues = {
+  formType: 'general',
+  title: '',
+  body: '',
+  approverIds: [],
+  files: [],
+  draft: false,
+};
+
+function valuesOf({ id, formType, title, body, attachmentIds, steps }: Approval): RequestValues {
+  const approverIds = steps.map((step) => step.approverId);
+  return { ...blank, id, formType, title, body, attachmentIds, approverIds };
+}
+
+const callsFor = ({ id, files, ...input }: RequestValues) => [
+  id
+    ? queuedCall(approvalsApi.replaceDraft, { ...input, id }, { files })
+    : queuedCall(approvalsApi.create, input, { files }),
+];
+
+function RequestForm({ slot, saved }: { slot: FormSlot; saved?: Approval }) {
+  const t = useStrings();
+  const { colleagues } = useDirectory();
+  const draftForm = useDraftForm<RequestValues, Approval>(slot, approvalsApi.create.input, {
+    defaultValues: saved ? valuesOf(saved) : blank,
+    callsFor,
+    onSent({ id, state }) {
+      toast(t(state === 'draft' ? 'draftSaved' : 'submitted'));
+      router.dismissTo(`/approvals/${id}?box=mine`);
+    },
+    onQueued: () => router.dismissTo('/approvals?box=mine'),
+  });
+
+  function send(draft: boolean) {
+    draftForm.setValue('draft', draft);
+    draftForm.submit();
+  }
+  const form = { ...draftForm, submit: () => send(false) };
+
+  return (
+    <DraftFormScreen
+      title={t(saved ? 'editDraft' : 'newRequest')}
+      back="/approvals?box=mine"
+      form={form}
+      slot={slot}
+      submitLabel={t('submit')}
+      tools={<Button small kind="outline" label={t('saveDraft')} onPress={() => send(true)} />}
+    >
+      <Card>
+        <SelectField
+          form={form}
+          name="formType"
+          label={t('formType')}
+          options={formTypes.map((value) => ({ value, label: t(value) }))}
+        />
+        <TitleField form={form} name="title" label={t('title')} />
+        <RichTextField form={form} name="body" label={t('body')} />
+        <DraftFilesField form={form} known={saved?.attachments} />
+        <MultiPickerField
+          numbered
+          form={form}
+          name="approverIds"
+          label={t('line')}
+          hint={t('lineHint')}
+          options={colleagues}
+        />
+      </Card>
+    </DraftFormScreen>
+  );
+}
+
+export function NewRequestScreen() {
+  const slot = useDraftSlot(REQUEST_DRAFT);
+  return slot && <RequestForm key={slot.id} slot={slot} />;
+}
+
+export function EditRequestScreen() {
+  const t = useStrings();
+  const [id] = useUrlState('id');
+  const slot = useDraftSlot(REQUEST_DRAFT, id);
+  return (
+    <FormLoader title={t('editDraft')} back={`/approvals/${id}`} query={useApi(approvalsApi.read, { id })}>
+      {(saved) => slot && <RequestForm key={id} slot={slot} saved={saved} />}
+    </FormLoader>
+  );
+}
