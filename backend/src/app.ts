@@ -46,6 +46,7 @@ import { scheduleFeature } from './schedule/routes';
 import { tasksFeature } from './tasks/routes';
 import { guardTransferFile } from './transfers/file-guard';
 import { findTransferLink } from './transfers/link';
+import { transferMailChecks } from './transfers/mail-check';
 import { openTransfer } from './transfers/receipts';
 import { transfersFeature } from './transfers/routes';
 import { workLogsFeature } from './work-logs/routes';
@@ -110,7 +111,7 @@ export async function createApp({ settings, storage, clock, log, carriers = {}, 
     tokens: await createTokens(settings.TOKEN_SECRET, () => clock.now()),
     publicUrl: settings.PUBLIC_URL,
     storageQuotaGb: settings.STORAGE_QUOTA_GB,
-    links: { fileGuards, folderUploads, mailedLinks, carriers, mailChecks: {} },
+    links: { fileGuards, folderUploads, mailedLinks, carriers, mailChecks: transferMailChecks },
   };
 
   const routes = bindRoutes(
