@@ -1,4 +1,5 @@
 import { authApi } from '@pabal/contract/auth';
+import { communitiesApi } from '@pabal/contract/communities';
 import { orgsApi } from '@pabal/contract/orgs';
 import { unique } from './server';
 
@@ -29,4 +30,11 @@ export async function invited(pabal, admin, details = {}) {
     ...details,
   });
   return { ...member, code: await lastInviteCode(pabal, member.email) };
+}
+
+/** A mailed link to the address: an invitation to a community of the host's. */
+export async function linkTo(host, email) {
+  const community = await host.admin.call(communitiesApi.create, { name: `Community ${unique()}` });
+  const { id } = await host.admin.call(communitiesApi.invite, { id: community.id, email });
+  return { kind: 'community', id };
 }

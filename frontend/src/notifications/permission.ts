@@ -10,7 +10,6 @@ import { translate } from './strings';
 export const readPermission = async (): Promise<'granted' | 'denied' | 'undetermined'> =>
   (await getPermissionsAsync()).status;
 
-/** Asks only someone who has not answered yet. */
 export async function askPermission() {
   // Android shows its question only once the app has a channel.
   if (Platform.OS === 'android')
@@ -18,5 +17,7 @@ export async function askPermission() {
       name: translate('notifications'),
       importance: AndroidImportance.HIGH,
     });
-  if ((await readPermission()) === 'undetermined') await requestPermissionsAsync();
+  // Android 13 reports "denied" before it has ever asked, so the status cannot decide this.
+  const { granted, canAskAgain } = await getPermissionsAsync();
+  if (!granted && canAskAgain) await requestPermissionsAsync();
 }
