@@ -45,7 +45,7 @@ export const workLogErrors = {
   }),
   badApprover: refusal(422, 'work_log_approver', {
     en: 'Choose a manager or admin other than yourself',
-    ko: '본인이 아닌 매니저 또는 관리자를 결재자로 선택해 주세요',
+    ko: '본인이 아닌 부서장 또는 관리자를 결재자로 선택해 주세요',
   }),
 };
 

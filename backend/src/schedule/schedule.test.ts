@@ -25,7 +25,9 @@ test('a private event is seen by its owner and attendees, and a shared one by th
   expect(await titles(attendee)).toEqual(['private', 'shared']);
   expect(await titles(company.admin)).toEqual(['shared']);
   await expect(company.admin.call(scheduleApi.read, { id })).rejects.toMatchObject({ status: 404 });
-  await expect(plan(owner, { attendeeIds: [(await pabal.outsider()).id] })).rejects.toMatchObject({ status: 404 });
+  await expect(plan(owner, { attendeeIds: [(await pabal.outsider()).id] })).rejects.toMatchObject({
+    status: 404,
+  });
 });
 
 test('only the owner edits or deletes, and attendees hear of what concerns them', async () => {
@@ -41,7 +43,10 @@ test('only the owner edits or deletes, and attendees hear of what concerns them'
   await owner.call(scheduleApi.update, { id, ...details, location: 'Room 2' });
   await owner.call(scheduleApi.delete, { id });
 
-  const heard = await pabal.ctx.db.select().from(notifications).where(eq(notifications.memberId, attendee.id));
+  const heard = await pabal.ctx.db
+    .select()
+    .from(notifications)
+    .where(eq(notifications.memberId, attendee.id));
   expect(heard.map((row) => row.text.en).sort()).toEqual([
     `${owner.name} added you to an event: Meeting`,
     `${owner.name} cancelled an event: Meeting`,
@@ -62,8 +67,17 @@ test('an all-day event keeps its days, however often it is saved', async () => {
 
 test('today is the day in Seoul, and an event that ended at midnight is not part of it', async () => {
   const { admin } = await pabal.company();
-  await plan(admin, { title: 'until midnight', start: '2027-01-10T22:00:00+09:00', end: '2027-01-11T00:00:00+09:00' });
-  await plan(admin, { title: 'overnight', start: '2027-01-03T23:00:00+09:00', end: '2027-01-04T01:00:00+09:00', recurrence: 'weekly' });
+  await plan(admin, {
+    title: 'until midnight',
+    start: '2027-01-10T22:00:00+09:00',
+    end: '2027-01-11T00:00:00+09:00',
+  });
+  await plan(admin, {
+    title: 'overnight',
+    start: '2027-01-03T23:00:00+09:00',
+    end: '2027-01-04T01:00:00+09:00',
+    recurrence: 'weekly',
+  });
   await plan(admin);
 
   pabal.clock.set('2027-01-11T08:30+09:00');
@@ -77,20 +91,31 @@ test('a weekly event repeats through its last day, and each repeat can be opened
   const { id } = await plan(admin, { ...early, recurrence: 'weekly', repeatUntil: '2027-01-18' });
 
   expect(await days(admin)).toEqual(['2027-01-04', '2027-01-11', '2027-01-18']);
-  expect(await admin.call(scheduleApi.read, { id, on: '2027-01-18' })).toMatchObject({ start: '2027-01-17T23:00:00.000Z', end: '2027-01-17T23:30:00.000Z' });
+  expect(await admin.call(scheduleApi.read, { id, on: '2027-01-18' })).toMatchObject({
+    start: '2027-01-17T23:00:00.000Z',
+    end: '2027-01-17T23:30:00.000Z',
+  });
 });
 
 test.for([
   ['01', ['2028-02-01', '2028-03-01', '2028-04-01']],
   ['30', ['2028-02-29', '2028-03-30', '2028-04-30']],
   ['31', ['2028-02-29', '2028-03-31', '2028-04-30']],
-])('a monthly event on day %s keeps its day, or takes the last of a shorter month', async ([day, expected]) => {
-  const { admin } = await pabal.company();
-  await plan(admin, { allDay: true, start: `2027-01-${day}`, end: `2027-01-${day}`, recurrence: 'monthly' });
+])(
+  'a monthly event on day %s keeps its day, or takes the last of a shorter month',
+  async ([day, expected]) => {
+    const { admin } = await pabal.company();
+    await plan(admin, {
+      allDay: true,
+      start: `2027-01-${day}`,
+      end: `2027-01-${day}`,
+      recurrence: 'monthly',
+    });
 
-  const occurrences = await list(admin, { from: '2028-02-01', to: '2028-04-30' });
-  expect(occurrences).toMatchObject(expected.map((firstDay) => ({ firstDay, lastDay: firstDay })));
-});
+    const occurrences = await list(admin, { from: '2028-02-01', to: '2028-04-30' });
+    expect(occurrences).toMatchObject(expected.map((firstDay) => ({ firstDay, lastDay: firstDay })));
+  },
+);
 
 test('paging merges single and repeating events in order, each once', async () => {
   const { admin } = await pabal.company();
@@ -117,16 +142,27 @@ test('times that cannot be are refused beside their field, and so is a period pa
     ['repeatUntil', { recurrence: 'weekly', repeatUntil: '2027-01-10' }],
   ];
   for (const [field, fault] of faults)
-    await expect(plan(admin, fault)).rejects.toMatchObject({ status: 422, fields: { [field]: expect.any(String) } });
-  await expect(list(admin, { from: '2027-01-01', to: '2028-01-02' })).rejects.toMatchObject({ code: 'bad_period' });
+    await expect(plan(admin, fault)).rejects.toMatchObject({
+      status: 422,
+      fields: { [field]: expect.any(String) },
+    });
+  await expect(list(admin, { from: '2027-01-01', to: '2028-01-02' })).rejects.toMatchObject({
+    code: 'bad_period',
+  });
 });
 
 test('a community’s meeting is seen by its members for as long as they, and its owner, belong', async () => {
   const [host, firm, outsider] = [await pabal.company(), await pabal.company(), await pabal.outsider()];
   const community = await communityOf(host, firm, outsider);
-  const { id } = await plan(firm.admin, { title: 'Advice', communityId: community.id, recurrence: 'monthly' });
+  const { id } = await plan(firm.admin, {
+    title: 'Advice',
+    communityId: community.id,
+    recurrence: 'monthly',
+  });
   await plan(host.admin, { title: 'Own' });
-  await expect(plan((await pabal.company()).admin, { communityId: community.id })).rejects.toMatchObject({ status: 404 });
+  await expect(plan((await pabal.company()).admin, { communityId: community.id })).rejects.toMatchObject({
+    status: 404,
+  });
 
   expect(await titles(outsider)).toEqual(['Advice']);
   expect(await titles(host.admin, { ...january, communityId: community.id })).toEqual(['Advice']);

@@ -43,7 +43,10 @@ const waysTo = {
 
 async function orderIn(state) {
   const { byAssignee = [], byIssuer } = waysTo[state];
-  const { id } = await issuer.call(tasksApi.create, { title: 'Quote', assigneeIds: assignees.map((one) => one.id) });
+  const { id } = await issuer.call(tasksApi.create, {
+    title: 'Quote',
+    assigneeIds: assignees.map((one) => one.id),
+  });
   for (const move of byAssignee) await assignees[0].call(tasksApi.move, { id, move });
   if (byIssuer) await issuer.call(tasksApi.move, { id, move: byIssuer });
   return id;
@@ -66,7 +69,9 @@ test.for(taskStates.flatMap((state) => people.map((who) => [state, ...who])))(
       const after = await issuer.call(tasksApi.read, { id });
 
       expect({ offered: actions.includes(move), status, state: after.state }, move).toEqual(
-        reached ? { offered: true, status: 201, state: reached } : { offered: false, status: refusalFor(role, move), state },
+        reached
+          ? { offered: true, status: 201, state: reached }
+          : { offered: false, status: refusalFor(role, move), state },
       );
       if (reached) id = await orderIn(state);
     }

@@ -14,7 +14,8 @@ async function office() {
   const company = await pabal.company();
   const issuer = await company.hire({ role: 'manager' });
   const assignee = await company.hire();
-  const issue = (more = {}) => issuer.call(tasksApi.create, { title: 'Quote', assigneeIds: [assignee.id], ...more });
+  const issue = (more = {}) =>
+    issuer.call(tasksApi.create, { title: 'Quote', assigneeIds: [assignee.id], ...more });
   return { company, issuer, assignee, issue };
 }
 
@@ -22,10 +23,16 @@ async function make(person, { id }, ...moves) {
   for (const move of moves) await person.call(tasksApi.move, { id, move });
 }
 
-const titles = async (person, input) => (await person.call(tasksApi.list, input)).items.map((task) => task.title).sort();
+const titles = async (person, input) =>
+  (await person.call(tasksApi.list, input)).items.map((task) => task.title).sort();
 
 const newsOf = async (person) =>
-  (await pabal.ctx.db.select().from(notifications).where(and(eq(notifications.memberId, person.id), eq(notifications.kind, 'task')))).map((row) => row.text.en);
+  (
+    await pabal.ctx.db
+      .select()
+      .from(notifications)
+      .where(and(eq(notifications.memberId, person.id), eq(notifications.kind, 'task')))
+  ).map((row) => row.text.en);
 
 test('an order stays on the Open list until it is confirmed or cancelled', async () => {
   const { issuer, assignee, issue } = await office();
@@ -39,14 +46,19 @@ test('an order stays on the Open list until it is confirmed or cancelled', async
   expect(await titles(issuer, { state: 'open' })).toEqual(['issued', 'resolved']);
   expect(await titles(assignee, { box: 'assigned', state: 'cancelled' })).toEqual(['cancelled']);
   expect(await titles(assignee, { box: 'issued' })).toEqual([]);
-  expect(await openTasksAssignedTo(pabal.ctx, assignee.actor, 1)).toMatchObject({ count: 2, items: [{ title: 'resolved' }] });
+  expect(await openTasksAssignedTo(pabal.ctx, assignee.actor, 1)).toMatchObject({
+    count: 2,
+    items: [{ title: 'resolved' }],
+  });
 });
 
 test('paging merges the orders that a member issued with those they were given', async () => {
   const { company, issuer, issue } = await office();
   for (const title of '12345') {
     pabal.clock.advance({ minutes: 1 });
-    await (title < '3' || title === '5' ? issue({ title }) : company.admin.call(tasksApi.create, { title, assigneeIds: [issuer.id] }));
+    await (title < '3' || title === '5'
+      ? issue({ title })
+      : company.admin.call(tasksApi.create, { title, assigneeIds: [issuer.id] }));
   }
 
   const first = await issuer.call(tasksApi.list, { limit: 2 });
@@ -87,7 +99,8 @@ test('an order is overdue once its due day has ended in Seoul, and each party he
   pabal.clock.advance({ seconds: 1 });
   expect(await isOverdue()).toBe(true);
   await Promise.all([1, 2, 3].map(() => announceOverdueTasks.run(pabal.ctx)));
-  for (const party of [issuer, assignee]) expect(await overdueNews(party)).toEqual(['A task order is overdue: Quote']);
+  for (const party of [issuer, assignee])
+    expect(await overdueNews(party)).toEqual(['A task order is overdue: Quote']);
 
   await make(assignee, task, 'accept', 'resolve');
   expect(await isOverdue()).toBe(false);
@@ -98,7 +111,11 @@ test('a comment reaches the other party live, and a finished order takes no more
   const { id } = await issue();
   const { events } = await issuer.listen();
 
-  expect(await assignee.call(tasksApi.comment, { id, text: 'Half done' })).toMatchObject({ taskId: id, text: 'Half done', state: null });
+  expect(await assignee.call(tasksApi.comment, { id, text: 'Half done' })).toMatchObject({
+    taskId: id,
+    text: 'Half done',
+    state: null,
+  });
   await expect.poll(() => events).toContainEqual({ event: 'task.updated', id });
   expect(await newsOf(issuer)).toEqual([`${assignee.name} commented on a task order: Quote`]);
 
@@ -109,7 +126,8 @@ test('a comment reaches the other party live, and a finished order takes no more
 test('a handover moves open orders, issued or given, and history keeps the old name', async () => {
   const { company, issuer: leaver, issue } = await office();
   const successor = await company.hire();
-  const give = (title, ...people) => company.admin.call(tasksApi.create, { title, assigneeIds: people.map((one) => one.id) });
+  const give = (title, ...people) =>
+    company.admin.call(tasksApi.create, { title, assigneeIds: people.map((one) => one.id) });
   const { id } = await issue({ title: 'issued' });
   await make(leaver, await issue({ title: 'finished' }), 'cancel');
   await give('given', leaver);
@@ -120,5 +138,7 @@ test('a handover moves open orders, issued or given, and history keeps the old n
   expect(await titles(leaver, {})).toEqual(['finished']);
   expect(await titles(successor, { box: 'issued' })).toEqual(['issued']);
   expect(await titles(successor, { box: 'assigned' })).toEqual(['given', 'given to both']);
-  expect((await successor.call(tasksApi.listComments, { id })).items).toMatchObject([{ author: { name: leaver.name } }]);
+  expect((await successor.call(tasksApi.listComments, { id })).items).toMatchObject([
+    { author: { name: leaver.name } },
+  ]);
 });

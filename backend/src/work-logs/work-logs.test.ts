@@ -13,14 +13,18 @@ async function office() {
   const company = await pabal.company();
   const author = await company.hire();
   const manager = await company.hire({ role: 'manager' });
-  const save = (entries, more = {}, headers = {}) => author.call(workLogsApi.save, { date, entries, ...more }, headers);
+  const save = (entries, more = {}, headers = {}) =>
+    author.call(workLogsApi.save, { date, entries, ...more }, headers);
   return { company, author, manager, save, send: () => save([entry(3)], { submitTo: manager.id }) };
 }
 
 const newsOf = async (person) =>
-  (await pabal.ctx.db.select().from(notifications).where(eq(notifications.memberId, person.id))).map((row) => row.text.en);
+  (await pabal.ctx.db.select().from(notifications).where(eq(notifications.memberId, person.id))).map(
+    (row) => row.text.en,
+  );
 
-const idsIn = async (person, box) => (await person.call(workLogsApi.list, { box })).items.map((log) => log.id);
+const idsIn = async (person, box) =>
+  (await person.call(workLogsApi.list, { box })).items.map((log) => log.id);
 
 test('a total over 24 hours is refused and leaves the log as it was; exactly 24 is saved', async () => {
   const { author, save } = await office();
@@ -32,7 +36,10 @@ test('a total over 24 hours is refused and leaves the log as it was; exactly 24 
   });
   expect(await author.call(workLogsApi.read, { id })).toMatchObject({ hours: 20, version });
   // As floating-point numbers, these add up to a little more than 24.
-  expect(await save([entry(8.3), entry(8.4), entry(7.3)], { baseVersion: version })).toMatchObject({ id, hours: 24 });
+  expect(await save([entry(8.3), entry(8.4), entry(7.3)], { baseVersion: version })).toMatchObject({
+    id,
+    hours: 24,
+  });
 });
 
 test('hours are read as people type them', async () => {
@@ -63,7 +70,10 @@ test('a queued save never overwrites a later edit from another device', async ()
   const { version } = await save([entry(1)]);
   await save([entry(2)], { baseVersion: version });
 
-  await expect(save([entry(3)], { baseVersion: version })).rejects.toMatchObject({ status: 409, code: 'stale' });
+  await expect(save([entry(3)], { baseVersion: version })).rejects.toMatchObject({
+    status: 409,
+    code: 'stale',
+  });
   expect((await author.call(workLogsApi.forDay, { date })).log.hours).toBe(2);
 });
 
@@ -84,14 +94,18 @@ test('submitting needs an entry, and a manager or admin of the company who is no
   await save([entry(1)], { baseVersion: version });
   await expect(submitTo(await company.hire())).rejects.toMatchObject({ code: 'work_log_approver' });
   await expect(submitTo((await pabal.company()).admin)).rejects.toMatchObject({ status: 404 });
-  await expect(manager.call(workLogsApi.save, { date, entries: [entry(1)], submitTo: manager.id })).rejects.toMatchObject({ code: 'work_log_approver' });
+  await expect(
+    manager.call(workLogsApi.save, { date, entries: [entry(1)], submitTo: manager.id }),
+  ).rejects.toMatchObject({ code: 'work_log_approver' });
   expect(await submitTo(manager)).toMatchObject({ state: 'submitted', approverId: manager.id, actions: [] });
 });
 
 test('a rejected log is corrected and sent again, and an approved one is read-only', async () => {
   const { author, manager, save, send } = await office();
   const { id, version } = await send();
-  await expect(save([entry(4)], { baseVersion: version })).rejects.toMatchObject({ code: 'work_log_read_only' });
+  await expect(save([entry(4)], { baseVersion: version })).rejects.toMatchObject({
+    code: 'work_log_read_only',
+  });
   await expect(manager.call(workLogsApi.reject, { id, comment: ' ' })).rejects.toMatchObject({ status: 422 });
   await manager.call(workLogsApi.reject, { id, comment: 'Add the afternoon' });
 
@@ -104,8 +118,13 @@ test('a rejected log is corrected and sent again, and an approved one is read-on
   expect(await manager.call(workLogsApi.approve, { id })).toMatchObject({ state: 'approved', comment: null });
   expect(await idsIn(manager, 'to-approve')).toEqual([]);
   expect(await idsIn(manager, 'decided')).toEqual([id]);
-  await expect(save([], { baseVersion: corrected.version })).rejects.toMatchObject({ code: 'work_log_read_only' });
-  expect((await newsOf(author)).sort()).toEqual([expect.stringContaining('approved'), expect.stringContaining('rejected')]);
+  await expect(save([], { baseVersion: corrected.version })).rejects.toMatchObject({
+    code: 'work_log_read_only',
+  });
+  expect((await newsOf(author)).sort()).toEqual([
+    expect.stringContaining('approved'),
+    expect.stringContaining('rejected'),
+  ]);
 });
 
 test('only the approver decides, and when two decisions race exactly one wins', async () => {
@@ -115,7 +134,9 @@ test('only the approver decides, and when two decisions race exactly one wins', 
   await expect(company.admin.call(workLogsApi.approve, { id })).rejects.toMatchObject({ status: 404 });
 
   const results = await Promise.allSettled(
-    [workLogsApi.approve, workLogsApi.reject].map((decide) => manager.call(decide, { id, comment: 'So be it' })),
+    [workLogsApi.approve, workLogsApi.reject].map((decide) =>
+      manager.call(decide, { id, comment: 'So be it' }),
+    ),
   );
   expect(results.map((result) => result.reason?.status ?? 200).sort()).toEqual([200, 409]);
   expect(await newsOf(author)).toHaveLength(1);
@@ -123,30 +144,43 @@ test('only the approver decides, and when two decisions race exactly one wins', 
 
 test('earlier clients are suggested once each, latest first, with the last approver', async () => {
   const { author, manager, save } = await office();
-  await save([entry(1, { client: '대한정밀' }), entry(1, { client: 'hanul trading' })], { submitTo: manager.id });
+  await save([entry(1, { client: '대한정밀' }), entry(1, { client: 'hanul trading' })], {
+    submitTo: manager.id,
+  });
   await save([entry(1), entry(1, { client: '' })], { date: '2027-01-12' });
 
-  expect(await author.call(workLogsApi.suggestions)).toEqual({ clients: ['Hanul Trading', '대한정밀'], approverId: manager.id });
+  expect(await author.call(workLogsApi.suggestions)).toEqual({
+    clients: ['Hanul Trading', '대한정밀'],
+    approverId: manager.id,
+  });
 });
 
 test('managers keep the project list, and entries name only the company’s own projects', async () => {
   const { author, manager, save } = await office();
   const details = { name: 'Mould export', client: 'Hanul Trading' };
   const { id } = await manager.call(workLogsApi.createProject, details);
-  await expect(manager.call(workLogsApi.createProject, details)).rejects.toMatchObject({ code: 'project_taken' });
+  await expect(manager.call(workLogsApi.createProject, details)).rejects.toMatchObject({
+    code: 'project_taken',
+  });
   const foreign = await (await pabal.company()).admin.call(workLogsApi.createProject, details);
   await expect(save([entry(1, { projectId: foreign.id })])).rejects.toMatchObject({ status: 404 });
 
   expect(await manager.call(workLogsApi.updateProject, { id, status: 'closed' })).toMatchObject(details);
   expect((await author.call(workLogsApi.listProjects, { status: 'active' })).items).toEqual([]);
-  expect((await save([entry(1, { projectId: id })])).entries).toMatchObject([{ projectName: 'Mould export' }]);
+  expect((await save([entry(1, { projectId: id })])).entries).toMatchObject([
+    { projectName: 'Mould export' },
+  ]);
 });
 
 test('a handover moves waiting logs to the successor, but nobody’s to themselves', async () => {
   const { company, manager, send } = await office();
   const successor = await company.hire({ role: 'manager' });
   const waiting = await send();
-  const successors = await successor.call(workLogsApi.save, { date, entries: [entry(1)], submitTo: manager.id });
+  const successors = await successor.call(workLogsApi.save, {
+    date,
+    entries: [entry(1)],
+    submitTo: manager.id,
+  });
 
   await handOverWorkLogs(pabal.ctx, company.admin.actor, { memberId: manager.id, successorId: successor.id });
   expect(await idsIn(successor, 'to-approve')).toEqual([waiting.id]);
@@ -154,10 +188,17 @@ test('a handover moves waiting logs to the successor, but nobody’s to themselv
 });
 
 test('a handover returns a log to its author when nobody else is left to approve it', async () => {
-  const { company: { admin }, manager } = await office();
+  const {
+    company: { admin },
+    manager,
+  } = await office();
   const { id } = await admin.call(workLogsApi.save, { date, entries: [entry(1)], submitTo: manager.id });
 
   await handOverWorkLogs(pabal.ctx, admin.actor, { memberId: manager.id, successorId: admin.id });
-  expect(await admin.call(workLogsApi.read, { id })).toMatchObject({ state: 'draft', approverId: null, hours: 1 });
+  expect(await admin.call(workLogsApi.read, { id })).toMatchObject({
+    state: 'draft',
+    approverId: null,
+    hours: 1,
+  });
   expect(await newsOf(admin)).toEqual([expect.stringContaining('Submit it to someone else')]);
 });

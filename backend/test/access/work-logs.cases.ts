@@ -20,25 +20,43 @@ const withProject =
   (openTo) =>
   async ({ host }) => {
     const { id } = await host.admin.call(workLogsApi.createProject, { name: 'Export', client });
-    return { as: host.admin, input: { id, status: 'active' }, openTo, secrets: [id, client], companyWide: true };
+    return {
+      as: host.admin,
+      input: { id, status: 'active' },
+      openTo,
+      secrets: [id, client],
+      companyWide: true,
+    };
   };
 
 const asAuthor = (input = {}) => withLog('draft', ({ author }) => ({ as: author, input, openTo: anyStaff }));
-const asApprover = withLog('submitted', ({ id, approver }) => ({ as: approver, input: { id, comment: 'Seen' } }));
+const asApprover = withLog('submitted', ({ id, approver }) => ({
+  as: approver,
+  input: { id, comment: 'Seen' },
+}));
 
 export const cases = [
   [workLogsApi.list, asAuthor()],
   [workLogsApi.forDay, asAuthor({ date })],
   [workLogsApi.suggestions, asAuthor()],
   [workLogsApi.save, asAuthor({ date, entries: [], baseVersion: 1 })],
-  [workLogsApi.submit, withLog('draft', ({ id, author, approver }) => ({ as: author, input: { id, approverId: approver.id } }))],
+  [
+    workLogsApi.submit,
+    withLog('draft', ({ id, author, approver }) => ({ as: author, input: { id, approverId: approver.id } })),
+  ],
   [workLogsApi.read, asApprover],
   [workLogsApi.approve, asApprover],
   [workLogsApi.reject, asApprover],
   [workLogsApi.listProjects, withProject(anyStaff)],
-  [workLogsApi.createProject, ({ host }) => ({ as: host.admin, input: { name: 'Export' }, openTo: ['otherAdmin'] })],
+  [
+    workLogsApi.createProject,
+    ({ host }) => ({ as: host.admin, input: { name: 'Export' }, openTo: ['otherAdmin'] }),
+  ],
   [workLogsApi.updateProject, withProject([])],
-  [workLogsApi.salesProgress, withLog('approved', ({ approver }) => ({ as: approver, openTo: ['otherAdmin'] }))],
+  [
+    workLogsApi.salesProgress,
+    withLog('approved', ({ approver }) => ({ as: approver, openTo: ['otherAdmin'] })),
+  ],
   [
     workLogsApi.salesTimeline,
     withLog('approved', async ({ approver }) => {

@@ -1,0 +1,83 @@
+import { scheduleApi, type ScheduleEvent } from '@pabal/contract/schedule';
+import { router } from 'expo-router';
+import { useApi } from '@/src/api/queries';
+import { Button } from '@/src/components/button';
+import { FeaturedCard } from '@/src/components/card';
+import { Facts } from '@/src/components/facts';
+import { confirm } from '@/src/components/overlays/prompts';
+import { DetailScreen } from '@/src/components/screens/screen';
+import { goBack } from '@/src/components/screens/screen-head';
+import { Text } from '@/src/components/text';
+import { useAction } from '@/src/hooks/use-action';
+import { useUrlState } from '@/src/hooks/use-url-state';
+import { useCommon } from '@/src/i18n/common';
+import { useFormat } from '@/src/i18n/format';
+import { EventCapsules } from './event-row';
+import { useStrings } from './strings';
+import { useWhen } from './use-when';
+
+function DeleteButton({ event }: { event: ScheduleEvent }) {
+  const t = useStrings();
+  const label = useCommon()('delete');
+  const remove = useAction(scheduleApi.delete, { success: t('deleted'), onDone: () => goBack('/schedule') });
+
+  async function ask() {
+    const text = t(event.recurrence ? 'deleteSeriesText' : 'deleteText');
+    if (await confirm({ title: t('deleteTitle'), text, action: label, danger: true }))
+      remove.run({ id: event.id });
+  }
+
+  return (
+    <Button
+      kind="outline"
+      tone="red"
+      icon="trash-outline"
+      label={label}
+      busy={remove.isPending}
+      onPress={ask}
+    />
+  );
+}
+
+export function EventScreen() {
+  const t = useStrings();
+  const common = useCommon();
+  const format = useFormat();
+  const when = useWhen();
+  const [id] = useUrlState('id');
+  const [on] = useUrlState('on');
+
+  return (
+    <DetailScreen
+      title={t('event')}
+      back="/schedule"
+      maxWidth={720}
+      query={useApi(scheduleApi.read, { id, on })}
+    >
+      {(event) => (
+        <>
+          <FeaturedCard headline={event.title} capsules={<EventCapsules event={event} />}>
+            <Text>{when.dayAndHours(event)}</Text>
+          </FeaturedCard>
+          <Facts
+            facts={[
+              [t('location'), event.location],
+              [t('owner'), format.person(event.owner)],
+              [t('attendees'), event.attendees.map(({ name }) => name).join(', ')],
+              [t('community'), event.communityName],
+              [t('repeatUntil'), event.repeatUntil && format.date(event.repeatUntil)],
+            ]}
+          />
+          {event.actions.includes('edit') && (
+            <Button
+              icon="create-outline"
+              label={common('edit')}
+              onPress={() => router.push(`/schedule/${id}/edit`)}
+            />
+          )}
+          {event.actions.includes('delete') && <DeleteButton event={event} />}
+        </>
+      )}
+    </DetailScreen>
+  );
+}

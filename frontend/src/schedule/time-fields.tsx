@@ -1,0 +1,69 @@
+import type { InputOf } from '@pabal/contract/core/endpoint';
+import { recurrences, type scheduleApi } from '@pabal/contract/schedule';
+import dayjs from 'dayjs';
+import { useWatch } from 'react-hook-form';
+import { Card } from '@/src/components/card';
+import { DateInput } from '@/src/components/inputs/date-input';
+import { DateField, SelectField, useField } from '@/src/components/inputs/fields';
+import { Toggle } from '@/src/components/inputs/toggle';
+import type { Form } from '@/src/hooks/use-form';
+import { toDay } from './calendar';
+import { useStrings } from './strings';
+
+export type EventValues = InputOf<typeof scheduleApi.create>;
+
+const at = (day: string, hour: number) => dayjs(day).startOf('day').hour(hour).toISOString();
+
+export const usualHours = (firstDay: string, lastDay = firstDay) => ({
+  start: at(firstDay, 9),
+  end: at(lastDay, 10),
+});
+
+export function TimeFields({ form }: { form: Form<EventValues> }) {
+  const t = useStrings();
+  const { allDay = false, start, end, recurrence } = useWatch({ control: form.control });
+  const startField = useField({ form, name: 'start' });
+  const endField = useField({ form, name: 'end' });
+
+  function setAllDay(isOn: boolean) {
+    const days = { start: toDay(start), end: toDay(end ?? start) };
+    const times = isOn ? days : usualHours(days.start, days.end);
+    form.setValue('allDay', isOn, { shouldDirty: true });
+    startField.onChange(times.start);
+    endField.onChange(times.end);
+  }
+
+  /** The end moves with the start, so the event keeps its length. */
+  function setStart(next: string | undefined) {
+    startField.onChange(next);
+    if (!next) return;
+    const unit = allDay ? 'day' : 'minute';
+    const moved = dayjs(next).add(start && end ? Math.max(0, dayjs(end).diff(start, unit)) : 0, unit);
+    endField.onChange(allDay ? toDay(moved) : moved.toISOString());
+  }
+
+  return (
+    <Card>
+      <Toggle label={t('allDay')} value={allDay} onChange={setAllDay} />
+      <DateInput
+        label={t('start')}
+        withTime={!allDay}
+        value={start}
+        onChange={setStart}
+        error={startField.error}
+      />
+      <DateInput {...endField} label={t('end')} withTime={!allDay} value={end} />
+      <SelectField
+        form={form}
+        name="recurrence"
+        label={t('repeat')}
+        none={t('noRepeat')}
+        options={recurrences.map((value) => ({ value, label: t(value) }))}
+        hint={recurrence === 'monthly' ? t('monthlyHint') : undefined}
+      />
+      {recurrence && (
+        <DateField form={form} name="repeatUntil" label={t('repeatUntil')} hint={t('repeatUntilHint')} />
+      )}
+    </Card>
+  );
+}

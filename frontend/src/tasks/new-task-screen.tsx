@@ -1,0 +1,58 @@
+import { taskPriorities, tasksApi } from '@pabal/contract/tasks';
+import { router } from 'expo-router';
+import { call } from '@/src/api/client';
+import { useCommunityMembers } from '@/src/communities/use-community-members';
+import { Card } from '@/src/components/card';
+import { DateField, MultiPickerField, SelectField, TextField } from '@/src/components/inputs/fields';
+import { FormScreen } from '@/src/components/screens/form-screen';
+import { useSchemaForm } from '@/src/hooks/use-form';
+import { useDirectory } from '@/src/orgs/use-directory';
+import { useStrings } from './strings';
+
+export function NewTaskScreen() {
+  const t = useStrings();
+  const { colleagues } = useDirectory();
+  const outsiders = useCommunityMembers();
+
+  /** The community that the order goes through: one that all of its outside assignees belong to. */
+  function communityOf(assigneeIds: string[]) {
+    const chosen = outsiders.filter(({ value }) => assigneeIds.includes(value));
+    return chosen[0]?.communityIds.find((id) =>
+      chosen.every(({ communityIds }) => communityIds.includes(id)),
+    );
+  }
+
+  const form = useSchemaForm(
+    tasksApi.create.input,
+    (values, idempotencyKey) =>
+      call(tasksApi.create, { ...values, communityId: communityOf(values.assigneeIds) }, { idempotencyKey }),
+    {
+      defaultValues: { assigneeIds: [], title: '', detail: '', priority: 'normal' },
+      success: t('issuedToast'),
+      onDone: ({ id }) => router.replace(`/tasks/${id}`),
+    },
+  );
+
+  return (
+    <FormScreen title={t('newTask')} back="/tasks" form={form} submitLabel={t('issue')}>
+      <Card>
+        <MultiPickerField
+          form={form}
+          name="assigneeIds"
+          label={t('assignees')}
+          hint={outsiders.length > 0 ? t('assigneesHint') : undefined}
+          options={[...colleagues, ...outsiders]}
+        />
+        <TextField form={form} name="title" label={t('title')} />
+        <TextField form={form} name="detail" label={t('detail')} multiline />
+        <DateField form={form} name="dueOn" label={t('dueDate')} />
+        <SelectField
+          form={form}
+          name="priority"
+          label={t('priority')}
+          options={taskPriorities.map((value) => ({ value, label: t(value) }))}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
