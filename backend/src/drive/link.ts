@@ -1,5 +1,7 @@
-import { errors } from '@pabal/contract/core/errors';
 import type { FindLink } from '../auth/links';
-import { Refusal } from '../core/refusal';
+import { partiesTo } from './share-views';
 
-export const findShareLink: FindLink = () => Promise.reject(new Refusal(errors.notFound));
+export const findShareLink: FindLink = async (ctx, id) => {
+  const { partnerEmail, hostName, partnerMemberId } = await partiesTo(ctx, id);
+  return { email: partnerEmail, orgName: hostName, memberId: partnerMemberId };
+};

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint } from '../core/endpoint';
 import { byId, day, email, id, nothing, pageInput, pageOf, text, timestamp } from '../core/fields';
+import type { Localized } from '../core/language';
 import { person } from '../people';
 import { MAX_INVITES_AT_ONCE } from './limits';
 
@@ -8,6 +9,10 @@ export const shareStates = ['invited', 'active', 'expired', 'revoked'] as const;
 export type ShareState = (typeof shareStates)[number];
 
 export const isOpenState = (state: ShareState) => state === 'invited' || state === 'active';
+
+/** Deadlines are in the host's time zone, which the partner may not share. */
+export const timeZoneLabel = (timeZone: string): Localized =>
+  timeZone === 'Asia/Seoul' ? { en: 'Korea time', ko: '한국 시간' } : { en: timeZone, ko: timeZone };
 
 export const share = z.object({
   id,
@@ -70,7 +75,7 @@ export const sharesApi = {
     caller: 'member',
     input: byId,
     output: share,
-    refreshOn: ['share.updated'],
+    refreshOn: ['share.updated', 'folder.updated'],
   }),
   ownShare: endpoint({
     method: 'GET',

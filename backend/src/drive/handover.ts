@@ -1,0 +1,32 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Staff } from '../core/actor';
+import type { Context } from '../core/context';
+import { transaction } from '../core/db/database';
+import { announce } from './log';
+import { revokeShares } from './shares';
+import { roots, shares } from './tables';
+import { tellHost } from './tell';
+
+/** What removing a member would hand over, and what it would end. */
+export const countDriveHoldings = async (ctx: Context, memberId: string) => ({
+  folders: await ctx.db.$count(roots, eq(roots.ownerId, memberId)),
+  shares: await ctx.db.$count(shares, and(eq(shares.partnerMemberId, memberId), isNull(shares.revokedAt))),
+});
+
+/** Gives a leaver's shared folders to their successor, and ends the shares that other companies gave them. */
+export const handOverDrive = (ctx: Context, actor: Staff, leaverId: string, successorId: string) =>
+  transaction(ctx, async (ctx) => {
+    const handed = await ctx.db
+      .update(roots)
+      .set({ ownerId: successorId })
+      .where(eq(roots.ownerId, leaverId))
+      .returning({ id: roots.id });
+    for (const { id } of handed) await announce(ctx, actor, id);
+
+    for (const share of await revokeShares(ctx, actor, eq(shares.partnerMemberId, leaverId))) {
+      await tellHost(ctx, share, {
+        en: `${share.partnerEmail} has left ${actor.orgName}, so their share of “${share.folderName}” has ended`,
+        ko: `${actor.orgName}의 담당자(${share.partnerEmail})가 퇴사하여 ‘${share.folderName}’ 폴더의 공유가 해제되었습니다`,
+      });
+    }
+  });

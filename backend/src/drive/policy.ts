@@ -1,0 +1,78 @@
+import { REMINDER_DAYS } from '@pabal/contract/drive/limits';
+import type { ShareState } from '@pabal/contract/drive/shares';
+import { and, gte, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Actor } from '../core/actor';
+import { idArray } from '../core/db/columns';
+import { orgs } from '../orgs/tables';
+import { grants, items, roots, shares, visits } from './tables';
+
+/** An actor, or the columns or placeholders that stand for one. */
+type Viewer<Key extends keyof Actor> = { [Name in Key]: Actor[Name] | SQLWrapper };
+
+/** For prepared statements, which are then run with the actor's own fields. */
+export const anyActor = {
+  memberId: sql.placeholder('memberId'),
+  orgId: sql.placeholder('orgId'),
+  role: sql.placeholder('role'),
+  email: sql.placeholder('email'),
+  deptIds: sql.placeholder('deptIds'),
+};
+
+/** On `roots`: it is open to the viewer as one of the host company. Hosts see all that it holds. */
+export const hostedBy = (viewer: Viewer<'memberId' | 'orgId' | 'role' | 'deptIds'>) => sql<boolean | null>`(
+  ${roots.orgId} = ${viewer.orgId} and (
+    ${roots.companyWide} or ${roots.ownerId} = ${viewer.memberId} or ${viewer.role} = 'admin' or exists (
+      select from ${grants}
+      where ${grants.rootId} = ${roots.id} and (
+        ${grants.memberId} = ${viewer.memberId} or
+        ${grants.deptId} = any(${Array.isArray(viewer.deptIds) ? idArray(viewer.deptIds) : viewer.deptIds})))))`;
+
+/** On `shares`: it was sent to the viewer's address, and no other member of theirs has accepted it. */
+export const addressedTo = ({ email, memberId }: Viewer<'email' | 'memberId'>) =>
+  sql`(${shares.partnerEmail} = ${email} and coalesce(${shares.partnerMemberId} = ${memberId}, true))`;
+
+/** On `items`: the partner with this share is in its audience. Null stands for the host. */
+export const inAudienceOf = (shareId: string | null | SQLWrapper) =>
+  sql`coalesce(${items.shareId} = ${shareId}, true)`;
+
+export const shareState = (now: Date | SQLWrapper) => sql<ShareState>`(case
+  when ${shares.revokedAt} is not null then 'revoked'
+  when ${shares.expiresAt} < ${now} then 'expired'
+  when ${shares.partnerMemberId} is null then 'invited'
+  else 'active' end)`;
+
+export const isOpenAt = (now: Date) => sql`${shareState(now)} in ('invited', 'active')`;
+
+/** On `shares` with the host's `orgs`: it is open, and its last day is at most three days off. */
+export const endsSoon = (now: Date) =>
+  and(
+    isNull(shares.revokedAt),
+    gte(shares.expiresAt, now),
+    sql`${shares.expiresOn} - (${now}::timestamptz at time zone ${orgs.timeZone})::date <= ${REMINDER_DAYS}`,
+  );
+
+/** On `shares` with `items`: the file is there for that partner to download. Nobody waits for their own upload. */
+export const isMeantFor = sql`(
+  ${shares.folderId} = ${items.rootId} and ${shares.revokedAt} is null and ${inAudienceOf(shares.id)}
+  and ${shares.id} is distinct from ${items.authorShareId})`;
+
+/** On `items`: these, and everything below them. */
+export const within = (ids: string[]) =>
+  sql`(${items.id} = any(${idArray(ids)}) or ${items.lineage} && ${idArray(ids)})`;
+
+const filesOfRoot = (shareId: SQLWrapper | null) => sql`
+  ${items} where ${items.rootId} = ${roots.id} and ${items.kind} = 'file' and ${items.trashedAt} is null
+  and ${inAudienceOf(shareId)}`;
+
+/** On `roots`: when a file that this share can see was last added. */
+export const lastFileAt = (shareId: SQLWrapper) =>
+  sql`(select max(${items.updatedAt}) from ${filesOfRoot(shareId)})`;
+
+/** On `roots`: somebody else has added a file that the member can see since they last looked. */
+export const hasNewsFor = (memberId: string | SQLWrapper, shareId: SQLWrapper | null): SQL<boolean> => sql`
+  exists (
+    select from ${filesOfRoot(shareId)} and ${items.updatedBy} <> ${memberId}
+    and ${items.updatedAt} > coalesce(
+      (select ${visits.seenAt} from ${visits}
+       where ${visits.memberId} = ${memberId} and ${visits.rootId} = ${roots.id}),
+      '-infinity'))`;

@@ -1,0 +1,70 @@
+import type { Localized } from '@pabal/contract/core/language';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Actor } from '../core/actor';
+import type { Context } from '../core/context';
+import { prepared } from '../core/db/database';
+import type { Letter } from '../core/mail/letter';
+import { queueMail } from '../core/mail/queue';
+import { publish } from '../core/realtime/publish';
+import { notify } from '../notifications/notify';
+import type { Access } from './access';
+import { shareState } from './policy';
+import { partiesTo, type Parties } from './share-views';
+import { shares } from './tables';
+
+/** Makes the partner's screens read their share again, with a notification if there is a text. */
+export async function tellPartner(
+  ctx: Context,
+  { id, partnerIds: to }: Pick<Parties, 'id' | 'partnerIds'>,
+  text?: Localized,
+) {
+  await publish(ctx, { event: 'share.updated', id, to });
+  if (text) await notify(ctx, { to, kind: 'drive', text, subjectId: id, link: `/drive/accept/${id}` });
+}
+
+/** Most partners have no app, so what they must not miss goes by mail as well. */
+export async function writeToPartner(ctx: Context, share: Parties, letter: Letter) {
+  await queueMail(ctx, letter);
+  await tellPartner(ctx, share, letter.subject);
+}
+
+export const tellHost = (ctx: Context, { hostIds, folderId }: Parties, text: Localized, onceKey?: string) =>
+  notify(ctx, { to: hostIds, kind: 'drive', text, subjectId: folderId, link: `/drive/${folderId}`, onceKey });
+
+const activePartners = prepared((db) =>
+  db
+    .select({ id: shares.partnerMemberId })
+    .from(shares)
+    .where(
+      and(
+        eq(shares.folderId, sql.placeholder('rootId')),
+        sql`coalesce(${shares.id} = ${sql.placeholder('shareId')}, true)`,
+        eq(shareState(sql.placeholder('now')), 'active'),
+      ),
+    )
+    .prepare('drive_active_partners'),
+);
+
+/** Notifies the folder's owner and the partners who can see the file, once for a whole batch. */
+export async function notifyOfUpload(
+  ctx: Context,
+  actor: Actor,
+  { root, item: folder, share }: Access,
+  { shareId, batchId }: { shareId: string | null; batchId?: string },
+) {
+  if (root.area === 'fileroom') return;
+  const hostIds = share ? (await partiesTo(ctx, share.id)).hostIds : [root.ownerId];
+  const partners = await activePartners(ctx.db).execute({ rootId: root.id, shareId, now: ctx.clock.now() });
+  const who = actor.orgName ? `${actor.name} (${actor.orgName})` : actor.name;
+  await notify(ctx, {
+    to: [...hostIds, ...partners.map(({ id }) => id)].filter((id): id is string => id !== actor.memberId),
+    kind: 'drive',
+    text: {
+      en: `${who} uploaded to “${root.name}”`,
+      ko: `${who}님이 ‘${root.name}’ 폴더에 파일을 올렸습니다`,
+    },
+    subjectId: root.id,
+    link: `/drive/${folder.id}`,
+    onceKey: batchId && `upload ${actor.memberId} ${batchId}`,
+  });
+}
