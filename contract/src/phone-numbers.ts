@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { cleanText } from './core/fields';
 
 // The apostrophe is how a spreadsheet keeps a leading zero.
 const PUNCTUATION = /^'|[\s().\p{Pd}\p{Cf}]/gu;
@@ -34,7 +35,7 @@ function splitAtSpaces(entry: string) {
 export function parseNumberList(pasted: string) {
   const numbers = new Set<string>();
   const invalid: string[] = [];
-  const entries = pasted
+  const entries = cleanText(pasted)
     .normalize('NFKC')
     .split(SEPARATORS)
     .map((entry) => entry.trim())
