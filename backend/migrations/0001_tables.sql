@@ -8,6 +8,10 @@ CREATE TYPE "public"."reading_outcome" AS ENUM('ready', 'none', 'locked', 'faile
 CREATE TYPE "public"."share_action" AS ENUM('upload', 'download', 'preview', 'new_version', 'new_folder', 'rename', 'move', 'delete', 'restore', 'invite', 'accept', 'rights', 'expiry', 'ask_for_time', 'remind', 'revoke', 'refused');--> statement-breakpoint
 CREATE TYPE "public"."folder_area" AS ENUM('fileroom', 'webdrive');--> statement-breakpoint
 CREATE TYPE "public"."drive_item_kind" AS ENUM('file', 'folder');--> statement-breakpoint
+CREATE TYPE "public"."send_channel" AS ENUM('sms', 'fax');--> statement-breakpoint
+CREATE TYPE "public"."send_error" AS ENUM('unknown_number', 'busy', 'no_answer', 'refused', 'unconfirmed', 'not_set_up');--> statement-breakpoint
+CREATE TYPE "public"."send_job_state" AS ENUM('queued', 'sending', 'done', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."send_status" AS ENUM('pending', 'delivered', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."file_owner_kind" AS ENUM('upload', 'folder', 'document', 'transfer', 'message', 'notice', 'approval', 'fax');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'notice', 'approval', 'task', 'workLog', 'schedule', 'drive', 'transfer', 'community', 'fax');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('ko', 'en');--> statement-breakpoint
@@ -357,6 +361,49 @@ CREATE TABLE "drive_visits" (
 	"root_id" uuid NOT NULL,
 	"seen_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "drive_visits_member_id_root_id_pk" PRIMARY KEY("member_id","root_id")
+);
+--> statement-breakpoint
+CREATE TABLE "inbound_faxes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"provider_id" text NOT NULL,
+	"from_number" text NOT NULL,
+	"from_name" text,
+	"pages" integer NOT NULL,
+	"file_id" uuid NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "inbound_faxes_once" UNIQUE("org_id","provider_id")
+);
+--> statement-breakpoint
+CREATE TABLE "send_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"channel" "send_channel" NOT NULL,
+	"from_number" text NOT NULL,
+	"body" text,
+	"file_id" uuid,
+	"total" integer NOT NULL,
+	"sent" integer DEFAULT 0 NOT NULL,
+	"failed" integer DEFAULT 0 NOT NULL,
+	"state" "send_job_state" DEFAULT 'queued' NOT NULL,
+	"invalid" text[] NOT NULL,
+	"duplicates" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "send_jobs_counts_fit" CHECK ("send_jobs"."sent" + "send_jobs"."failed" <= "send_jobs"."total")
+);
+--> statement-breakpoint
+CREATE TABLE "send_results" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"to" text NOT NULL,
+	"name" text,
+	"status" "send_status" DEFAULT 'pending' NOT NULL,
+	"claimed_at" timestamp (3) with time zone,
+	"provider_id" text,
+	"error" "send_error",
+	CONSTRAINT "send_results_jobId_position_unique" UNIQUE("job_id","position")
 );
 --> statement-breakpoint
 CREATE TABLE "thumbnails" (
@@ -730,6 +777,12 @@ ALTER TABLE "shares" ADD CONSTRAINT "shares_invited_by_members_id_fk" FOREIGN KE
 ALTER TABLE "shares" ADD CONSTRAINT "shares_mail_id_mails_id_fk" FOREIGN KEY ("mail_id") REFERENCES "public"."mails"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drive_visits" ADD CONSTRAINT "drive_visits_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drive_visits" ADD CONSTRAINT "drive_visits_root_id_drive_roots_id_fk" FOREIGN KEY ("root_id") REFERENCES "public"."drive_roots"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbound_faxes" ADD CONSTRAINT "inbound_faxes_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbound_faxes" ADD CONSTRAINT "inbound_faxes_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "send_jobs" ADD CONSTRAINT "send_jobs_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "send_jobs" ADD CONSTRAINT "send_jobs_sender_id_members_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "send_jobs" ADD CONSTRAINT "send_jobs_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "send_results" ADD CONSTRAINT "send_results_job_id_send_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."send_jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "thumbnails" ADD CONSTRAINT "thumbnails_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_versions" ADD CONSTRAINT "file_versions_blob_id_blobs_id_fk" FOREIGN KEY ("blob_id") REFERENCES "public"."blobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -823,6 +876,12 @@ CREATE INDEX "shares_partner_email_created_at_id_index" ON "shares" USING btree 
 CREATE INDEX "shares_org_id_created_at_id_index" ON "shares" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "shares_partner_member_id_index" ON "shares" USING btree ("partner_member_id");--> statement-breakpoint
 CREATE INDEX "shares_expires_at_index" ON "shares" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "inbound_faxes_org_id_received_at_id_index" ON "inbound_faxes" USING btree ("org_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "inbound_faxes_file_id_index" ON "inbound_faxes" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "send_jobs_org_id_created_at_id_index" ON "send_jobs" USING btree ("org_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "send_jobs_sender_id_created_at_id_index" ON "send_jobs" USING btree ("sender_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "send_jobs_file_id_index" ON "send_jobs" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "send_results_provider_id_index" ON "send_results" USING btree ("provider_id") WHERE "send_results"."provider_id" is not null;--> statement-breakpoint
 CREATE INDEX "blobs_sha256_index" ON "blobs" USING btree ("sha256");--> statement-breakpoint
 CREATE INDEX "blobs_released_at_index" ON "blobs" USING btree ("released_at") WHERE "blobs"."released_at" is not null;--> statement-breakpoint
 CREATE INDEX "file_versions_blob_id_index" ON "file_versions" USING btree ("blob_id");--> statement-breakpoint
