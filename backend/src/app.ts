@@ -22,7 +22,7 @@ import type { Storage } from './core/storage/storage';
 import { createTokens } from './core/tokens';
 import { guardDocumentFile } from './documents/file-guard';
 import { documentsFeature } from './documents/routes';
-import { guardFolderFile } from './drive/file-guard';
+import { guardFolderFile, isFileRoomFolder } from './drive/file-guard';
 import { findShareLink } from './drive/link';
 import { driveFeature } from './drive/routes';
 import { folderUploads } from './drive/uploads';
@@ -32,6 +32,7 @@ import { faxSmsFeature } from './fax-sms/routes';
 import { previewsFeature } from './files/previews/routes';
 import { filesFeature } from './files/routes';
 import { handoverFeature } from './handover/routes';
+import { holdsAnything } from './home/outsider';
 import { homeFeature } from './home/routes';
 import { guardMessageFile } from './messages/file-guard';
 import { openMessage } from './messages/receipts';
@@ -83,17 +84,22 @@ const features: Feature[] = [
   handoverFeature,
 ];
 
-const fileGuards: Links['fileGuards'] = {
-  folder: guardFolderFile,
-  document: guardDocumentFile,
-  transfer: guardTransferFile,
-  message: guardMessageFile,
-  notice: guardNoticeFile,
-  approval: guardApprovalFile,
-  fax: guardFaxFile,
+const links: Omit<Links, 'carriers'> = {
+  fileGuards: {
+    folder: guardFolderFile,
+    document: guardDocumentFile,
+    transfer: guardTransferFile,
+    message: guardMessageFile,
+    notice: guardNoticeFile,
+    approval: guardApprovalFile,
+    fax: guardFaxFile,
+  },
+  mailedLinks: { share: findShareLink, transfer: findTransferLink, community: findCommunityLink },
+  mailChecks: transferMailChecks,
+  folderUploads,
+  isFileRoomFolder,
+  holdsAnything,
 };
-
-const mailedLinks = { share: findShareLink, transfer: findTransferLink, community: findCommunityLink };
 
 export type App = Awaited<ReturnType<typeof createApp>>;
 
@@ -111,7 +117,7 @@ export async function createApp({ settings, storage, clock, log, carriers = {}, 
     tokens: await createTokens(settings.TOKEN_SECRET, () => clock.now()),
     publicUrl: settings.PUBLIC_URL,
     storageQuotaGb: settings.STORAGE_QUOTA_GB,
-    links: { fileGuards, folderUploads, mailedLinks, carriers, mailChecks: transferMailChecks },
+    links: { ...links, carriers },
   };
 
   const routes = bindRoutes(

@@ -1,3 +1,7 @@
-import type { Feature } from '../core/http/route';
+import { handoverApi } from '@pabal/contract/handover';
+import { route, type Feature } from '../core/http/route';
+import { previewHandover, removeMember } from './service';
 
-export const handoverFeature: Feature = { routes: [] };
+export const handoverFeature: Feature = {
+  routes: [route(handoverApi.preview, previewHandover), route(handoverApi.removeMember, removeMember)],
+};

@@ -17,6 +17,8 @@ export const goBack = (fallback: string) => (router.canGoBack() ? router.back() 
 
 export interface HeadProps {
   title: string;
+  /** Shown in place of the title, which still names the browser's tab. */
+  titleView?: ReactNode;
   second?: string;
   /** Shows a back button, which leads here when there is no earlier screen. */
   back?: string;
@@ -26,8 +28,7 @@ export interface HeadProps {
   tools?: ReactNode;
 }
 
-export function ScreenHead({
-  title,
+export function ScreenHead({ title, titleView,
   second,
   back,
   add,
@@ -51,9 +52,9 @@ export function ScreenHead({
         <IconButton icon="chevron-back" label={t('back')} onPress={() => goBack(back)} />
       ) : null}
       <Pressable accessible={false} tabIndex={-1} onPress={tap} style={[layout.grow, styles.titles]}>
-        <Text variant={back ? 'screenTitle' : 'title'} role="heading" numberOfLines={2} style={styles.title}>
+        {titleView || <Text variant={back ? 'screenTitle' : 'title'} role="heading" numberOfLines={2} style={styles.title}>
           {title}
-        </Text>
+        </Text>}
         {second ? (
           <Text variant="second" numberOfLines={1}>
             {second}

@@ -1,0 +1,1 @@
+export { RemoveMemberScreen as default } from '@/src/handover/remove-member-screen';
