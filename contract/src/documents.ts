@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { bytes, endpoint } from './core/endpoint';
 import { refusal } from './core/errors';
 import { byId, day, flag, id, nothing, ordinal, pageInput, pageOf, requiredText, text } from './core/fields';
+import { languages } from './core/language';
 import {
   documentDetail,
   documentHit,
@@ -163,7 +164,7 @@ export const documentsApi = {
     path: '/documents/:id/pdf',
     summary: "A version's pages or text as a PDF. A file that has neither gives the record sheet alone",
     caller: 'staff',
-    input: atVersion.extend({ recordSheet: flag.default(false) }),
+    input: atVersion.extend({ recordSheet: flag.default(false), language: z.enum(languages).optional() }),
     output: bytes,
   }),
   checkFile: endpoint({

@@ -3,6 +3,9 @@ import { id, timestamp } from '../core/fields';
 import { fileRecord } from '../files';
 import { person } from '../people';
 
+// Sixty characters of any script fit the 255 bytes of a file name.
+const MAX_EXPORT_STEM = 60;
+
 /** What came of reading a file: `none` is a scan, a picture or a format that holds no text we can read. */
 export const readingOutcomes = ['ready', 'none', 'locked', 'failed'] as const;
 const textState = z.enum(['pending', ...readingOutcomes]);
@@ -84,10 +87,16 @@ const textRun = z.object({ kind: z.enum(['same', 'added', 'removed']), text: z.s
 export type TextRun = z.output<typeof textRun>;
 
 export const textComparison = z.object({
-  state: z.enum(['compared', 'pending', 'noText', 'tooDifferent']),
+  state: z.enum(['compared', 'pending', 'noText', 'tooLarge']),
   /** Each changed place, with a little of the text around it. */
   places: z.array(z.array(textRun)),
   /** Changed places beyond those listed. */
   omitted: z.number(),
 });
 export type TextComparison = z.output<typeof textComparison>;
+
+/** The file name of a version's PDF, without the characters that file systems refuse. */
+export function exportName({ docNumber, title, version }: Omit<DocumentLink, 'id'> & { version: number }) {
+  const stem = [...`${docNumber} ${title}`].slice(0, MAX_EXPORT_STEM).join('');
+  return `${stem.replace(/[\\/:*?"<>|\p{Cc}]/gu, '_')} v${version}.pdf`;
+}

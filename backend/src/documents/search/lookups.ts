@@ -1,0 +1,69 @@
+import { and, arrayContains, arrayOverlaps, eq, gte, lte, not, or, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Staff } from '../../core/actor';
+import { isReadableBy, readerIdsOf } from '../policy';
+import { entry, type Lookup } from './find';
+import { filterKey, wordKeys } from './keys';
+import { contentsIndex, detailsIndex, passages } from './tables';
+
+interface Filters {
+  type?: string;
+  tag?: string;
+  from?: string;
+  to?: string;
+  void?: boolean;
+  tagged?: boolean;
+}
+
+const holds = (folded: SQLWrapper, word: string) => sql`strpos(${folded}, ${word}) > 0`;
+
+const holdsAll = (folded: SQLWrapper, words: string[]) =>
+  and(...words.map((word) => holds(folded, word))) ?? sql`true`;
+
+function filtered(actor: Staff, words: string[], { type, tag, from, to, void: isVoid = false, tagged }: Filters) {
+  const keys = [filterKey('org', actor.orgId), ...words.flatMap(wordKeys)];
+  if (type) keys.push(filterKey('type', type));
+  if (tag) keys.push(filterKey('tag', tag));
+  if (isVoid) keys.push(filterKey('void'));
+  if (tagged) keys.push(filterKey('tagged'));
+  const readerKeys = readerIdsOf(actor)?.map((id) => filterKey('reader', id));
+
+  return {
+    stretch: and(
+      eq(entry.orgId, actor.orgId),
+      from ? gte(entry.date, from) : undefined,
+      to ? lte(entry.date, to) : undefined,
+    ),
+    hasKeys: and(arrayContains(entry.keys, keys), readerKeys && arrayOverlaps(entry.keys, readerKeys)),
+    matches: and(
+      isReadableBy(actor, entry),
+      eq(entry.isVoid, isVoid),
+      type ? eq(entry.type, type) : undefined,
+      tag ? sql`${tag} = any(${entry.tags})` : undefined,
+    ),
+  };
+}
+
+/** Documents with every word in the title, the numbers, the sender or the tags. */
+export function inDetails(actor: Staff, words: string[], filters: Filters): Lookup {
+  const { matches, ...rest } = filtered(actor, words, filters);
+  return { ...rest, index: detailsIndex, shortWalk: 2000, matches: and(holdsAll(entry.details, words), matches) };
+}
+
+/** The other matches: those that need their files for at least one word. */
+export function inContents(actor: Staff, words: string[], filters: Filters): Lookup {
+  const { matches, ...rest } = filtered(actor, words, filters);
+  const isInFiles = (word: string) =>
+    sql`exists (select from ${passages} where ${passages.blobId} = any(${entry.blobIds}) and ${holds(passages.folded, word)})`;
+  return {
+    ...rest,
+    index: contentsIndex,
+    shortWalk: 200,
+    matches: and(matches, not(sql`(${holdsAll(entry.details, words)})`)),
+    matchesAtCost: and(...words.map((word) => or(holds(entry.details, word), isInFiles(word)))),
+  };
+}
+
+export function inTags(actor: Staff, words: string[]): Lookup {
+  const lookup = inDetails(actor, words, { tagged: true });
+  return { ...lookup, matches: and(lookup.matches, holdsAll(entry.foldedTags, words)) };
+}
