@@ -20,7 +20,7 @@ async function render(ctx: Context, actor: Staff, document: Awaited<ReturnType<t
   const history = await loadVersions(ctx, document.id, 1, document.latestVersion);
   const sheet = await drawRecordSheet(document, history, { ...actor, language }, { at: ctx.clock.now(), isAlone: !pages });
   if (!pages) return sheet;
-  // A void document never leaves without the sheet that says so, on top.
+  // The sheet that says a document is void goes on top.
   return joinPdfs(document.isVoid ? [sheet, pages] : [pages, sheet]);
 }
 

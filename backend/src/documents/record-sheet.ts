@@ -64,7 +64,7 @@ function drawLines(pdf: PDFKit.PDFDocument, lines: Line[]) {
 
 /** A sheet that says what a printout is: its number, details, hashes and history. */
 export function drawRecordSheet(document: Document, history: Version[], reader: Staff, { at, isAlone }: { at: Date; isAlone: boolean }) {
-  const t = mapValues(words, reader.language);
+  const t = mapValues(words, (text) => text[reader.language]);
   const signed = (name: string, instant: Date) => `${name} · ${dayjs(instant).tz(reader.timeZone).format('YYYY-MM-DD HH:mm')}`;
   const described = ({ name, sha256 }: Version['file']) => `${name}\nSHA-256 ${sha256}`;
   const { received, voided, version, latestVersion } = document;

@@ -41,7 +41,15 @@ export function detailsEntry(
   };
 }
 
-const put = (ctx: Context, index: SearchIndex, entry: SearchIndex['$inferInsert']) =>
+type Entry = SearchIndex['$inferInsert'];
+
+export const contentsEntry = (details: Entry, blobIds: string[], read: { folded: string }[]) => ({
+  ...details,
+  blobIds,
+  keys: union(details.keys, textKeys(read.map((passage) => passage.folded))),
+});
+
+const put = (ctx: Context, index: SearchIndex, entry: Entry) =>
   ctx.db.insert(index).values(entry).onConflictDoUpdate({ target: index.documentId, set: entry });
 
 /**
@@ -68,8 +76,7 @@ export async function writeEntries(ctx: Context, document: DocumentRow) {
       .select({ folded: passages.folded })
       .from(passages)
       .where(isAnyOf(passages.blobId, blobIds));
-    const keys = union(entry.keys, textKeys(read.map((passage) => passage.folded)));
-    await put(ctx, contentsIndex, { ...entry, blobIds, keys });
+    await put(ctx, contentsIndex, contentsEntry(entry, blobIds, read));
   }
   return { isWaiting };
 }
