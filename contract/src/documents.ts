@@ -14,8 +14,8 @@ import { attachmentIds, fileRecord } from './files';
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_LABEL_LENGTH = 50;
-export const MAX_TAGS = 20;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_TAGS = 20;
+const MAX_NOTE_LENGTH = 500;
 const MAX_TYPES = 50;
 const MAX_READERS = 200;
 
@@ -48,7 +48,6 @@ const labels = (max: number) =>
 /** Who may read, besides the author and admins. A department includes those below it. */
 const readers = z.object({
   company: z.boolean().default(false),
-  handlers: z.boolean().default(false),
   departmentIds: z.array(id).max(MAX_READERS).default([]),
   memberIds: z.array(id).max(MAX_READERS).default([]),
 });

@@ -16,9 +16,8 @@ export function audienceOf(
   readers: Readers,
 ) {
   if (readers.company) return [document.orgId];
-  const author = document.transferId ? [] : [document.authorId];
-  const handlers = readers.handlers || document.transferId ? [HANDLERS] : [];
-  return [...new Set([...author, ...handlers, ...readers.departmentIds, ...readers.memberIds])];
+  const keeper = document.transferId ? HANDLERS : document.authorId;
+  return [...new Set([keeper, ...readers.departmentIds, ...readers.memberIds])];
 }
 
 /** The ids by which an audience can take the actor in. Admins need none. */

@@ -5,7 +5,7 @@ import { isAnyOf } from '../core/db/columns';
 import { found } from '../core/refusal';
 import { isActiveIn, personOf } from '../orgs/people';
 import { departments, members } from '../orgs/tables';
-import { documentActions, HANDLERS, isReadableBy, type DocumentRow } from './policy';
+import { documentActions, isReadableBy, type DocumentRow } from './policy';
 import { detailsIndex } from './search/tables';
 import { documents } from './tables';
 import { loadVersion, textStateOf } from './version-store';
@@ -45,10 +45,9 @@ export const standingOf = ({
 });
 
 async function readersOf(ctx: Context, { orgId, audience, authorId, transferId }: DocumentRow) {
-  if (audience.includes(orgId)) return { company: true, handlers: false, departments: [], members: [] };
+  if (audience.includes(orgId)) return { company: true, departments: [], members: [] };
   return {
     company: false,
-    handlers: audience.includes(HANDLERS),
     departments: await ctx.db
       .select({ id: departments.id, name: departments.name })
       .from(departments)

@@ -90,7 +90,6 @@ export function registerDocument(
   return transaction(ctx, async (ctx) => {
     const readers = input.readers ?? {
       company: !(await isAnyPrivate(ctx, actor, [input.fileId, ...input.attachmentIds])),
-      handlers: false,
       departmentIds: [],
       memberIds: [],
     };

@@ -52,7 +52,6 @@ export const documentDetail = documentRecord.extend({
   attachments: z.array(archivedFile),
   readers: z.object({
     company: z.boolean(),
-    handlers: z.boolean(),
     departments: z.array(named),
     members: z.array(named),
   }),

@@ -1,0 +1,1 @@
+export { TypesScreen as default } from '@/src/documents/types-screen';

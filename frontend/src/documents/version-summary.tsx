@@ -1,0 +1,68 @@
+import type { ArchivedFile, DocumentDetail } from '@pabal/contract/documents/records';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button, type Actions } from '@/src/components/button';
+import { FeaturedCard, Section } from '@/src/components/card';
+import { Chip, ChipGroup } from '@/src/components/inputs/chips';
+import { Column, Inline } from '@/src/components/layout';
+import { Text } from '@/src/components/text';
+import { FileRow, openViewer } from '@/src/files/attachment-list';
+import { useFormat } from '@/src/i18n/format';
+import { DocumentCapsules } from './document-capsules';
+import { PrintDialog } from './print-dialog';
+import { useStrings } from './strings';
+
+function ArchivedFileRow({ file }: { file: ArchivedFile }) {
+  const t = useStrings();
+  return (
+    <Column gap="xs">
+      <FileRow file={file} />
+      {file.textState !== 'ready' && (
+        <Text variant="second" tone={file.textState === 'pending' ? 'blue' : 'amber'}>
+          {t(file.textState)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** One version's title, files and buttons, whether it is the current one or not. */
+export function VersionSummary({ document, actions }: { document: DocumentDetail; actions: Actions }) {
+  const t = useStrings();
+  const format = useFormat();
+  const [isPrinting, setIsPrinting] = useState(false);
+  const { file, attachments, tags } = document;
+
+  return (
+    <>
+      <FeaturedCard headline={document.title} capsules={<DocumentCapsules document={document} />} date={format.date(document.date)}>
+        <Text variant="second" selectable>
+          {document.docNumber}
+        </Text>
+        {tags.length > 0 && (
+          <ChipGroup>
+            {tags.map((tag) => (
+              <Chip key={tag} aria-label={t('showTagged', { tag })} label={`#${tag}`} onPress={() => router.push({ pathname: '/documents', params: { tag } })} />
+            ))}
+          </ChipGroup>
+        )}
+        <Button icon="book-outline" label={t('read')} onPress={() => openViewer(file)} />
+      </FeaturedCard>
+      <Inline gap="xs">
+        <Button grow small kind="outline" icon="print-outline" label={t('printOrExport')} onPress={() => setIsPrinting(true)} />
+        {actions.map((action) => action && <Button key={action.label} grow small kind="outline" {...action} />)}
+      </Inline>
+      <Section title={t('file')}>
+        <ArchivedFileRow file={file} />
+      </Section>
+      {attachments.length > 0 && (
+        <Section title={t('attachments')} count={attachments.length}>
+          {attachments.map((attachment) => (
+            <ArchivedFileRow key={attachment.id} file={attachment} />
+          ))}
+        </Section>
+      )}
+      {isPrinting && <PrintDialog document={document} onClose={() => setIsPrinting(false)} />}
+    </>
+  );
+}
