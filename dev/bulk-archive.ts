@@ -53,11 +53,39 @@ export async function archiveInBulk(ctx: Context, author: Staff, batch: BulkDocu
   });
   const withText = rows.filter(({ read }) => read.length > 0);
 
-  await insertAll(ctx, documents, rows.map(({ document }) => document));
-  await insertAll(ctx, documentVersions, rows.map(({ version }) => version));
-  await insertAll(ctx, detailsIndex, rows.map(({ entry }) => entry));
-  await insertAll(ctx, blobs, withText.map(({ blobId }) => ({ id: blobId, accountId: orgId })));
-  await insertAll(ctx, blobReadings, withText.map(({ blobId, entry }) => ({ blobId, outcome: entry.outcome })));
-  await insertAll(ctx, passages, withText.flatMap(({ blobId, read }) => read.map((passage) => ({ ...passage, blobId }))));
-  await insertAll(ctx, contentsIndex, withText.map(({ entry, blobId, read }) => contentsEntry(entry, [blobId], read)));
+  await insertAll(
+    ctx,
+    documents,
+    rows.map(({ document }) => document),
+  );
+  await insertAll(
+    ctx,
+    documentVersions,
+    rows.map(({ version }) => version),
+  );
+  await insertAll(
+    ctx,
+    detailsIndex,
+    rows.map(({ entry }) => entry),
+  );
+  await insertAll(
+    ctx,
+    blobs,
+    withText.map(({ blobId }) => ({ id: blobId, accountId: orgId })),
+  );
+  await insertAll(
+    ctx,
+    blobReadings,
+    withText.map(({ blobId, entry }) => ({ blobId, outcome: entry.outcome })),
+  );
+  await insertAll(
+    ctx,
+    passages,
+    withText.flatMap(({ blobId, read }) => read.map((passage) => ({ ...passage, blobId }))),
+  );
+  await insertAll(
+    ctx,
+    contentsIndex,
+    withText.map(({ entry, blobId, read }) => contentsEntry(entry, [blobId], read)),
+  );
 }

@@ -24,4 +24,5 @@ export async function searchAll(person, input = {}) {
   return hits;
 }
 
-export const titlesFound = async (person, input = {}) => (await searchAll(person, input)).map((hit) => hit.title);
+export const titlesFound = async (person, input = {}) =>
+  (await searchAll(person, input)).map((hit) => hit.title);

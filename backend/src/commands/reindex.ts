@@ -5,4 +5,6 @@ const app = await openApp();
 const { documentCount, fileCount, failedCount } = await rebuildIndex(app.ctx);
 await app.close();
 
-console.log(`${documentCount} documents indexed from ${fileCount} files, of which ${failedCount} could not be read`);
+console.log(
+  `${documentCount} documents indexed from ${fileCount} files, of which ${failedCount} could not be read`,
+);

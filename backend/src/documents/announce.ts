@@ -8,7 +8,8 @@ import { HANDLERS, type DocumentRow } from './policy';
 
 type Announced = Pick<DocumentRow, 'id' | 'orgId' | 'audience'>;
 
-async function listenersOf(ctx: Context, { orgId, audience }: Announced) {
+/** Whose sockets may hear of a document, for `publish`. */
+export async function listenersOf(ctx: Context, { orgId, audience }: Announced) {
   if (audience.includes(orgId)) return [orgId];
   const readers = await ctx.db
     .select({ id: members.id })

@@ -29,13 +29,17 @@ async function wordsIn(ctx: Context, blobId: string) {
 function diffWords(before: string[], after: string[]) {
   const bare = (words: string[]) => words.map((word) => word.trimEnd());
   const next = { before: 0, after: 0 };
-  return diffArrays(bare(before), bare(after), { timeout: TIME_LIMIT_MS })?.map(({ added, removed, count }) => {
-    const words = removed ? before.slice(next.before, next.before + count) : after.slice(next.after, next.after + count);
-    if (!added) next.before += count;
-    if (!removed) next.after += count;
-    const kind: TextRun['kind'] = added ? 'added' : removed ? 'removed' : 'same';
-    return { kind, words };
-  });
+  return diffArrays(bare(before), bare(after), { timeout: TIME_LIMIT_MS })?.map(
+    ({ added, removed, count }) => {
+      const words = removed
+        ? before.slice(next.before, next.before + count)
+        : after.slice(next.after, next.after + count);
+      if (!added) next.before += count;
+      if (!removed) next.after += count;
+      const kind: TextRun['kind'] = added ? 'added' : removed ? 'removed' : 'same';
+      return { kind, words };
+    },
+  );
 }
 
 /** Changes that lie close together make one place. The unchanged text between places is left out. */
@@ -76,5 +80,9 @@ export async function compareVersions(
   if (!runs) return without('tooLarge');
 
   const places = groupIntoPlaces(runs);
-  return { state: 'compared', places: places.slice(0, MAX_PLACES), omitted: Math.max(0, places.length - MAX_PLACES) };
+  return {
+    state: 'compared',
+    places: places.slice(0, MAX_PLACES),
+    omitted: Math.max(0, places.length - MAX_PLACES),
+  };
 }

@@ -7,7 +7,17 @@ import { members, users } from '../orgs/tables';
 import { documentTypes } from './tables';
 
 const STARTING_TYPES = {
-  en: ['General', 'Official letter', 'Contract', 'Quotation', 'Order', 'Invoice', 'Report', 'Minutes', 'Policy'],
+  en: [
+    'General',
+    'Official letter',
+    'Contract',
+    'Quotation',
+    'Order',
+    'Invoice',
+    'Report',
+    'Minutes',
+    'Policy',
+  ],
   ko: ['일반', '공문', '계약서', '견적서', '발주서', '세금계산서', '보고서', '회의록', '규정'],
 };
 

@@ -12,13 +12,23 @@ import { loadVersions } from './version-store';
 
 type ExportInput = ParsedInputOf<typeof documentsApi.exportPdf>;
 
-async function render(ctx: Context, actor: Staff, document: Awaited<ReturnType<typeof readDocument>>, input: ExportInput) {
+async function render(
+  ctx: Context,
+  actor: Staff,
+  document: Awaited<ReturnType<typeof readDocument>>,
+  input: ExportInput,
+) {
   const language = input.language ?? actor.language;
   const pages = await renderAsPdf(ctx, document.file, { language });
   if (pages && !input.recordSheet && !document.isVoid) return pages;
 
   const history = await loadVersions(ctx, document.id, 1, document.latestVersion);
-  const sheet = await drawRecordSheet(document, history, { ...actor, language }, { at: ctx.clock.now(), isAlone: !pages });
+  const sheet = await drawRecordSheet(
+    document,
+    history,
+    { ...actor, language },
+    { at: ctx.clock.now(), isAlone: !pages },
+  );
   if (!pages) return sheet;
   // The sheet that says a document is void goes on top.
   return joinPdfs(document.isVoid ? [sheet, pages] : [pages, sheet]);

@@ -40,15 +40,18 @@ describe('reading', () => {
     ['locked', 'a.pdf', lockedPdf],
     ['none', 'scan.png', drawnPng],
     ['failed', 'cut.pdf', () => Buffer.from('%PDF-1.7\nand nothing more')],
-  ])('a file whose text is %s is stored unchanged and found by its title', async ([textState, name, make]) => {
-    const content = await make();
-    const { fileId } = await archive(admin, { title: `state ${textState}`, name, content });
-    await pabal.runJobs();
+  ])(
+    'a file whose text is %s is stored unchanged and found by its title',
+    async ([textState, name, make]) => {
+      const content = await make();
+      const { fileId } = await archive(admin, { title: `state ${textState}`, name, content });
+      await pabal.runJobs();
 
-    expect(await searchAll(admin, { q: `state ${textState}` })).toMatchObject([{ textState }]);
-    const stored = await (await admin.request(filesApi.download, { id: fileId })).arrayBuffer();
-    expect(Buffer.from(stored).equals(content)).toBe(true);
-  });
+      expect(await searchAll(admin, { q: `state ${textState}` })).toMatchObject([{ textState }]);
+      const stored = await (await admin.request(filesApi.download, { id: fileId })).arrayBuffer();
+      expect(Buffer.from(stored).equals(content)).toBe(true);
+    },
+  );
 });
 
 describe('exporting', () => {
@@ -59,15 +62,31 @@ describe('exporting', () => {
   }
 
   test('any version prints, and its record sheet has the number, the history and each hash', async () => {
-    const first = await archive(admin, { title: '供給 계약', name: 'a.pdf', content: await paperPdf('계약서', ['처음 조건']) });
-    const second = await replaceFile(admin, first, { name: 'a.docx', content: await docxFile(['바뀐 조건']), note: '단가 조정' });
+    const first = await archive(admin, {
+      title: '供給 계약',
+      name: 'a.pdf',
+      content: await paperPdf('계약서', ['처음 조건']),
+    });
+    const second = await replaceFile(admin, first, {
+      name: 'a.docx',
+      content: await docxFile(['바뀐 조건']),
+      note: '단가 조정',
+    });
 
     const latest = await exportedText({ id: first.id });
     expect(latest).toContain('바뀐 조건');
     expect(latest).not.toContain(first.docNumber);
 
     const earlier = await exportedText({ id: first.id, version: 1, recordSheet: true, language: 'ko' });
-    for (const part of ['처음 조건', '供給 계약', '이전 버전', '단가 조정', first.docNumber, first.file.sha256, second.file.sha256])
+    for (const part of [
+      '처음 조건',
+      '供給 계약',
+      '이전 버전',
+      '단가 조정',
+      first.docNumber,
+      first.file.sha256,
+      second.file.sha256,
+    ])
       expect(earlier).toContain(part);
   });
 
@@ -86,7 +105,9 @@ describe('exporting', () => {
     const { id } = await archive(admin, { docNumber: '총무/7', title: '1/4분기: 보고' });
     const reads = vi.spyOn(pabal.ctx.storage, 'read');
     const { headers } = await admin.request(documentsApi.exportPdf, { id }, { method: 'HEAD' });
-    expect(parseDisposition(headers.get('Content-Disposition')).parameters.filename).toBe('총무_7 1_4분기_ 보고 v1.pdf');
+    expect(parseDisposition(headers.get('Content-Disposition')).parameters.filename).toBe(
+      '총무_7 1_4분기_ 보고 v1.pdf',
+    );
     expect(reads).not.toHaveBeenCalled();
     reads.mockRestore();
   });
@@ -94,15 +115,20 @@ describe('exporting', () => {
 
 const { SAMPLES_DIR } = process.env;
 
-test.runIf(SAMPLES_DIR)('each phrase in a folder of real documents finds its file', { timeout: 180_000 }, async () => {
-  const read = (name) => readFileSync(path.join(SAMPLES_DIR, name));
-  const samples = parse(read('manifest.tsv'), { delimiter: '\t', columns: true });
-  for (const { file } of samples) await archive(admin, { title: file, name: file, content: read(file) });
-  await pabal.runJobs();
+test.runIf(SAMPLES_DIR)(
+  'each phrase in a folder of real documents finds its file',
+  { timeout: 180_000 },
+  async () => {
+    const read = (name) => readFileSync(path.join(SAMPLES_DIR, name));
+    const samples = parse(read('manifest.tsv'), { delimiter: '\t', columns: true });
+    for (const { file } of samples) await archive(admin, { title: file, name: file, content: read(file) });
+    await pabal.runJobs();
 
-  const states = { text: 'ready', locked: 'locked', 'no-text': 'none', image: 'none' };
-  for (const { file, expect: kind, phrase1, phrase2 } of samples) {
-    expect.soft((await searchAll(admin, { q: file }))[0].textState, file).toBe(states[kind]);
-    for (const q of [phrase1, phrase2].filter(Boolean)) expect.soft(await titlesFound(admin, { q }), q).toContain(file);
-  }
-});
+    const states = { text: 'ready', locked: 'locked', 'no-text': 'none', image: 'none' };
+    for (const { file, expect: kind, phrase1, phrase2 } of samples) {
+      expect.soft((await searchAll(admin, { q: file }))[0].textState, file).toBe(states[kind]);
+      for (const q of [phrase1, phrase2].filter(Boolean))
+        expect.soft(await titlesFound(admin, { q }), q).toContain(file);
+    }
+  },
+);

@@ -32,14 +32,22 @@ const changesBetween = (before: Version, after: Version) =>
     }))
     .filter(({ removed, added }) => removed.length + added.length > 0);
 
-export async function listVersions(ctx: Context, actor: Staff, { id, cursor, limit }: PageInput & { id: string }) {
+export async function listVersions(
+  ctx: Context,
+  actor: Staff,
+  { id, cursor, limit }: PageInput & { id: string },
+) {
   const { latestVersion } = await findDocument(ctx, actor, id);
   const newest = cursor ? decodeCursor(cursor, ordinal(latestVersion)) : latestVersion;
   const versions = await loadVersions(ctx, id, newest - limit, newest);
   return {
     items: versions.slice(0, limit).map((version, index) => {
       const before = versions[index + 1];
-      return { ...version, sha256: version.file.sha256, changes: before ? changesBetween(before, version) : [] };
+      return {
+        ...version,
+        sha256: version.file.sha256,
+        changes: before ? changesBetween(before, version) : [],
+      };
     }),
     nextCursor: newest > limit ? encodeCursor(newest - limit) : null,
   };

@@ -21,7 +21,9 @@ test('a restricted document is read by its author, admins, named people and depa
     above: await company.hire({ deptId: head, role: 'manager' }),
     handler: await company.hire({ handlesDocuments: true }),
   };
-  const { id, fileId } = await archive(people.author, { readers: { departmentIds: [sales], memberIds: [people.named.id] } });
+  const { id, fileId } = await archive(people.author, {
+    readers: { departmentIds: [sales], memberIds: [people.named.id] },
+  });
 
   for (const [who, person] of Object.entries(people)) {
     const mayRead = !['above', 'handler'].includes(who);
@@ -70,7 +72,10 @@ test('the author, and managers and admins who can read it, may edit; handlers ma
 test('readers from another organization are refused', async () => {
   const [{ admin }, other] = [await pabal.company(), await pabal.company()];
   const { id } = await archive(admin);
-  for (const readers of [{ memberIds: [other.admin.id] }, { departmentIds: [await other.department('Theirs')] }]) {
+  for (const readers of [
+    { memberIds: [other.admin.id] },
+    { departmentIds: [await other.department('Theirs')] },
+  ]) {
     expect(await statusOf(admin, documentsApi.setReaders, { id, readers })).toBe(404);
     await expect(archive(admin, { readers })).rejects.toMatchObject({ status: 404 });
   }
@@ -85,7 +90,9 @@ test('a file from somewhere more private starts with the author and admins, even
   expect(await archive(author, { fileId: secret.fileId })).toMatchObject({ isRestricted: true });
   expect(await archive(author, { attachmentIds: [secret.fileId] })).toMatchObject({ isRestricted: true });
   expect(await archive(author, { fileId: open.fileId })).toMatchObject({ isRestricted: false });
-  expect(await archive(author, { fileId: secret.fileId, readers: { company: true } })).toMatchObject({ isRestricted: false });
+  expect(await archive(author, { fileId: secret.fileId, readers: { company: true } })).toMatchObject({
+    isRestricted: false,
+  });
 });
 
 test('only readers hear of a document on their socket', async () => {
@@ -96,14 +103,19 @@ test('only readers hear of a document on their socket', async () => {
   const restricted = await archive(company.admin, { readers: { departmentIds: [sales] } });
   const open = await archive(company.admin);
 
-  const heardBy = ({ events }) => events.filter(({ event }) => event === 'document.updated').map(({ id }) => id);
+  const heardBy = ({ events }) =>
+    events.filter(({ event }) => event === 'document.updated').map(({ id }) => id);
   await vi.waitFor(() => expect(heardBy(reader)).toEqual([restricted.id, open.id]));
   await vi.waitFor(() => expect(heardBy(excluded)).toEqual([open.id]));
 });
 
 test('a void document leaves default results, stays on record with its reason, and takes no more versions', async () => {
   const { admin } = await pabal.company();
-  const { id, docNumber } = await archive(admin, { title: 'Mistake', tags: ['typo'], content: 'wrong price' });
+  const { id, docNumber } = await archive(admin, {
+    title: 'Mistake',
+    tags: ['typo'],
+    content: 'wrong price',
+  });
   await pabal.runJobs();
   await expect(admin.call(documentsApi.markVoid, { id, reason: ' ' })).rejects.toMatchObject({ status: 422 });
   await admin.call(documentsApi.markVoid, { id, reason: 'Filed twice' });

@@ -63,9 +63,15 @@ function drawLines(pdf: PDFKit.PDFDocument, lines: Line[]) {
 }
 
 /** A sheet that says what a printout is: its number, details, hashes and history. */
-export function drawRecordSheet(document: Document, history: Version[], reader: Staff, { at, isAlone }: { at: Date; isAlone: boolean }) {
+export function drawRecordSheet(
+  document: Document,
+  history: Version[],
+  reader: Staff,
+  { at, isAlone }: { at: Date; isAlone: boolean },
+) {
   const t = mapValues(words, (text) => text[reader.language]);
-  const signed = (name: string, instant: Date) => `${name} · ${dayjs(instant).tz(reader.timeZone).format('YYYY-MM-DD HH:mm')}`;
+  const signed = (name: string, instant: Date) =>
+    `${name} · ${dayjs(instant).tz(reader.timeZone).format('YYYY-MM-DD HH:mm')}`;
   const described = ({ name, sha256 }: Version['file']) => `${name}\nSHA-256 ${sha256}`;
   const { received, voided, version, latestVersion } = document;
 
@@ -95,7 +101,11 @@ export function drawRecordSheet(document: Document, history: Version[], reader: 
     pdf.font('bold').fontSize(20).fillColor(inks.text).text(t.heading).moveDown(0.6);
     if (voided) {
       pdf.fontSize(14).fillColor(inks.warning).text(t.void);
-      pdf.font('regular').fontSize(10).text(`${voided.reason}\n${signed(voided.by.name, voided.at)}`).moveDown();
+      pdf
+        .font('regular')
+        .fontSize(10)
+        .text(`${voided.reason}\n${signed(voided.by.name, voided.at)}`)
+        .moveDown();
     }
     if (isAlone) pdf.font('regular').fontSize(10).fillColor(inks.text).text(t.alone).moveDown();
 

@@ -15,7 +15,12 @@ test('a document gets the next number of the year in Seoul, in each organization
   const [{ admin }, other] = [await pabal.company(), await pabal.company()];
   pabal.clock.set('2026-12-31T23:59:00+09:00');
   await archive(admin);
-  expect(await archive(admin)).toMatchObject({ docNumber: '2026-0002', date: '2026-12-31', version: 1, retention: 'permanent' });
+  expect(await archive(admin)).toMatchObject({
+    docNumber: '2026-0002',
+    date: '2026-12-31',
+    version: 1,
+    retention: 'permanent',
+  });
   expect(await archive(other.admin)).toMatchObject({ docNumber: '2026-0001' });
 
   pabal.clock.advance({ minutes: 2 });
@@ -36,7 +41,9 @@ test('a typed paper number is kept, refused a second time, and never issued agai
 
   const { id: fileId } = await admin.upload('second.txt', 'second');
   const second = { title: 'Second', type: 'Memo', fileId };
-  await expect(admin.call(documentsApi.register, { ...second, docNumber: '2026-0001' })).rejects.toMatchObject({
+  await expect(
+    admin.call(documentsApi.register, { ...second, docNumber: '2026-0001' }),
+  ).rejects.toMatchObject({
     status: 409,
     fields: { docNumber: 'Another document already has this number' },
   });
@@ -55,7 +62,9 @@ test('a retry with the same key makes one document and uses one number', async (
 
 test('attachments keep their order, and the main file is not attached twice', async () => {
   const { admin } = await pabal.company();
-  const [main, b, a] = await Promise.all(['main.txt', 'b.txt', 'a.txt'].map((name) => admin.upload(name, name)));
+  const [main, b, a] = await Promise.all(
+    ['main.txt', 'b.txt', 'a.txt'].map((name) => admin.upload(name, name)),
+  );
   const document = await archive(admin, { fileId: main.id, attachmentIds: [b.id, main.id, a.id] });
   expect(document.attachments.map((file) => file.name)).toEqual(['b.txt', 'a.txt']);
 });
@@ -85,7 +94,10 @@ test("admins keep the list of types, which starts in the founder's language and 
 
 test('a received document has both numbers, and is for handlers until one of them widens it', async () => {
   const [sender, recipient] = [await pabal.company(), await pabal.company()];
-  const [handler, manager] = [await recipient.hire({ handlesDocuments: true }), await recipient.hire({ role: 'manager' })];
+  const [handler, manager] = [
+    await recipient.hire({ handlesDocuments: true }),
+    await recipient.hire({ role: 'manager' }),
+  ];
   const { id: sentId } = await archive(sender.admin, { content: '정기총회를 엽니다' });
   await pabal.runJobs();
 
@@ -100,7 +112,8 @@ test('a received document has both numbers, and is for handlers until one of the
   });
   const { docNumber, textState } = await handler.call(documentsApi.read, { id });
   expect(textState).toBe('ready');
-  for (const q of [docNumber, '협회-77', '한빛', '총회']) expect(await titlesFound(handler, { q })).toEqual(['소집 통지']);
+  for (const q of [docNumber, '협회-77', '한빛', '총회'])
+    expect(await titlesFound(handler, { q })).toEqual(['소집 통지']);
   expect(await titlesFound(manager)).toEqual([]);
 
   await handler.call(documentsApi.setReaders, { id, readers: { memberIds: [manager.id] } });
@@ -112,7 +125,9 @@ test('nothing deletes a document: no endpoint offers it and the database refuses
   const { admin } = await pabal.company();
   const attachment = await admin.upload('annex.txt', 'annex');
   const { fileId } = await archive(admin, { content: 'kept', attachmentIds: [attachment.id] });
-  expect(allEndpoints.filter(({ method, path }) => method === 'DELETE' && path.startsWith('/documents'))).toEqual([]);
+  expect(
+    allEndpoints.filter(({ method, path }) => method === 'DELETE' && path.startsWith('/documents')),
+  ).toEqual([]);
 
   for (const statement of [
     'delete from documents',

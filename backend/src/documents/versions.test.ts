@@ -11,14 +11,23 @@ const { admin } = company;
 const manager = await company.hire({ role: 'manager' });
 
 async function comparisonOf(before, after, name = 'note.txt') {
-  const { id } = await replaceFile(admin, await archive(admin, { content: before }), { name, content: after });
+  const { id } = await replaceFile(admin, await archive(admin, { content: before }), {
+    name,
+    content: after,
+  });
   await pabal.runJobs();
   return admin.call(documentsApi.compare, { id, from: 1, to: 2 });
 }
 
 test('an edit makes a version with its author, note, hash and changes, and the old one stays readable', async () => {
   const annex = await admin.upload('annex.txt', 'annex');
-  const first = await archive(admin, { title: 'Lease', tags: ['office', 'draft'], date: '2026-01-05', content: 'old', attachmentIds: [annex.id] });
+  const first = await archive(admin, {
+    title: 'Lease',
+    tags: ['office', 'draft'],
+    date: '2026-01-05',
+    content: 'old',
+    attachmentIds: [annex.id],
+  });
   const { id } = await replaceFile(manager, first, {
     name: 'signed.txt',
     content: 'new',
@@ -30,7 +39,12 @@ test('an edit makes a version with its author, note, hash and changes, and the o
 
   const { items } = await admin.call(documentsApi.versions, { id });
   expect(items).toMatchObject([
-    { version: 2, author: { id: manager.id }, note: 'Both parties signed', sha256: createHash('sha256').update('new').digest('hex') },
+    {
+      version: 2,
+      author: { id: manager.id },
+      note: 'Both parties signed',
+      sha256: createHash('sha256').update('new').digest('hex'),
+    },
     { version: 1, author: { id: admin.id }, changes: [] },
   ]);
   expect(items[0].changes).toEqual([
@@ -41,17 +55,29 @@ test('an edit makes a version with its author, note, hash and changes, and the o
   ]);
 
   const old = await manager.call(documentsApi.read, { id, version: 1 });
-  expect(old).toMatchObject({ title: 'Lease', version: 1, latestVersion: 2, attachments: [{ name: 'annex.txt' }] });
+  expect(old).toMatchObject({
+    title: 'Lease',
+    version: 1,
+    latestVersion: 2,
+    attachments: [{ name: 'annex.txt' }],
+  });
   expect(await (await manager.request(filesApi.download, { id: old.fileId })).text()).toBe('old');
   await expect(admin.call(documentsApi.read, { id, version: 3 })).rejects.toMatchObject({ status: 404 });
 });
 
 test('what an edit leaves out stays as it was, and its contents stay searchable at once', async () => {
   const annex = await admin.upload('annex.txt', 'annex');
-  const first = await archive(admin, { tags: ['kept'], date: '2025-05-05', content: 'indemnity', attachmentIds: [annex.id] });
+  const first = await archive(admin, {
+    tags: ['kept'],
+    date: '2025-05-05',
+    content: 'indemnity',
+    attachmentIds: [annex.id],
+  });
   await pabal.runJobs();
 
-  expect(await admin.call(documentsApi.addVersion, { id: first.id, baseVersion: 1, title: 'Renamed' })).toMatchObject({
+  expect(
+    await admin.call(documentsApi.addVersion, { id: first.id, baseVersion: 1, title: 'Renamed' }),
+  ).toMatchObject({
     docNumber: first.docNumber,
     fileId: first.fileId,
     tags: ['kept'],
@@ -65,23 +91,34 @@ test('what an edit leaves out stays as it was, and its contents stay searchable 
 test('of two edits of version 1 at once, one makes version 2 and the other can then make version 3', async () => {
   const { id } = await archive(admin);
   const edits = await Promise.all(
-    [admin, manager].map(async (person) => ({ person, fileId: (await person.upload('mine.txt', person.id)).id })),
+    [admin, manager].map(async (person) => ({
+      person,
+      fileId: (await person.upload('mine.txt', person.id)).id,
+    })),
   );
   const answers = await Promise.all(
-    edits.map(({ person, fileId }) => person.request(documentsApi.addVersion, { id, baseVersion: 1, fileId })),
+    edits.map(({ person, fileId }) =>
+      person.request(documentsApi.addVersion, { id, baseVersion: 1, fileId }),
+    ),
   );
   expect(answers.map(({ status }) => status).sort()).toEqual([201, 409]);
 
   const { person, fileId } = edits[answers.findIndex(({ status }) => status === 409)];
-  expect(await person.call(documentsApi.addVersion, { id, baseVersion: 2, fileId })).toMatchObject({ version: 3, fileId });
+  expect(await person.call(documentsApi.addVersion, { id, baseVersion: 2, fileId })).toMatchObject({
+    version: 3,
+    fileId,
+  });
 });
 
 test('a retried edit is no conflict with itself, and an edit that changes nothing is refused', async () => {
   const { id } = await archive(admin);
-  const send = () => admin.call(documentsApi.addVersion, { id, baseVersion: 1, title: 'New' }, { 'Idempotency-Key': 'edit' });
+  const send = () =>
+    admin.call(documentsApi.addVersion, { id, baseVersion: 1, title: 'New' }, { 'Idempotency-Key': 'edit' });
   await send();
   expect(await send()).toMatchObject({ version: 2 });
-  await expect(admin.call(documentsApi.addVersion, { id, baseVersion: 2, title: 'New' })).rejects.toMatchObject({ code: 'unchanged' });
+  await expect(
+    admin.call(documentsApi.addVersion, { id, baseVersion: 2, title: 'New' }),
+  ).rejects.toMatchObject({ code: 'unchanged' });
 });
 
 test('restoring repeats an earlier version as a new one, and search follows the current one', async () => {
@@ -90,7 +127,11 @@ test('restoring repeats an earlier version as a new one, and search follows the 
   await pabal.runJobs();
   expect(await titlesFound(admin, { q: 'arbitration' })).toEqual([]);
 
-  expect(await admin.call(documentsApi.restore, { id, baseVersion: 2, version: 1 })).toMatchObject({ version: 3, title: 'Original', fileId: first.fileId });
+  expect(await admin.call(documentsApi.restore, { id, baseVersion: 2, version: 1 })).toMatchObject({
+    version: 3,
+    title: 'Original',
+    fileId: first.fileId,
+  });
   expect((await admin.call(documentsApi.versions, { id })).items[0].restoredFrom).toBe(1);
   expect(await titlesFound(admin, { q: 'arbitration' })).toEqual(['Original']);
   expect(await titlesFound(admin, { q: 'litigation' })).toEqual([]);
@@ -98,11 +139,14 @@ test('restoring repeats an earlier version as a new one, and search follows the 
 
 test('the history pages to the first version, with changes across each cut', async () => {
   const { id } = await archive(admin, { title: '1' });
-  for (const baseVersion of [1, 2, 3]) await admin.call(documentsApi.addVersion, { id, baseVersion, title: `${baseVersion + 1}` });
+  for (const baseVersion of [1, 2, 3])
+    await admin.call(documentsApi.addVersion, { id, baseVersion, title: `${baseVersion + 1}` });
 
   const first = await admin.call(documentsApi.versions, { id, limit: 2 });
   const second = await admin.call(documentsApi.versions, { id, limit: 2, cursor: first.nextCursor });
-  expect([...first.items, ...second.items].map(({ version, changes }) => [version, changes[0]?.removed])).toEqual([
+  expect(
+    [...first.items, ...second.items].map(({ version, changes }) => [version, changes[0]?.removed]),
+  ).toEqual([
     [4, ['3']],
     [3, ['2']],
     [2, ['1']],

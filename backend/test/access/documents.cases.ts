@@ -3,12 +3,24 @@ import { archive, replaceFile } from '../archive';
 import { anyStaff } from './strangers';
 
 /** A restricted document with two versions, whose text has been read. */
-const withPayroll = (inputFor, openTo) => async ({ pabal, host }) => {
-  const first = await archive(host.admin, { title: 'Payroll', tags: ['salaries'], content: 'bonus one', readers: {} });
-  const document = await replaceFile(host.admin, first, { content: 'bonus two' });
-  await pabal.runJobs();
-  return { as: host.admin, input: inputFor(document), openTo, secrets: [document.id, 'Payroll', 'salaries', 'bonus'] };
-};
+const withPayroll =
+  (inputFor, openTo) =>
+  async ({ pabal, host }) => {
+    const first = await archive(host.admin, {
+      title: 'Payroll',
+      tags: ['salaries'],
+      content: 'bonus one',
+      readers: {},
+    });
+    const document = await replaceFile(host.admin, first, { content: 'bonus two' });
+    await pabal.runJobs();
+    return {
+      as: host.admin,
+      input: inputFor(document),
+      openTo,
+      secrets: [document.id, 'Payroll', 'salaries', 'bonus'],
+    };
+  };
 
 const byId = (more = {}) => withPayroll(({ id }) => ({ id, ...more }));
 
@@ -33,5 +45,8 @@ export const cases = [
       return { as: host.admin, openTo: anyStaff, secrets: ['Merger'], companyWide: true };
     },
   ],
-  [documentsApi.setTypes, ({ host }) => ({ as: host.admin, input: { items: ['Memo'] }, openTo: ['otherAdmin'] })],
+  [
+    documentsApi.setTypes,
+    ({ host }) => ({ as: host.admin, input: { items: ['Memo'] }, openTo: ['otherAdmin'] }),
+  ],
 ];

@@ -31,15 +31,35 @@ function DocumentList({ onBatch }: { onBatch: (files: LocalFile[]) => void }) {
       title={t('archive')}
       add={{ label: t('register'), onPress: register }}
       menu={[
-        { label: t('registerMany'), icon: 'documents-outline', onPress: async () => onBatch(await chooseFiles()) },
-        isAdmin && { label: t('types'), icon: 'pricetags-outline', onPress: () => router.push('/documents/types') },
+        {
+          label: t('registerMany'),
+          icon: 'documents-outline',
+          onPress: async () => onBatch(await chooseFiles()),
+        },
+        isAdmin && {
+          label: t('types'),
+          icon: 'pricetags-outline',
+          onPress: () => router.push('/documents/types'),
+        },
       ]}
       search={{ label: t('searchLabel'), value: q, onChange: setQ }}
       filters={<FilterBar />}
       isFiltered={isFiltered}
       list={list}
-      empty={{ icon: 'archive-outline', title: t('emptyTitle'), hint: t('emptyHint'), action: { label: t('registerTitle'), onPress: register } }}
-      renderItem={(hit) => <DocumentRow hit={hit} words={words} selected={hit.id === selectedId} onPress={() => select(hit.id)} />}
+      empty={{
+        icon: 'archive-outline',
+        title: t('emptyTitle'),
+        hint: t('emptyHint'),
+        action: { label: t('registerTitle'), onPress: register },
+      }}
+      renderItem={(hit) => (
+        <DocumentRow
+          hit={hit}
+          words={words}
+          selected={hit.id === selectedId}
+          onPress={() => select(hit.id)}
+        />
+      )}
     />
   );
 }
@@ -48,7 +68,11 @@ export function ArchiveScreen() {
   const [batch, setBatch] = useState<LocalFile[]>([]);
   return (
     <DropZone grow onDrop={setBatch}>
-      <SplitView icon="archive-outline" list={<DocumentList onBatch={setBatch} />} detail={(id) => <DocumentDetailScreen id={id} />} />
+      <SplitView
+        icon="archive-outline"
+        list={<DocumentList onBatch={setBatch} />}
+        detail={(id) => <DocumentDetailScreen id={id} />}
+      />
       {batch.length > 0 && <BatchDialog files={batch} onClose={() => setBatch([])} />}
     </DropZone>
   );

@@ -24,8 +24,11 @@ const shared = documentsApi.register.input
 function registerEach(files: LocalFile[], { skipsArchived, ...details }: z.input<typeof shared>) {
   queueUploads(files, {
     async onUploaded({ id: fileId, name }, attempt) {
-      const [holder] = skipsArchived ? (await call(documentsApi.checkFile, { fileId }, attempt)).alreadyIn : [];
-      if (!holder) return call(documentsApi.register, { ...details, fileId, title: titleFromFileName(name) }, attempt);
+      const [holder] = skipsArchived
+        ? (await call(documentsApi.checkFile, { fileId }, attempt)).alreadyIn
+        : [];
+      if (!holder)
+        return call(documentsApi.register, { ...details, fileId, title: titleFromFileName(name) }, attempt);
       toast(translate('skipped', { name, document: numberAndTitle(holder) }), {
         tone: 'amber',
         action: { label: translate('open'), onPress: () => router.push(`/documents/${holder.id}`) },

@@ -12,11 +12,17 @@ import { MarkedText } from './field-changes';
 import { numberAndTitle } from './naming';
 import { useStrings } from './strings';
 
-const whyNoPlaces = { compared: 'sameText', pending: 'stillReading', noText: 'noTextToCompare', tooLarge: 'tooLargeToCompare' } as const;
+const whyNoPlaces = {
+  compared: 'sameText',
+  pending: 'stillReading',
+  noText: 'noTextToCompare',
+  tooLarge: 'tooLargeToCompare',
+} as const;
 
 function ChangedPlaces({ state, places, omitted }: TextComparison) {
   const t = useStrings();
-  if (places.length === 0) return <EmptyState icon="git-compare-outline" title={t(whyNoPlaces[state])} hint={t('compareByEye')} />;
+  if (places.length === 0)
+    return <EmptyState icon="git-compare-outline" title={t(whyNoPlaces[state])} hint={t('compareByEye')} />;
   return (
     <>
       <Inline>

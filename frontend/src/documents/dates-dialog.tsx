@@ -25,7 +25,12 @@ export function useDatesLabel({ from, to }: Dates) {
   const format = useFormat();
   const year = yearOf({ from, to });
   if (year) return t('year', { year });
-  return from || to ? [from, to].map((day) => day && format.date(day)).join(' – ').trim() : '';
+  return from || to
+    ? [from, to]
+        .map((day) => day && format.date(day))
+        .join(' – ')
+        .trim()
+    : '';
 }
 
 interface Props {
@@ -44,15 +49,33 @@ export function DatesDialog({ initial, onPick, onClose }: Props) {
   const isReversed = Boolean(from && to && to < from);
 
   return (
-    <Dialog title={t('date')} onClose={onClose} footer={<Button label={t('apply')} disabled={isReversed} onPress={() => onPick({ from, to })} />}>
+    <Dialog
+      title={t('date')}
+      onClose={onClose}
+      footer={<Button label={t('apply')} disabled={isReversed} onPress={() => onPick({ from, to })} />}
+    >
       <ChipGroup>
-        <Chip label={common('all')} chosen={!from && !to} onPress={() => onPick({ from: undefined, to: undefined })} />
+        <Chip
+          label={common('all')}
+          chosen={!from && !to}
+          onPress={() => onPick({ from: undefined, to: undefined })}
+        />
         {years.map((year) => (
-          <Chip key={year} label={t('year', { year })} chosen={year === yearOf({ from, to })} onPress={() => onPick(wholeYear(year))} />
+          <Chip
+            key={year}
+            label={t('year', { year })}
+            chosen={year === yearOf({ from, to })}
+            onPress={() => onPick(wholeYear(year))}
+          />
         ))}
       </ChipGroup>
       <DateInput label={t('from')} value={from} onChange={setFrom} />
-      <DateInput label={t('to')} value={to} onChange={setTo} error={isReversed ? t('datesReversed') : undefined} />
+      <DateInput
+        label={t('to')}
+        value={to}
+        onChange={setTo}
+        error={isReversed ? t('datesReversed') : undefined}
+      />
     </Dialog>
   );
 }

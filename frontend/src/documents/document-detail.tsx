@@ -36,7 +36,13 @@ function Registration({ document }: Props) {
   return (
     <Section
       title={t('registration')}
-      action={actions.includes('setReaders') && { label: t('changeReaders'), icon: 'people-outline', onPress: () => setIsChoosingReaders(true) }}
+      action={
+        actions.includes('setReaders') && {
+          label: t('changeReaders'),
+          icon: 'people-outline',
+          onPress: () => setIsChoosingReaders(true),
+        }
+      }
     >
       <Facts
         facts={[
@@ -57,10 +63,21 @@ function TransferLinks({ document: { id, received, wasSent } }: Props) {
   return (
     <>
       {received && (
-        <Row icon="mail-open-outline" title={t('receivedFrom', { name: received.senderName })} second={t('receivedHint')} onPress={() => router.push(`/transfers/${received.transferId}`)} />
+        <Row
+          icon="mail-open-outline"
+          title={t('receivedFrom', { name: received.senderName })}
+          second={t('receivedHint')}
+          onPress={() => router.push(`/transfers/${received.transferId}`)}
+        />
       )}
       {wasSent && (
-        <Row icon="paper-plane-outline" tone="blue" title={t('sentTitle')} second={t('sentHint')} onPress={() => router.push(`/transfers?box=outbox&documentId=${id}`)} />
+        <Row
+          icon="paper-plane-outline"
+          tone="blue"
+          title={t('sentTitle')}
+          second={t('sentHint')}
+          onPress={() => router.push(`/transfers?box=outbox&documentId=${id}`)}
+        />
       )}
     </>
   );
@@ -90,13 +107,25 @@ function Detail({ document }: Props) {
   return (
     <>
       {voided && (
-        <Banner tone="red" icon="ban-outline" text={t('voidedBy', { name: voided.by.name, date: format.date(voided.at), reason: voided.reason })} />
+        <Banner
+          tone="red"
+          icon="ban-outline"
+          text={t('voidedBy', { name: voided.by.name, date: format.date(voided.at), reason: voided.reason })}
+        />
       )}
       <VersionSummary
         document={document}
         actions={[
-          actions.includes('edit') && { label: common('edit'), icon: 'create-outline', onPress: () => router.push(`/documents/${id}/edit`) },
-          actions.includes('send') && { label: t('send'), icon: 'paper-plane-outline', onPress: () => router.push(`/transfers/new?documentId=${id}&version=${version}`) },
+          actions.includes('edit') && {
+            label: common('edit'),
+            icon: 'create-outline',
+            onPress: () => router.push(`/documents/${id}/edit`),
+          },
+          actions.includes('send') && {
+            label: t('send'),
+            icon: 'paper-plane-outline',
+            onPress: () => router.push(`/transfers/new?documentId=${id}&version=${version}`),
+          },
         ]}
       />
       <Registration document={document} />

@@ -10,14 +10,16 @@ import { Card } from '@/src/components/card';
 import { DateField, TextField } from '@/src/components/inputs/fields';
 import { Banner } from '@/src/components/states';
 import { FilesField } from '@/src/files/files-field';
-import { scanToPdf } from '@/src/files/scan-to-pdf';
+import { scanToPdf } from '@/src/files/scan';
 import type { Form } from '@/src/hooks/use-form';
 import { numberAndTitle, titleFromFileName } from './naming';
 import { useStrings } from './strings';
 import { TagsField } from './tags-field';
 import { TypeField } from './type-field';
 
-export const documentForm = documentsApi.register.input.extend({ note: documentsApi.addVersion.input.shape.note });
+export const documentForm = documentsApi.register.input.extend({
+  note: documentsApi.addVersion.input.shape.note,
+});
 export type DocumentValues = z.input<typeof documentForm>;
 
 function AlreadyArchived({ fileId, exceptId }: { fileId: string; exceptId?: string }) {
@@ -49,7 +51,8 @@ export function DocumentFields({ form, documentId, known, children }: Props) {
   const t = useStrings();
   const { fileId } = useWatch({ control: form.control });
   const [scans, setScans] = useState<FileRecord[]>([]);
-  const fill = (name: 'title' | 'fileId', value: string) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const fill = (name: 'title' | 'fileId', value: string) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
   function suggestTitle(file: FileRecord) {
     if (!form.getValues('title')) fill('title', titleFromFileName(file.name));
@@ -65,7 +68,14 @@ export function DocumentFields({ form, documentId, known, children }: Props) {
   return (
     <>
       <Card>
-        <FilesField single form={form} name="fileId" label={t('file')} known={[...known, ...scans]} onUploaded={suggestTitle} />
+        <FilesField
+          single
+          form={form}
+          name="fileId"
+          label={t('file')}
+          known={[...known, ...scans]}
+          onUploaded={suggestTitle}
+        />
         <Button kind="outline" icon="camera-outline" label={t('scan')} onPress={scan} />
         {fileId ? <AlreadyArchived fileId={fileId} exceptId={documentId} /> : null}
       </Card>

@@ -14,7 +14,13 @@ import { useStrings } from './strings';
 const results = { height: 420 };
 
 /** Searches the archive from another screen. Open for as long as it is rendered. */
-export function DocumentPicker({ onPick, onClose }: { onPick: (hit: DocumentHit) => void; onClose: () => void }) {
+export function DocumentPicker({
+  onPick,
+  onClose,
+}: {
+  onPick: (hit: DocumentHit) => void;
+  onClose: () => void;
+}) {
   const t = useStrings();
   const [q, setQ] = useState('');
   const list = useList(documentsApi.search, { q: q.trim(), limit: 20 }, { keepPrevious: true });

@@ -16,7 +16,11 @@ interface Props {
 export function DocumentRow({ hit, words, ...row }: Props) {
   const format = useFormat();
   const { docNumber, received, tags, snippet } = hit;
-  const second = dotted(docNumber, received && `${received.senderName} ${received.senderNumber}`, tags.map((tag) => `#${tag}`).join(' '));
+  const second = dotted(
+    docNumber,
+    received && `${received.senderName} ${received.senderNumber}`,
+    tags.map((tag) => `#${tag}`).join(' '),
+  );
   return (
     <Row
       {...row}

@@ -29,7 +29,9 @@ const valuesOf = ({ title, type, date, tags, fileId, attachments }: DocumentDeta
 
 function changesTo(base: DocumentDetail, values: DocumentValues): Partial<DocumentValues> {
   const before: Record<string, unknown> = valuesOf(base);
-  return Object.fromEntries(Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])));
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
+  );
 }
 
 /** What others saved since the form was opened. */
@@ -53,7 +55,11 @@ function EditForm({ document }: { document: DocumentDetail }) {
   const [base, setBase] = useState(document);
 
   const save = (values: DocumentValues, idempotencyKey: string) =>
-    call(documentsApi.addVersion, { ...changesTo(base, values), id, baseVersion: base.version }, { idempotencyKey });
+    call(
+      documentsApi.addVersion,
+      { ...changesTo(base, values), id, baseVersion: base.version },
+      { idempotencyKey },
+    );
 
   const form = useSchemaForm(documentForm, save, {
     defaultValues: valuesOf(opened),
@@ -83,7 +89,11 @@ function EditForm({ document }: { document: DocumentDetail }) {
       form={form}
       submitLabel={t('saveVersion', { version: base.version + 1 })}
     >
-      <DocumentFields form={form} documentId={id} known={[opened, base].flatMap(({ file, attachments }) => [file, ...attachments])}>
+      <DocumentFields
+        form={form}
+        documentId={id}
+        known={[opened, base].flatMap(({ file, attachments }) => [file, ...attachments])}
+      >
         <TextField form={form} name="note" label={t('note')} />
       </DocumentFields>
       {base !== opened && <Overtaken opened={opened} />}

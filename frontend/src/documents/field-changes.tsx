@@ -29,7 +29,10 @@ export function FieldChanges({ changes }: { changes: FieldChange[] }) {
       <Text variant="label">{t(change.field)}</Text>
       <MarkedText
         runs={(['removed', 'added'] as const).flatMap((kind) =>
-          change[kind].map((value) => ({ kind, text: `${change.field === 'date' ? format.date(value) : value} ` })),
+          change[kind].map((value) => ({
+            kind,
+            text: `${change.field === 'date' ? format.date(value) : value} `,
+          })),
         )}
       />
     </Column>

@@ -67,7 +67,9 @@ export function FilterBar() {
         />
       )}
       {asking === 'dates' && <DatesDialog initial={filters} onPick={change} onClose={close} />}
-      {asking === 'tag' && <TagDialog chosen={filters.tag} onPick={(tag) => change({ tag })} onClose={close} />}
+      {asking === 'tag' && (
+        <TagDialog chosen={filters.tag} onPick={(tag) => change({ tag })} onClose={close} />
+      )}
     </>
   );
 }

@@ -9,7 +9,8 @@ import { Inline } from '@/src/components/layout';
 import { Dialog } from '@/src/components/overlays/dialog';
 import { Banner } from '@/src/components/states';
 import { Text } from '@/src/components/text';
-import { printPdf, saveDownload } from '@/src/files/save';
+import { printPdf } from '@/src/files/print';
+import { saveDownload } from '@/src/files/save';
 import { useLanguage } from '@/src/i18n';
 import { dotted } from '@/src/i18n/format';
 import { useStrings } from './strings';
@@ -48,7 +49,12 @@ export function PrintDialog({ document, onClose }: { document: DocumentDetail; o
       {previewKind === 'none' || isVoid ? (
         <Banner text={t(previewKind === 'none' ? 'printsSheet' : 'printsVoid')} />
       ) : (
-        <Toggle label={t('recordSheet')} hint={t('recordSheetHint')} value={recordSheet} onChange={setRecordSheet} />
+        <Toggle
+          label={t('recordSheet')}
+          hint={t('recordSheetHint')}
+          value={recordSheet}
+          onChange={setRecordSheet}
+        />
       )}
     </Dialog>
   );

@@ -14,15 +14,29 @@ export function ReadersDialog({ document, onClose }: { document: DocumentDetail;
   const form = useApiForm(documentsApi.setReaders, {
     defaultValues: {
       id: document.id,
-      readers: { company, departmentIds: departments.map(({ id }) => id), memberIds: members.map(({ id }) => id) },
+      readers: {
+        company,
+        departmentIds: departments.map(({ id }) => id),
+        memberIds: members.map(({ id }) => id),
+      },
     },
     asksBeforeLeaving: false,
     success: common('saved'),
     onDone: onClose,
   });
   return (
-    <Dialog title={t('changeReaders')} onClose={onClose} footer={<FormButtons form={form} onCancel={onClose} />}>
-      <ReadersField hideLabel form={form} name="readers" label={t('readers')} isReceived={Boolean(document.received)} />
+    <Dialog
+      title={t('changeReaders')}
+      onClose={onClose}
+      footer={<FormButtons form={form} onCancel={onClose} />}
+    >
+      <ReadersField
+        hideLabel
+        form={form}
+        name="readers"
+        label={t('readers')}
+        isReceived={Boolean(document.received)}
+      />
     </Dialog>
   );
 }

@@ -6,9 +6,18 @@ import { MultiPicker } from '@/src/components/inputs/picker';
 import { useDirectory } from '@/src/orgs/use-directory';
 import { useStrings } from './strings';
 
-export const startingReaders = ({ isPrivate = false } = {}): Readers => ({ company: !isPrivate, departmentIds: [], memberIds: [] });
+export const startingReaders = ({ isPrivate = false } = {}): Readers => ({
+  company: !isPrivate,
+  departmentIds: [],
+  memberIds: [],
+});
 
-function ReadersInput({ value, onChange, isReceived, ...labels }: InputProps<Readers> & { isReceived?: boolean }) {
+function ReadersInput({
+  value,
+  onChange,
+  isReceived,
+  ...labels
+}: InputProps<Readers> & { isReceived?: boolean }) {
   const t = useStrings();
   const { departments, members } = useDirectory();
   const who = t(isReceived ? 'handlersAndAdmins' : 'authorAndAdmins');
@@ -34,7 +43,12 @@ function ReadersInput({ value, onChange, isReceived, ...labels }: InputProps<Rea
         />
       )}
       {!value.company && (
-        <MultiPicker label={t('people')} options={members} value={value.memberIds} onChange={(memberIds) => onChange({ ...value, memberIds })} />
+        <MultiPicker
+          label={t('people')}
+          options={members}
+          value={value.memberIds}
+          onChange={(memberIds) => onChange({ ...value, memberIds })}
+        />
       )}
     </>
   );

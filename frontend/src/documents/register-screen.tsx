@@ -20,27 +20,37 @@ import { useStrings } from './strings';
 
 function RegisterForm({ source }: { source?: OutputOf<typeof documentsApi.checkFile> }) {
   const t = useStrings();
-  const form = useSchemaForm(documentForm, (values, idempotencyKey) => call(documentsApi.register, values, { idempotencyKey }), {
-    defaultValues: {
-      fileId: source?.file.id,
-      title: titleFromFileName(source?.file.name ?? ''),
-      type: '',
-      date: useToday(),
-      tags: [],
-      attachmentIds: [],
-      docNumber: '',
-      readers: startingReaders(source),
+  const form = useSchemaForm(
+    documentForm,
+    (values, idempotencyKey) => call(documentsApi.register, values, { idempotencyKey }),
+    {
+      defaultValues: {
+        fileId: source?.file.id,
+        title: titleFromFileName(source?.file.name ?? ''),
+        type: '',
+        date: useToday(),
+        tags: [],
+        attachmentIds: [],
+        docNumber: '',
+        readers: startingReaders(source),
+      },
+      onDone({ id, docNumber }) {
+        toast(t('registered', { number: docNumber }));
+        router.replace(`/documents/${id}`);
+      },
     },
-    onDone({ id, docNumber }) {
-      toast(t('registered', { number: docNumber }));
-      router.replace(`/documents/${id}`);
-    },
-  });
+  );
 
   return (
     <FormScreen title={t('registerTitle')} back="/documents" form={form} submitLabel={t('register')}>
       <DocumentFields form={form} known={source ? [source.file] : []}>
-        <TextField {...keypads.verbatim} form={form} name="docNumber" label={t('number')} hint={t('numberHint')} />
+        <TextField
+          {...keypads.verbatim}
+          form={form}
+          name="docNumber"
+          label={t('number')}
+          hint={t('numberHint')}
+        />
       </DocumentFields>
       <Card>
         {source?.isPrivate && <Banner icon="lock-closed-outline" text={t('privateSource')} />}

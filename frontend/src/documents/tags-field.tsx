@@ -51,11 +51,22 @@ function TagsInput({ value = [], onChange, label, error }: InputProps<string[]>)
             aria-label={common('remove', { name: tag })}
             label={tag}
             trailingIcon="close"
-            onPress={() => update(finished.filter((other) => other !== tag), typed)}
+            onPress={() =>
+              update(
+                finished.filter((other) => other !== tag),
+                typed,
+              )
+            }
           />
         ))}
         {suggested?.slice(0, MOST_SUGGESTED).map((tag) => (
-          <Chip key={tag} aria-label={t('addTag', { tag })} icon="add" label={tag} onPress={() => update([...finished, tag])} />
+          <Chip
+            key={tag}
+            aria-label={t('addTag', { tag })}
+            icon="add"
+            label={tag}
+            onPress={() => update([...finished, tag])}
+          />
         ))}
       </ChipGroup>
     </Column>

@@ -27,7 +27,11 @@ const LinesField = fieldOf(LinesInput);
 function TypesForm({ items }: { items: string[] }) {
   const t = useStrings();
   const common = useCommon();
-  const form = useApiForm(documentsApi.setTypes, { defaultValues: { items }, success: common('saved'), onDone: () => goBack('/documents') });
+  const form = useApiForm(documentsApi.setTypes, {
+    defaultValues: { items },
+    success: common('saved'),
+    onDone: () => goBack('/documents'),
+  });
   return (
     <FormScreen title={t('types')} back="/documents" form={form}>
       <Card>

@@ -37,10 +37,22 @@ function VersionDetails({ document, entry: { version, changes, sha256 } }: Props
       </Column>
       <Inline wrap gap="xs">
         {version < document.latestVersion && (
-          <Button small kind="outline" icon="eye-outline" label={t('openVersion')} onPress={() => router.push(`${path}/versions/${version}`)} />
+          <Button
+            small
+            kind="outline"
+            icon="eye-outline"
+            label={t('openVersion')}
+            onPress={() => router.push(`${path}/versions/${version}`)}
+          />
         )}
         {changes.some(({ field }) => field === 'file') && (
-          <Button small kind="outline" icon="git-compare-outline" label={t('compare')} onPress={() => router.push(`${path}/compare?from=${version - 1}&to=${version}`)} />
+          <Button
+            small
+            kind="outline"
+            icon="git-compare-outline"
+            label={t('compare')}
+            onPress={() => router.push(`${path}/compare?from=${version - 1}&to=${version}`)}
+          />
         )}
         {restore && <Button small kind="outline" {...restore} />}
       </Inline>
@@ -64,12 +76,21 @@ function VersionStep({ document, entry }: Props) {
         tone={isCurrent ? 'green' : 'grey'}
         title={t('version', { version })}
         capsules={isCurrent && <Capsule tone="green" label={t('current')} />}
-        second={dotted(version === 1 && t('firstVersion'), restoredFrom !== null && t('restoredFrom', { version: restoredFrom }), note)}
+        second={dotted(
+          version === 1 && t('firstVersion'),
+          restoredFrom !== null && t('restoredFrom', { version: restoredFrom }),
+          note,
+        )}
         date={dotted(author.name, format.dateTime(createdAt))}
         isLast={version === 1}
       >
         <Inline>
-          <Chip aria-expanded={isOpen} label={t('details')} trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'} onPress={() => setIsOpen(!isOpen)} />
+          <Chip
+            aria-expanded={isOpen}
+            label={t('details')}
+            trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
+            onPress={() => setIsOpen(!isOpen)}
+          />
         </Inline>
         <Collapsible collapsed={!isOpen} onAnimationEnd={() => setWasOpen(isOpen)}>
           {(isOpen || wasOpen) && <VersionDetails document={document} entry={entry} />}

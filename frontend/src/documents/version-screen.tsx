@@ -15,7 +15,9 @@ function Version({ document }: { document: DocumentDetail }) {
   const restore = useRestore(document, version, () => goBack(`/documents/${id}`));
   return (
     <>
-      {version < latestVersion && <Banner icon="time-outline" text={t('earlierVersion', { version: latestVersion })} />}
+      {version < latestVersion && (
+        <Banner icon="time-outline" text={t('earlierVersion', { version: latestVersion })} />
+      )}
       <VersionSummary document={document} actions={[restore]} />
     </>
   );

@@ -35,22 +35,40 @@ export function VersionSummary({ document, actions }: { document: DocumentDetail
 
   return (
     <>
-      <FeaturedCard headline={document.title} capsules={<DocumentCapsules document={document} />} date={format.date(document.date)}>
+      <FeaturedCard
+        headline={document.title}
+        capsules={<DocumentCapsules document={document} />}
+        date={format.date(document.date)}
+      >
         <Text variant="second" selectable>
           {document.docNumber}
         </Text>
         {tags.length > 0 && (
           <ChipGroup>
             {tags.map((tag) => (
-              <Chip key={tag} aria-label={t('showTagged', { tag })} label={`#${tag}`} onPress={() => router.push({ pathname: '/documents', params: { tag } })} />
+              <Chip
+                key={tag}
+                aria-label={t('showTagged', { tag })}
+                label={`#${tag}`}
+                onPress={() => router.push({ pathname: '/documents', params: { tag } })}
+              />
             ))}
           </ChipGroup>
         )}
         <Button icon="book-outline" label={t('read')} onPress={() => openViewer(file)} />
       </FeaturedCard>
       <Inline gap="xs">
-        <Button grow small kind="outline" icon="print-outline" label={t('printOrExport')} onPress={() => setIsPrinting(true)} />
-        {actions.map((action) => action && <Button key={action.label} grow small kind="outline" {...action} />)}
+        <Button
+          grow
+          small
+          kind="outline"
+          icon="print-outline"
+          label={t('printOrExport')}
+          onPress={() => setIsPrinting(true)}
+        />
+        {actions.map(
+          (action) => action && <Button key={action.label} grow small kind="outline" {...action} />,
+        )}
       </Inline>
       <Section title={t('file')}>
         <ArchivedFileRow file={file} />

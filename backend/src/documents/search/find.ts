@@ -41,7 +41,11 @@ const isAfter = (place?: Place) =>
 const run = async (ctx: Context, query: SQL) =>
   (await ctx.db.execute<{ id: string; date: string; serial: number; tags: string[] }>(query)).rows;
 
-const walk = ({ index, stretch, matches, hasKeys, matchesAtCost }: Lookup, length: number, count: number) => sql`
+const walk = (
+  { index, stretch, matches, hasKeys, matchesAtCost }: Lookup,
+  length: number,
+  count: number,
+) => sql`
   ${selectFound} from (select * from ${index} entry where ${stretch} ${newestFirst} limit ${length}) entry
   where ${and(matches, hasKeys, matchesAtCost)} ${newestFirst} limit ${count}`;
 
@@ -50,7 +54,10 @@ const endOfWalk = ({ index, stretch }: Lookup, length: number) => sql`
   where ${stretch} ${newestFirst} offset ${length - 1} limit 1`;
 
 // Each `offset 0` keeps the planner from merging a step into the next.
-const lookUp = ({ index, stretch, matches, hasKeys, matchesAtCost = sql`true` }: Lookup, count: number) => sql`
+const lookUp = (
+  { index, stretch, matches, hasKeys, matchesAtCost = sql`true` }: Lookup,
+  count: number,
+) => sql`
   ${selectFound} from (
     select * from (select * from ${index} entry where ${hasKeys} offset 0) entry
     where ${and(stretch, matches)} ${newestFirst} offset 0) entry

@@ -52,7 +52,9 @@ async function readAndIndex(ctx: Context, documentId: string, manner: Manner) {
   for (const file of held) await readFile(ctx, file, manner);
 
   await transaction(ctx, async (ctx) => {
-    const document = one(await ctx.db.select().from(documents).where(eq(documents.id, documentId)).for('no key update'));
+    const document = one(
+      await ctx.db.select().from(documents).where(eq(documents.id, documentId)).for('no key update'),
+    );
     await writeEntries(ctx, document);
     await announce(ctx, document);
   });
@@ -74,7 +76,7 @@ export async function rebuildIndex(ctx: Context) {
   }
 
   let documentCount = 0;
-  for (let last: string | undefined; ; ) {
+  for (let last: string | undefined; ;) {
     const batch = await ctx.db
       .select({ id: documents.id })
       .from(documents)

@@ -19,7 +19,11 @@ const holds = (folded: SQLWrapper, word: string) => sql`strpos(${folded}, ${word
 const holdsAll = (folded: SQLWrapper, words: string[]) =>
   and(...words.map((word) => holds(folded, word))) ?? sql`true`;
 
-function filtered(actor: Staff, words: string[], { type, tag, from, to, void: isVoid = false, tagged }: Filters) {
+function filtered(
+  actor: Staff,
+  words: string[],
+  { type, tag, from, to, void: isVoid = false, tagged }: Filters,
+) {
   const keys = [filterKey('org', actor.orgId), ...words.flatMap(wordKeys)];
   if (type) keys.push(filterKey('type', type));
   if (tag) keys.push(filterKey('tag', tag));
@@ -46,7 +50,12 @@ function filtered(actor: Staff, words: string[], { type, tag, from, to, void: is
 /** Documents with every word in the title, the numbers, the sender or the tags. */
 export function inDetails(actor: Staff, words: string[], filters: Filters): Lookup {
   const { matches, ...rest } = filtered(actor, words, filters);
-  return { ...rest, index: detailsIndex, shortWalk: 2000, matches: and(holdsAll(entry.details, words), matches) };
+  return {
+    ...rest,
+    index: detailsIndex,
+    shortWalk: 2000,
+    matches: and(holdsAll(entry.details, words), matches),
+  };
 }
 
 /** The other matches: those that need their files for at least one word. */

@@ -1,4 +1,3 @@
-import { documentsApi } from '@pabal/contract/documents';
 import { fold, markMatches, wordsOf } from '@pabal/contract/documents/matching';
 import { archiveInBulk } from '@pabal/dev/bulk-archive';
 import fc from 'fast-check';
@@ -11,7 +10,12 @@ const seed = 20270107;
 
 const plain = (text) => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 const initials = (text) =>
-  text.normalize('NFC').replace(/[가-힣]/g, (s) => 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ'[Math.floor((s.charCodeAt(0) - 0xac00) / 588)]);
+  text
+    .normalize('NFC')
+    .replace(
+      /[가-힣]/g,
+      (s) => 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ'[Math.floor((s.charCodeAt(0) - 0xac00) / 588)],
+    );
 
 /** The rules of search, written plainly. `archived` is in the order of registering. */
 function expected(archived, { q, type, tag, from = '', to = '9999' }) {
@@ -30,7 +34,8 @@ function expected(archived, { q, type, tag, from = '', to = '9999' }) {
 }
 
 const letters = [...'계약견적금형', '약'.normalize('NFD'), ...'aBＡ012%_\\', ' ', ' '];
-const textOf = (alphabet, maxLength) => fc.string({ unit: fc.constantFrom(...alphabet), maxLength, size: 'max' });
+const textOf = (alphabet, maxLength) =>
+  fc.string({ unit: fc.constantFrom(...alphabet), maxLength, size: 'max' });
 const sometimes = (value) => fc.oneof({ weight: 3, arbitrary: fc.constant(undefined) }, value);
 const type = fc.constantFrom('공문', '계약서');
 const tags = ['금형', 'Ba', '적 금'];
@@ -67,7 +72,11 @@ test('search over registered files, paged to the end, agrees with the rules', as
   const archived = [];
   for (const [index, { text, ...details }] of fc.sample(paper, { seed, numRuns: 40 }).entries()) {
     const isOpen = index % 4 > 0;
-    const { docNumber } = await archive(company.admin, { ...details, content: `\uFEFF${text}`, readers: { company: isOpen } });
+    const { docNumber } = await archive(company.admin, {
+      ...details,
+      content: `\uFEFF${text}`,
+      readers: { company: isOpen },
+    });
     archived.push({ ...details, text, docNumber, isOpen });
   }
   await pabal.runJobs();
@@ -102,7 +111,8 @@ test('highlighting keeps the text whole and marks exactly the words found', () =
       const runs = markMatches(text, wordsOf(q));
       const marked = runs.filter(({ isMatch }) => isMatch).map((run) => fold(run.text));
       expect(runs.map((run) => run.text).join('')).toBe(text);
-      for (const word of wordsOf(q)) expect(marked.some((run) => run.includes(word))).toBe(plain(text).includes(word));
+      for (const word of wordsOf(q))
+        expect(marked.some((run) => run.includes(word))).toBe(plain(text).includes(word));
     }),
     { seed },
   );

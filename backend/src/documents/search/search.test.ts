@@ -13,7 +13,8 @@ describe('in the details', async () => {
   const admin = await newAdmin();
   const [quote, lease] = ['금형견적서를 송부합니다', '임대차 계약 갱신'];
   await archive(admin, { title: lease, docNumber: '총무-2026-0142', tags: ['본사 사옥'] });
-  for (const title of [quote, '50% 할인', '500 할인', 'a_b', 'axb', "O'Neil", 'C:\\temp', '㈜누리 ＭＯＵ']) await archive(admin, { title });
+  for (const title of [quote, '50% 할인', '500 할인', 'a_b', 'axb', "O'Neil", 'C:\\temp', '㈜누리 ＭＯＵ'])
+    await archive(admin, { title });
 
   test.for([
     ['견적', quote],
@@ -46,11 +47,17 @@ test('matches in the details come first, then those in files, each by date, and 
   const clause = `${'앞의 조항은 이렇게 이어진다. '.repeat(20)}납품이 늦으면 지체 상금을 낸다. ${'뒤의 조항. '.repeat(40)}`;
   await archive(admin, { title: 'new file', date: '2026-04-01', content: clause });
   await archive(admin, { title: 'old 지체상금', date: '2024-01-01', content: clause });
-  await archive(admin, { title: 'old file', date: '2025-01-01', attachmentIds: [(await admin.upload('a.txt', '지체상금')).id] });
+  await archive(admin, {
+    title: 'old file',
+    date: '2025-01-01',
+    attachmentIds: [(await admin.upload('a.txt', '지체상금')).id],
+  });
   await archive(admin, { title: 'new tag', date: '2025-06-01', tags: ['지체상금'] });
   await pabal.runJobs();
 
-  expect((await searchAll(admin, { q: '지체상금', limit: 1 })).map(({ title, snippet }) => [title, snippet])).toEqual([
+  expect(
+    (await searchAll(admin, { q: '지체상금', limit: 1 })).map(({ title, snippet }) => [title, snippet]),
+  ).toEqual([
     ['new tag', null],
     ['old 지체상금', null],
     ['new file', expect.stringMatching(/^….{0,20}지체 상금을 낸다\. 뒤의 조항.*…$/)],
@@ -61,11 +68,18 @@ test('matches in the details come first, then those in files, each by date, and 
 test('words are found across the cut between passages, and far apart in a very long text', async () => {
   const admin = await newAdmin();
   // Nearly every pair of syllables differs, so that the text has some 400,000 keys.
-  const book = Array.from({ length: 200_000 }, (_, at) => String.fromCharCode(0xac00 + (at % 1009), 0xb400 + (at % 1013))).join('');
-  await archive(admin, { title: 'book', content: `${'x'.repeat(PASSAGE_LENGTH - 2)}하자 보수 기간 ${book} 준거법` });
+  const book = Array.from({ length: 200_000 }, (_, at) =>
+    String.fromCharCode(0xac00 + (at % 1009), 0xb400 + (at % 1013)),
+  ).join('');
+  await archive(admin, {
+    title: 'book',
+    content: `${'x'.repeat(PASSAGE_LENGTH - 2)}하자 보수 기간 ${book} 준거법`,
+  });
   await pabal.runJobs();
 
-  expect(await searchAll(admin, { q: '하자보수기간 준거법' })).toMatchObject([{ snippet: expect.stringContaining('하자 보수 기간') }]);
+  expect(await searchAll(admin, { q: '하자보수기간 준거법' })).toMatchObject([
+    { snippet: expect.stringContaining('하자 보수 기간') },
+  ]);
   expect(await titlesFound(admin, { q: book.slice(250_000, 250_090) })).toEqual(['book']);
 });
 
@@ -96,7 +110,9 @@ test('a storage fault is retried, then shown as failed, and a rebuild reads the 
   const { id: documentId } = await archive(admin, { title: 'Unlucky', content: 'recovered' });
   const reads = vi.spyOn(pabal.ctx.storage, 'read').mockRejectedValue(new Error('storage is down'));
   const log = vi.spyOn(pabal.ctx.log, 'error').mockReturnValue();
-  await expect(indexContents.run(pabal.ctx, { documentId }, { isLast: false })).rejects.toThrow('storage is down');
+  await expect(indexContents.run(pabal.ctx, { documentId }, { isLast: false })).rejects.toThrow(
+    'storage is down',
+  );
   await indexContents.run(pabal.ctx, { documentId }, { isLast: true });
   for (const spy of [reads, log]) spy.mockRestore();
   expect(await searchAll(admin)).toMatchObject([{ textState: 'failed' }]);
@@ -107,5 +123,7 @@ test('a storage fault is retried, then shown as failed, and a rebuild reads the 
 }, 60_000);
 
 test('a cursor that the server did not make is refused', async () => {
-  await expect((await newAdmin()).call(documentsApi.search, { cursor: 'e30' })).rejects.toMatchObject({ status: 422 });
+  await expect((await newAdmin()).call(documentsApi.search, { cursor: 'e30' })).rejects.toMatchObject({
+    status: 422,
+  });
 });

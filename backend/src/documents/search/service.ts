@@ -24,7 +24,8 @@ const cursorShape = z.object({ isInContents: z.boolean(), date: day, serial: z.i
 
 const rowsInOrder = prepared((db) => {
   const ids = sql`${sql.placeholder('ids')}::uuid[]`;
-  const { id, orgId, docNumber, createdAt, audience, voidedAt, transferId, senderName, senderNumber } = documents;
+  const { id, orgId, docNumber, createdAt, audience, voidedAt, transferId, senderName, senderNumber } =
+    documents;
   const { version, title, type, tags, date, fileId } = documentVersions;
   return db
     .select({
@@ -42,17 +43,28 @@ const rowsInOrder = prepared((db) => {
     .prepare('document_rows');
 });
 
-export function searchDocuments(ctx: Context, actor: Staff, input: ParsedInputOf<typeof documentsApi.search>) {
+export function searchDocuments(
+  ctx: Context,
+  actor: Staff,
+  input: ParsedInputOf<typeof documentsApi.search>,
+) {
   const { q, cursor, limit, ...filters } = input;
   const words = wordsOf(q);
   const after = cursor ? decodeCursor(cursor, cursorShape) : undefined;
 
   return searching(ctx, async (ctx) => {
-    const byDetails = after?.isInContents ? [] : await findNewest(ctx, inDetails(actor, words, filters), limit + 1, after);
+    const byDetails = after?.isInContents
+      ? []
+      : await findNewest(ctx, inDetails(actor, words, filters), limit + 1, after);
     const room = limit + 1 - byDetails.length;
     const byContents =
       words.length > 0 && room > 0
-        ? await findNewest(ctx, inContents(actor, words, filters), room, after?.isInContents ? after : undefined)
+        ? await findNewest(
+            ctx,
+            inContents(actor, words, filters),
+            room,
+            after?.isInContents ? after : undefined,
+          )
         : [];
 
     const found = [...byDetails, ...byContents];

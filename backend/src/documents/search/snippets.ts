@@ -14,7 +14,11 @@ function cutAround(text: string, word: string) {
   const earliest = Math.max(0, match - CHARACTERS_BEFORE);
   const start = earliest > 0 ? earliest + text.slice(earliest, match).search(/\s/) + 1 : 0;
   const end = start + SNIPPET_LENGTH;
-  const excerpt = text.slice(start, end).replace(/\p{Cs}/gu, '').replace(/\s/g, ' ').trim();
+  const excerpt = text
+    .slice(start, end)
+    .replace(/\p{Cs}/gu, '')
+    .replace(/\s/g, ' ')
+    .trim();
   return `${start > 0 ? '…' : ''}${excerpt}${end < text.length ? '…' : ''}`;
 }
 
