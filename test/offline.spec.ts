@@ -8,8 +8,13 @@ import { button, expect, pickFiles, shown, test } from './support/fixtures';
 const inboxOf = async (person) => (await person.call(messagesApi.list)).items;
 const subjectsIn = async (person) => (await inboxOf(person)).map(({ subject }) => subject).sort();
 
+const fetchedBy = (page) =>
+  page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+
+/** Lets the app fetch what it always does at sign-in, then cuts the network. */
 async function goOffline(page) {
-  await page.waitForLoadState('networkidle');
+  const needed = [/\/directory$/, /\/community-members$/, /\.ttf$/].map((url) => expect.stringMatching(url));
+  await expect.poll(() => fetchedBy(page)).toEqual(expect.arrayContaining(needed));
   await page.context().setOffline(true);
   await expect(shown(page, 'Offline')).toBeVisible();
 }
@@ -25,7 +30,10 @@ async function atMessages({ pabal, open }) {
   return { ann: await hire({ name: 'Ann' }), page: await open(admin, '/messages') };
 }
 
-test('acceptance 12: a message sent offline is queued, then delivered and shown in Sent', async ({ pabal, open }) => {
+test('acceptance 12: a message sent offline is queued, then delivered and shown in Sent', async ({
+  pabal,
+  open,
+}) => {
   const { ann, page } = await atMessages({ pabal, open });
   await goOffline(page);
   await compose(page, 'From the plane');
@@ -41,7 +49,10 @@ test('acceptance 12: a message sent offline is queued, then delivered and shown 
   expect(await subjectsIn(ann)).toEqual(['From the plane']);
 });
 
-test('a queued message keeps its attachment over a restart, and goes once although an answer is lost', async ({ pabal, open }, testInfo) => {
+test('a queued message keeps its attachment over a restart, and goes once although an answer is lost', async ({
+  pabal,
+  open,
+}, testInfo) => {
   const { ann, page } = await atMessages({ pabal, open });
   const original = testInfo.outputPath('quote.txt');
   await writeFile(original, '1,200 won each');
@@ -63,7 +74,9 @@ test('a queued message keeps its attachment over a restart, and goes once althou
   const [{ id }, ...repeats] = await inboxOf(ann);
   const { attachments } = await ann.call(messagesApi.read, { id });
   expect(repeats).toEqual([]);
-  expect(await (await ann.request(filesApi.download, { id: attachments[0].id })).text()).toBe('1,200 won each');
+  expect(await (await ann.request(filesApi.download, { id: attachments[0].id })).text()).toBe(
+    '1,200 won each',
+  );
 });
 
 test('a refused send returns to drafts with the reason', async ({ pabal, open }) => {
@@ -105,7 +118,9 @@ test('two tabs keep each other’s drafts, and each queued message goes once', a
 test('the rich-text editor works offline without having been opened before', async ({ pabal, open }) => {
   const { admin } = await pabal.company();
   const page = await open(admin, '/notices');
-  await page.waitForEvent('requestfinished', (request) => request.resourceType() === 'script');
+  await expect
+    .poll(async () => (await fetchedBy(page)).filter((url) => url.endsWith('.js')).length)
+    .toBeGreaterThan(await page.locator('script[defer]').count());
   await goOffline(page);
   await button(page, 'New notice').first().click();
   await textbox(page, 'Title').fill('Power cut');

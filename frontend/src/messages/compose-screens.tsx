@@ -58,6 +58,7 @@ function ComposeForm({ slot, defaultValues }: { slot: FormSlot; defaultValues: M
     },
     onQueued: showSent,
   });
+  form.register('departmentIds', { deps: ['memberIds'] });
   const { answered } = form.getValues();
   const people =
     !answered || known.some(({ value }) => value === answered.value) ? known : [answered, ...known];

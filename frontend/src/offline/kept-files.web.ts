@@ -23,9 +23,11 @@ async function inStore<Result>(mode: IDBTransactionMode, ask: (store: IDBObjectS
 
 /** The bytes of drafts' attachments, by id. */
 export const keptFiles = {
-  write: (id: string, { blob }: LocalFile) =>
-    // A picked File only points at the disk, where it may change or go. A Blob made of it is copied.
-    inStore('readwrite', (store) => store.put(blob && new Blob([blob], { type: blob.type }), id)),
+  async write(id: string, { blob }: LocalFile) {
+    // A picked file only points at the disk, where it may change or go.
+    const copy = blob && new Blob([await blob.arrayBuffer()], { type: blob.type });
+    await inStore('readwrite', (store) => store.put(copy, id));
+  },
   async read(id: string) {
     const blob = await inStore('readonly', (store) => store.get(id) as IDBRequest<Blob | undefined>);
     return blob && { blob, uri: URL.createObjectURL(blob) };
