@@ -1,0 +1,1 @@
+export { InvitationScreen as default } from '@/src/communities/invitation-screen';

@@ -1,0 +1,1 @@
+export { PostFormScreen as default } from '@/src/communities/post-form-screen';

@@ -1,0 +1,1 @@
+export { BulkFormScreen as default } from '@/src/fax-sms/bulk-form-screen';

@@ -1,0 +1,1 @@
+export { FaxFormScreen as default } from '@/src/fax-sms/fax-form-screen';

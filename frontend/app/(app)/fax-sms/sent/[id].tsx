@@ -1,0 +1,1 @@
+export { SentScreen as default } from '@/src/fax-sms/sent-screen';
