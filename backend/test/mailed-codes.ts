@@ -5,16 +5,18 @@ import { unique } from './server';
 
 export const newAddress = () => `n${unique()}@test.example`;
 
-/** Sends what is queued, and returns the address's newest mail. */
-export async function lastMail(pabal, email) {
+/** Sends what is queued, and returns what matches in the address's newest such mail. */
+async function lastMailed(pabal, email, part, pattern) {
   await pabal.runJobs();
-  return pabal.mailTo(email).at(-1);
+  return pabal
+    .mailTo(email)
+    .map((mail) => mail[part].match(pattern)?.[0])
+    .findLast(Boolean);
 }
 
-export const lastCode = async (pabal, email) => (await lastMail(pabal, email)).subject.match(/\d{6}/)[0];
+export const lastCode = (pabal, email) => lastMailed(pabal, email, 'subject', /\b\d{6}\b/);
 
-export const lastInviteCode = async (pabal, email) =>
-  (await lastMail(pabal, email)).text.match(/\/invite\/(\S+)/)[1];
+export const lastInviteCode = (pabal, email) => lastMailed(pabal, email, 'text', /(?<=\/invite\/)\w+/);
 
 export async function codeFor(pabal, email) {
   await pabal.nobody.call(authApi.requestCode, { email });

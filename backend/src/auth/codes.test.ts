@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import countBy from 'lodash/countBy.js';
 import { describe, expect, test } from 'vitest';
 import { pabalForFile } from '../../test/harness';
-import { codeFor, lastMail, newAddress } from '../../test/mailed-codes';
+import { codeFor, newAddress } from '../../test/mailed-codes';
 import { users } from '../orgs/tables';
 import { setPassword } from './passwords';
 import { mailedCodes } from './tables';
@@ -87,8 +87,9 @@ describe('mailed codes', () => {
     await nobody.call(authApi.requestCode, { email: user.email }, { 'Accept-Language': 'en' });
     const stranger = newAddress();
     await nobody.call(authApi.requestCode, { email: stranger }, { 'Accept-Language': 'ko' });
+    await pabal.runJobs();
     for (const email of [user.email, stranger])
-      expect((await lastMail(pabal, email)).subject).toMatch(/인증번호 \d{6}$/);
+      expect(pabal.mailTo(email)[0].subject).toMatch(/인증번호 \d{6}$/);
   });
 });
 
