@@ -11,10 +11,21 @@ export async function busyMember(pabal) {
   const colleague = await company.hire();
   const today = dayOf(pabal.clock.now(), company.timeZone);
 
-  const approval = await colleague.call(approvalsApi.create, { formType: 'leave', title: 'Day off', body: '', approverIds: [member.id] });
-  const log = await colleague.call(workLogsApi.save, { date: today, entries: [{ client: 'Daon', activity: 'Visit', hours: 1 }] });
+  const approval = await colleague.call(approvalsApi.create, {
+    formType: 'leave',
+    title: 'Day off',
+    body: '',
+    approverIds: [member.id],
+  });
+  const log = await colleague.call(workLogsApi.save, {
+    date: today,
+    entries: [{ client: 'Daon', activity: 'Visit', hours: 1 }],
+  });
   await colleague.call(workLogsApi.submit, { id: log.id, approverId: member.id });
-  const task = await company.admin.call(tasksApi.create, { title: 'Call the forwarder', assigneeIds: [member.id] });
+  const task = await company.admin.call(tasksApi.create, {
+    title: 'Call the forwarder',
+    assigneeIds: [member.id],
+  });
 
   const folder = await sharedFolderOf(member, { name: 'Spring bid' });
   const partner = await pabal.outsider();

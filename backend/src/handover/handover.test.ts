@@ -13,7 +13,8 @@ import { pabalForFile } from '../../test/harness';
 
 const pabal = await pabalForFile();
 
-const remove = (admin, leaver, successor) => admin.call(handoverApi.removeMember, { id: leaver.id, successorId: successor.id });
+const remove = (admin, leaver, successor) =>
+  admin.call(handoverApi.removeMember, { id: leaver.id, successorId: successor.id });
 
 test('what the preview lists moves to the successor, and nothing is approved by itself', async () => {
   const { company, member, approval, log } = await busyMember(pabal);
@@ -54,13 +55,19 @@ test('removal ends requests and sockets at once, but not the login outside the c
 
   expect((await closed)[0]).toBe(SOCKET_SIGNED_OUT);
   await expect(leaver.call(sessionsApi.me)).rejects.toMatchObject({ status: 401 });
-  expect(await pabal.nobody.call(sessionsApi.refresh, leaver.session)).toMatchObject({ org: null, member: { role: 'external' } });
+  expect(await pabal.nobody.call(sessionsApi.refresh, leaver.session)).toMatchObject({
+    org: null,
+    member: { role: 'external' },
+  });
 });
 
 test('the last admin stays, even when two admins remove each other at once', async () => {
   const company = await pabal.company();
   const [second, heir] = [await company.hire({ role: 'admin' }), await company.hire()];
-  const results = await Promise.allSettled([remove(company.admin, second, heir), remove(second, company.admin, heir)]);
+  const results = await Promise.allSettled([
+    remove(company.admin, second, heir),
+    remove(second, company.admin, heir),
+  ]);
   expect(results.map((result) => result.status).sort()).toEqual(['fulfilled', 'rejected']);
 });
 
@@ -68,5 +75,7 @@ test('a successor is another active member of the same organization', async () =
   const company = await pabal.company();
   const leaver = await company.hire();
   await expect(remove(company.admin, leaver, leaver)).rejects.toMatchObject({ code: 'own_successor' });
-  await expect(remove(company.admin, leaver, (await pabal.company()).admin)).rejects.toMatchObject({ status: 404 });
+  await expect(remove(company.admin, leaver, (await pabal.company()).admin)).rejects.toMatchObject({
+    status: 404,
+  });
 });

@@ -28,7 +28,11 @@ export async function previewHandover(ctx: Context, admin: Staff, { id }: { id: 
   };
 }
 
-export function removeMember(ctx: Context, admin: Staff, { id: memberId, successorId }: { id: string; successorId: string }) {
+export function removeMember(
+  ctx: Context,
+  admin: Staff,
+  { id: memberId, successorId }: { id: string; successorId: string },
+) {
   return transaction(ctx, async (ctx) => {
     await lockOrg(ctx, admin.orgId);
     await requireColleagues(ctx, admin, [memberId, successorId]);
@@ -36,10 +40,14 @@ export function removeMember(ctx: Context, admin: Staff, { id: memberId, success
     if (successorId === memberId) throw fieldRefusal('successorId', handoverErrors.ownSuccessor);
 
     // First, so that no new request can name them as approver while their work is being moved.
-    const leaver = one(await ctx.db.update(members).set({ status: 'removed' }).where(eq(members.id, memberId)).returning());
-    if (leaver.handlesDocuments) await ctx.db.update(members).set({ handlesDocuments: true }).where(eq(members.id, successorId));
+    const leaver = one(
+      await ctx.db.update(members).set({ status: 'removed' }).where(eq(members.id, memberId)).returning(),
+    );
+    if (leaver.handlesDocuments)
+      await ctx.db.update(members).set({ handlesDocuments: true }).where(eq(members.id, successorId));
     await handOverDrive(ctx, admin, memberId, successorId);
-    for (const handOver of [handOverApprovals, handOverWorkLogs, handOverTasks]) await handOver(ctx, admin, { memberId, successorId });
+    for (const handOver of [handOverApprovals, handOverWorkLogs, handOverTasks])
+      await handOver(ctx, admin, { memberId, successorId });
 
     await closeSockets(ctx, [memberId]);
     await publish(ctx, staffChanged(admin.orgId, memberId));

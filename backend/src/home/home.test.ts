@@ -18,14 +18,30 @@ test('Home gathers everything that waits, and reading it sets no receipt', async
     await company.admin.call(noticesApi.create, { title, body: title });
   }
   await colleague.call(messagesApi.send, { memberIds: [member.id], subject: 'Lunch', body: 'Noon?' });
-  await member.call(scheduleApi.create, { title: 'Review', start: `${today}T10:00:00+09:00`, end: `${today}T11:00:00+09:00` });
+  await member.call(scheduleApi.create, {
+    title: 'Review',
+    start: `${today}T10:00:00+09:00`,
+    end: `${today}T11:00:00+09:00`,
+  });
   const fileId = (await otherHost.upload('letter.txt', 'letter')).id;
-  const letter = await otherHost.call(documentsApi.register, { title: 'Price list', type: '공문', tags: [], fileId });
+  const letter = await otherHost.call(documentsApi.register, {
+    title: 'Price list',
+    type: '공문',
+    tags: [],
+    fileId,
+  });
   await otherHost.call(transfersApi.send, { documentId: letter.id, to: [{ orgCode: company.code }] });
 
   await member.call(homeApi.read);
   const home = await member.call(homeApi.read);
-  expect(home.counts).toMatchObject({ messages: 1, notices: 4, approvals: 1, 'work-logs': 1, tasks: 1, transfers: 1 });
+  expect(home.counts).toMatchObject({
+    messages: 1,
+    notices: 4,
+    approvals: 1,
+    'work-logs': 1,
+    tasks: 1,
+    transfers: 1,
+  });
   expect([home.notices, home.approvals, home.events, home.tasks, home.transfers].map(titlesOf)).toEqual([
     ['4th', '3rd', '2nd'],
     ['Day off'],
@@ -38,5 +54,10 @@ test('Home gathers everything that waits, and reading it sets no receipt', async
 
 test('someone with no company is shown only the areas that hold something of theirs', async () => {
   const { partner } = await busyMember(pabal);
-  expect((await partner.call(homeApi.read)).emptyAreas).toEqual(['messages', 'tasks', 'transfers', 'communities']);
+  expect((await partner.call(homeApi.read)).emptyAreas).toEqual([
+    'messages',
+    'tasks',
+    'transfers',
+    'communities',
+  ]);
 });

@@ -13,7 +13,8 @@ export async function emptyAreasOf(ctx: Context, outsider: Actor) {
   const communities = await countCommunities(ctx, outsider);
   const holds = {
     // Someone in a community can write to its members first.
-    messages: communities || (await ctx.db.execute(sql`select where ${holdsMessages(outsider.memberId)}`)).rowCount,
+    messages:
+      communities || (await ctx.db.execute(sql`select where ${holdsMessages(outsider.memberId)}`)).rowCount,
     tasks: await holdsAnyTask(ctx, outsider),
     transfers: await holdsTransfers(ctx, outsider),
     drive: await holdsAnyShare(ctx, outsider),

@@ -23,9 +23,27 @@ import { useHomeCards } from './use-home-cards';
 const tiles = [
   { area: 'messages', href: '/messages', label: 'unreadMessages', icon: 'mail-outline', tone: 'blue' },
   { area: 'notices', href: '/notices', label: 'unreadNotices', icon: 'megaphone-outline', tone: 'blue' },
-  { area: 'approvals', href: '/approvals', label: 'toApprove', icon: 'checkmark-done-outline', tone: 'amber' },
-  { area: 'tasks', href: '/tasks?box=assigned', label: 'openTasks', icon: 'clipboard-outline', tone: 'amber' },
-  { area: 'transfers', href: '/transfers?box=inbox', label: 'toOpen', icon: 'document-text-outline', tone: 'green' },
+  {
+    area: 'approvals',
+    href: '/approvals',
+    label: 'toApprove',
+    icon: 'checkmark-done-outline',
+    tone: 'amber',
+  },
+  {
+    area: 'tasks',
+    href: '/tasks?box=assigned',
+    label: 'openTasks',
+    icon: 'clipboard-outline',
+    tone: 'amber',
+  },
+  {
+    area: 'transfers',
+    href: '/transfers?box=inbox',
+    label: 'toOpen',
+    icon: 'document-text-outline',
+    tone: 'green',
+  },
   { area: 'drive', href: '/drive', label: 'driveNews', icon: 'cloud-outline', tone: 'green' },
 ] as const;
 
@@ -33,16 +51,33 @@ function Overview({ home }: { home: Home }) {
   const t = useStrings();
   const { member, org } = useIdentity();
   const held = outsiderAreas.filter((area) => !home.emptyAreas.includes(area));
-  const isShown = ({ href }: { href: string }) => org !== null || held.some((area) => href.startsWith(`/${area}`));
+  const isShown = ({ href }: { href: string }) =>
+    org !== null || held.some((area) => href.startsWith(`/${area}`));
   const cards = useHomeCards(home).filter(isShown);
 
   if (held.length === 0) {
     const action = { label: t('createOrg'), onPress: () => router.push('/sign-up') };
-    return <EmptyState icon="file-tray-outline" title={t('nothingShared')} hint={t('nothingSharedHint', { email: member.email })} action={action} />;
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        title={t('nothingShared')}
+        hint={t('nothingSharedHint', { email: member.email })}
+        action={action}
+      />
+    );
   }
   return (
     <>
-      <Tiles tiles={tiles.filter(isShown).map((tile) => ({ ...tile, label: t(tile.label), figure: home.counts[tile.area], onPress: () => router.push(tile.href) }))} />
+      <Tiles
+        tiles={tiles
+          .filter(isShown)
+          .map((tile) => ({
+            ...tile,
+            label: t(tile.label),
+            figure: home.counts[tile.area],
+            onPress: () => router.push(tile.href),
+          }))}
+      />
       <Inline wrap gap="md" style={styles.cards}>
         {cards.map((card) => (
           <HomeCard key={card.href} {...card} />
@@ -55,7 +90,14 @@ function Overview({ home }: { home: Home }) {
 function InviteNudge() {
   const t = useStrings();
   if (useDirectory().members.length !== 1) return null;
-  return <Banner tone="green" icon="people-outline" text={t('alone')} action={{ label: t('invite'), onPress: () => router.push('/members') }} />;
+  return (
+    <Banner
+      tone="green"
+      icon="people-outline"
+      text={t('alone')}
+      action={{ label: t('invite'), onPress: () => router.push('/members') }}
+    />
+  );
 }
 
 export function HomeScreen() {
@@ -68,7 +110,13 @@ export function HomeScreen() {
 
   const tools = (
     <>
-      {!home.isPending && <Capsule tone={isConnected ? 'green' : 'red'} icon="ellipse" label={t(isConnected ? 'connected' : 'disconnected')} />}
+      {!home.isPending && (
+        <Capsule
+          tone={isConnected ? 'green' : 'red'}
+          icon="ellipse"
+          label={t(isConnected ? 'connected' : 'disconnected')}
+        />
+      )}
       {!isWide && <Bell onPress={() => router.push('/notifications')} />}
     </>
   );

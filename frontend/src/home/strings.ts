@@ -22,7 +22,11 @@ export const { useStrings } = defineStrings('home', {
   noTasks: { en: 'No task is waiting for you', ko: '처리할 업무지시가 없습니다' },
   noTransfers: { en: 'Nothing is waiting to be opened', ko: '열람하지 않은 공문이 없습니다' },
   noEndingShares: { en: 'No share ends within three days', ko: '3일 안에 만료되는 공유가 없습니다' },
-  logsToApprove: { en: '{{count}} work logs to approve', enOne: '1 work log to approve', ko: '승인할 업무일지 {{count}}건' },
+  logsToApprove: {
+    en: '{{count}} work logs to approve',
+    enOne: '1 work log to approve',
+    ko: '승인할 업무일지 {{count}}건',
+  },
   until: { en: 'Until {{day}}', ko: '{{day}}까지' },
   overdue: { en: 'Overdue', ko: '기한 초과' },
   unread: { en: 'New', ko: '새 글' },

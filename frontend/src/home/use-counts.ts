@@ -7,7 +7,9 @@ export function useCounts() {
   const { org } = useIdentity();
   const { data } = useApi(homeApi.read, {});
   return {
-    waiting: Object.fromEntries(Object.entries<number>(data?.counts ?? {}).map(([area, count]) => [`/${area}`, count])),
+    waiting: Object.fromEntries(
+      Object.entries<number>(data?.counts ?? {}).map(([area, count]) => [`/${area}`, count]),
+    ),
     unused: (data?.emptyAreas ?? (org ? [] : outsiderAreas)).map((area) => `/${area}`),
   };
 }

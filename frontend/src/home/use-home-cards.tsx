@@ -6,11 +6,20 @@ import { StateCapsule } from '@/src/tasks/task-capsules';
 import type { HomeCardProps } from './home-card';
 import { useStrings } from './strings';
 
-export function useHomeCards({ counts, notices, approvals, events, tasks, transfers, endingShares }: Home): HomeCardProps[] {
+export function useHomeCards({
+  counts,
+  notices,
+  approvals,
+  events,
+  tasks,
+  transfers,
+  endingShares,
+}: Home): HomeCardProps[] {
   const t = useStrings();
   const format = useFormat();
   const when = useWhen();
-  const deadline = (day: string | null) => day && <Capsule tone="amber" label={t('until', { day: format.weekday(day) })} />;
+  const deadline = (day: string | null) =>
+    day && <Capsule tone="amber" label={t('until', { day: format.weekday(day) })} />;
   const logs = counts['work-logs'];
 
   return [
@@ -32,7 +41,11 @@ export function useHomeCards({ counts, notices, approvals, events, tasks, transf
       href: '/approvals',
       empty: t('noApprovals'),
       lines: [
-        ...approvals.map(({ id, title, requester, updatedAt }) => ({ href: `/approvals/${id}`, title, second: dotted(requester.name, format.recent(updatedAt)) })),
+        ...approvals.map(({ id, title, requester, updatedAt }) => ({
+          href: `/approvals/${id}`,
+          title,
+          second: dotted(requester.name, format.recent(updatedAt)),
+        })),
         ...(logs ? [{ href: '/work-logs?box=to-approve', title: t('logsToApprove', { count: logs }) }] : []),
       ],
     },
@@ -41,7 +54,11 @@ export function useHomeCards({ counts, notices, approvals, events, tasks, transf
       icon: 'calendar-outline',
       href: '/schedule',
       empty: t('noEvents'),
-      lines: events.map((event) => ({ href: `/schedule/${event.id}?on=${event.firstDay}`, title: event.title, second: dotted(when.hours(event), event.location) })),
+      lines: events.map((event) => ({
+        href: `/schedule/${event.id}?on=${event.firstDay}`,
+        title: event.title,
+        second: dotted(when.hours(event), event.location),
+      })),
     },
     {
       title: t('tasks'),
@@ -73,7 +90,9 @@ export function useHomeCards({ counts, notices, approvals, events, tasks, transf
       href: '/drive',
       empty: t('noEndingShares'),
       lines: endingShares.map(({ id, folderId, folderName, hostName, partnerName, expiresOn, actions }) => ({
-        ...(actions.includes('change') ? { href: `/drive/${folderId}`, second: partnerName } : { href: `/drive/accept/${id}`, second: hostName }),
+        ...(actions.includes('change')
+          ? { href: `/drive/${folderId}`, second: partnerName }
+          : { href: `/drive/accept/${id}`, second: hostName }),
         title: folderName,
         capsule: deadline(expiresOn),
       })),

@@ -28,7 +28,9 @@ export interface HeadProps {
   tools?: ReactNode;
 }
 
-export function ScreenHead({ title, titleView,
+export function ScreenHead({
+  title,
+  titleView,
   second,
   back,
   add,
@@ -52,9 +54,16 @@ export function ScreenHead({ title, titleView,
         <IconButton icon="chevron-back" label={t('back')} onPress={() => goBack(back)} />
       ) : null}
       <Pressable accessible={false} tabIndex={-1} onPress={tap} style={[layout.grow, styles.titles]}>
-        {titleView || <Text variant={back ? 'screenTitle' : 'title'} role="heading" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>}
+        {titleView || (
+          <Text
+            variant={back ? 'screenTitle' : 'title'}
+            role="heading"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
         {second ? (
           <Text variant="second" numberOfLines={1}>
             {second}
