@@ -27,6 +27,7 @@ import { findShareLink } from './drive/link';
 import { driveFeature } from './drive/routes';
 import { folderUploads } from './drive/uploads';
 import type { Carriers } from './fax-sms/carriers';
+import { connectCarriers } from './fax-sms/connect';
 import { guardFaxFile } from './fax-sms/file-guard';
 import { faxSmsFeature } from './fax-sms/routes';
 import { previewsFeature } from './files/previews/routes';
@@ -119,6 +120,7 @@ export async function createApp({ settings, storage, clock, log, carriers = {}, 
     storageQuotaGb: settings.STORAGE_QUOTA_GB,
     links: { ...links, carriers },
   };
+  connectCarriers(ctx);
 
   const routes = bindRoutes(
     ctx,
