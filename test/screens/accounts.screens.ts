@@ -4,7 +4,7 @@ import { linkPath } from '@pabal/contract/links';
 import { mailed } from '../support/fixtures';
 
 export async function screens({ pabal, demo }) {
-  const { admin, clerk, manager, departments } = demo.trader;
+  const { admin, clerk, departments } = demo.trader;
   const invitee = {
     email: 'sujin@nuri.example',
     name: '임수진',
@@ -29,7 +29,7 @@ export async function screens({ pabal, demo }) {
     { name: 'profile', as: admin, path: '/more/profile' },
     { name: 'password', as: admin, path: '/more/password' },
     { name: 'notification-settings', as: admin, path: '/more/notifications' },
-    { name: 'notifications', as: manager, path: '/notifications' },
+    { name: 'notifications', as: admin, path: '/notifications' },
     { name: 'members', as: admin, path: '/members' },
     { name: 'member-invited', as: admin, path: `/members/${inviteeId}` },
     { name: 'member-new', as: admin, path: '/members/new' },

@@ -1,8 +1,9 @@
+import { communitiesApi } from '@pabal/contract/communities';
 import { orgsApi } from '@pabal/contract/orgs';
 import { sessionsApi } from '@pabal/contract/sessions';
 import { expect, test } from 'vitest';
 import { pabalForFile } from '../../test/harness';
-import { invited } from '../../test/mailed-codes';
+import { invited, linkTo } from '../../test/mailed-codes';
 
 const pabal = await pabalForFile();
 
@@ -70,10 +71,14 @@ test('a profile belongs to one member, and cannot raise a role', async () => {
   expect((await there.call(sessionsApi.me)).member.name).toBe('Unchanged');
 });
 
-test('the switcher drops an empty external member once the user has a company', async () => {
+test('the switcher lists the external member only when it holds something or is the only one', async () => {
   const outsider = await pabal.outsider();
   const roles = async () => (await outsider.call(orgsApi.memberships)).items.map(({ role }) => role);
   expect(await roles()).toEqual(['external']);
   await (await pabal.company()).hire({ email: outsider.email });
   expect(await roles()).toEqual(['employee']);
+  const link = await linkTo(await pabal.company(), outsider.email);
+  expect(await roles()).toEqual(['employee']);
+  await outsider.call(communitiesApi.accept, link);
+  expect(await roles()).toEqual(['employee', 'external']);
 });

@@ -9,7 +9,7 @@ import { members, orgs, users } from './tables';
 declare module '../core/context' {
   interface Links {
     /** Whether anything has been addressed to a member who has no company. */
-    holdsAnything?: (ctx: Context, memberId: string) => Promise<boolean>;
+    holdsAnything: (ctx: Context, outsider: Actor) => Promise<boolean>;
   }
 }
 
@@ -25,7 +25,16 @@ export const allMemberships = (ctx: Context, actor: Actor) =>
 /** Leaves out an external member that holds nothing, unless it is the only one. */
 export async function listMemberships(ctx: Context, actor: Actor) {
   const all = await allMemberships(ctx, actor);
-  const showsExternal = all.length === 1 || (await ctx.links.holdsAnything?.(ctx, one(all.slice(-1)).id));
+  const outsider: Actor = {
+    ...actor,
+    memberId: one(all.slice(-1)).id,
+    role: 'external',
+    orgId: null,
+    orgName: null,
+    deptIds: [],
+    handlesDocuments: false,
+  };
+  const showsExternal = all.length === 1 || (await ctx.links.holdsAnything(ctx, outsider));
   return { items: showsExternal ? all : all.slice(0, -1) };
 }
 
