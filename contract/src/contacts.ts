@@ -35,6 +35,11 @@ export const contactErrors = {
     en: 'This file cannot be read. Save it as XLSX or CSV without a password',
     ko: '파일을 읽을 수 없습니다. 암호 없이 XLSX 또는 CSV로 저장해 주세요',
   }),
+  rosterOpenQuote: (line: number) =>
+    refusal(422, 'roster_open_quote', {
+      en: `A quotation mark in row ${line} is never closed. Remove it and try again`,
+      ko: `${line}행에 닫히지 않은 큰따옴표가 있습니다. 지운 뒤 다시 시도해 주세요`,
+    }),
   rosterHasNoHeader: refusal(422, 'roster_has_no_header', {
     en: 'No header row was found. It needs Company or Person, and one of E-mail, Mobile, Fax or Organization code',
     ko: '제목 행을 찾지 못했습니다. 회사명 또는 담당자와 함께 이메일, 휴대폰, 팩스, 조직 코드 중 하나가 있어야 합니다',

@@ -1,6 +1,6 @@
 import { addressFields, rosterColumn, type RosterColumn } from '@pabal/contract/contacts';
 
-const ROWS_ABOVE_HEADER = 30;
+export const ROWS_TO_HEADER = 30;
 
 /** What each column is called, without spaces or punctuation. An earlier pattern wins over a later one. */
 const headings: Record<RosterColumn, RegExp[]> = {
@@ -47,7 +47,7 @@ function columnsOf(cells: string[]) {
 
 /** The first row that names somebody and a way to reach them. Titles and notes may stand above it. */
 export function findHeader(grid: string[][]) {
-  for (const [index, cells] of grid.slice(0, ROWS_ABOVE_HEADER).entries()) {
+  for (const [index, cells] of grid.slice(0, ROWS_TO_HEADER).entries()) {
     const columns = columnsOf(cells);
     if (
       (columns.has('company') || columns.has('person')) &&

@@ -24,7 +24,7 @@ function tidy(cell = '') {
   return NOTHING.test(value) ? '' : value;
 }
 
-function firstTable(grids: Iterable<string[][]>) {
+function firstTable(grids: string[][][]) {
   for (const grid of grids) {
     const header = findHeader(grid);
     if (header) return { grid, header };
@@ -33,7 +33,7 @@ function firstTable(grids: Iterable<string[][]>) {
 }
 
 /** Reads the first grid that has a header. Lines are numbered as the spreadsheet numbers its rows. */
-export function readRoster(grids: Iterable<string[][]>, language: Language) {
+export function readRoster(grids: string[][][], language: Language) {
   const { grid, header } = firstTable(grids);
   const valuesOf = (cells: string[]) =>
     Object.fromEntries(

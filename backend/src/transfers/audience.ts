@@ -1,9 +1,11 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
 import groupBy from 'lodash/groupBy.js';
 import type { Context } from '../core/context';
 import { isAnyOf } from '../core/db/columns';
+import { one } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
+import { listenersOf } from '../documents/announce';
 import { documents } from '../documents/tables';
 import { isActiveIn } from '../orgs/people';
 import { members, users } from '../orgs/tables';
@@ -37,16 +39,18 @@ export async function withPeople(ctx: Context, recipients: Recipient[]) {
 export const memberIdsOf = (reached: { people: { id: string }[] }[]) =>
   reached.flatMap(({ people }) => people.map((person) => person.id));
 
-/** The members whose Outbox may show a transfer. */
+/** The members whose Outbox shows a transfer. */
 export async function sendersSideOf(ctx: Context, { fromOrgId, senderId, documentId }: TransferRow) {
-  const author = sql`(select author_id from ${documents} where id = ${documentId})`;
+  const document = one(await ctx.db.select().from(documents).where(eq(documents.id, documentId)));
+  const readerIds = await listenersOf(ctx, document);
   const rows = await ctx.db
     .select({ id: members.id })
     .from(members)
     .where(
       and(
         isActiveIn(fromOrgId),
-        or(isHandler, eq(members.role, 'manager'), eq(members.id, senderId), eq(members.id, author)),
+        or(isHandler, eq(members.role, 'manager'), eq(members.id, senderId), eq(members.id, document.authorId)),
+        readerIds.includes(fromOrgId) ? undefined : isAnyOf(members.id, readerIds),
       ),
     );
   return rows.map((row) => row.id);

@@ -5,13 +5,19 @@ import { Row, TableCell, type RowProps } from '@/src/components/row';
 import { InlineList } from '@/src/components/screens/list-screen';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useFormat } from '@/src/i18n/format';
+import { TOUCH_SIZE } from '@/src/theme';
 import { useStrings } from './strings';
+
+// It includes a row's menu button, so that the columns of both lists line up.
+const LAST_COLUMN = 230;
 
 interface Props<Item> {
   read: number;
   total: number;
   confirmed: ListQuery<Item>;
   notConfirmed: ListQuery<Item>;
+  /** The lists show the matches of a search, while the counts stay whole. */
+  isFiltered?: boolean;
   /** States and actions that only one kind of item has. */
   extrasOf?: (item: Item) => Pick<RowProps, 'capsules' | 'menu'>;
 }
@@ -22,6 +28,7 @@ export function ConfirmationLists<Item extends Confirmation>({
   total,
   confirmed,
   notConfirmed,
+  isFiltered,
   extrasOf,
 }: Props<Item>) {
   const t = useStrings();
@@ -33,8 +40,8 @@ export function ConfirmationLists<Item extends Confirmation>({
     const date = item.readAt ? format.dateTime(item.readAt) : undefined;
     const cells = (
       <>
-        <TableCell width={200}>{item.detail ?? ''}</TableCell>
-        <TableCell width={180}>{date ?? capsules}</TableCell>
+        <TableCell width={240}>{item.detail ?? ''}</TableCell>
+        <TableCell width={LAST_COLUMN - (menu ? TOUCH_SIZE : 0)}>{date ?? capsules}</TableCell>
       </>
     );
     return (
@@ -54,6 +61,7 @@ export function ConfirmationLists<Item extends Confirmation>({
         <InlineList
           list={notConfirmed}
           renderItem={renderItem}
+          isFiltered={isFiltered}
           empty={{ icon: 'checkmark-done', title: t('nobodyLeft') }}
         />
       </Section>
@@ -61,6 +69,7 @@ export function ConfirmationLists<Item extends Confirmation>({
         <InlineList
           list={confirmed}
           renderItem={renderItem}
+          isFiltered={isFiltered}
           empty={{ icon: 'time-outline', title: t('nobodyYet') }}
         />
       </Section>

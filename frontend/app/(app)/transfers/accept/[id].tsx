@@ -1,0 +1,1 @@
+export { AcceptScreen as default } from '@/src/transfers/accept-screen';

@@ -1,0 +1,1 @@
+export { RecipientsScreen as default } from '@/src/transfers/recipients-screen';

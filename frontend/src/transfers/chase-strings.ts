@@ -1,0 +1,55 @@
+import { defineStrings } from '@/src/i18n';
+
+export const { useStrings: useChaseStrings } = defineStrings('transfer-chase', {
+  recipients: { en: 'Recipients', ko: '수신 확인' },
+  search: { en: 'Search recipients', ko: '수신처 검색' },
+  notOpened: { en: 'Not opened', ko: '미열람' },
+  mailWaiting: { en: 'Mail waiting', ko: '메일 발송 대기' },
+  refused: { en: 'Mail refused', ko: '메일 거부' },
+  refusedHint: {
+    en: 'The mail server did not take these. Correct each address, or try the same ones again.',
+    ko: '메일 서버가 받지 않은 수신처입니다. 주소를 정정하거나 같은 주소로 다시 보내세요.',
+  },
+  resend: { en: 'Mail again', ko: '다시 보내기' },
+  resent: { en: 'The mail is queued again', ko: '메일을 다시 보냅니다' },
+  noneRefused: { en: 'No mail stands refused', ko: '거부된 메일이 없습니다' },
+  recalled: { en: 'Recalled', ko: '회수' },
+  recalledBy: { en: 'Recalled by {{name}}', ko: '{{name}} 회수' },
+  noneRecalled: { en: 'Nothing has been recalled', ko: '회수한 수신처가 없습니다' },
+  remind: { en: 'Remind', ko: '재알림 보내기' },
+  lastReminded: {
+    en: 'Last reminded {{time}}. One reminder can go out each day.',
+    ko: '최근 재알림 {{time}} · 하루에 한 번 보낼 수 있습니다.',
+  },
+  remindTitle: { en: 'Remind those who have not opened it?', ko: '미열람 수신처에 재알림을 보낼까요?' },
+  remindText: {
+    en: 'They are told in the app and by mail, at most once a day.',
+    ko: '앱과 메일로 알립니다. 재알림은 하루에 한 번만 보낼 수 있습니다.',
+  },
+  reminded: { en: 'Reminding {{count}} recipients', enOne: 'Reminding 1 recipient', ko: '{{count}}곳에 재알림을 보냅니다' },
+  recall: { en: 'Recall', ko: '회수' },
+  recallTitle: { en: 'Recall it from {{name}}?', ko: '{{name}} 앞으로 보낸 문서를 회수할까요?' },
+  recallAll: { en: 'Recall from all who have not opened it', ko: '미열람 수신처 모두 회수' },
+  recallAllTitle: {
+    en: 'Recall it from {{count}} recipients?',
+    enOne: 'Recall it from 1 recipient?',
+    ko: '{{count}}곳에서 회수할까요?',
+  },
+  recallText: {
+    en: 'They can no longer open it. The recall stays on record.',
+    ko: '회수하면 수신처에서 문서를 열 수 없습니다. 회수 기록은 남습니다.',
+  },
+  recallDone: { en: 'It was recalled', ko: '회수했습니다' },
+  readdress: { en: 'Correct the address', ko: '주소 정정' },
+  readdressText: {
+    en: 'It is recalled from {{old}} and sent to the new address.',
+    ko: '{{old}} 앞으로 보낸 문서는 회수하고 새 주소로 발송합니다.',
+  },
+  newAddress: { en: 'New e-mail address or organization code', ko: '새 이메일 또는 조직 코드' },
+  updateContacts: { en: 'Also correct it in Contacts', ko: '주소록도 함께 수정' },
+  readdressAction: { en: 'Recall and send', ko: '회수 후 발송' },
+  readdressed: { en: 'It was sent to the new address', ko: '새 주소로 발송했습니다' },
+  export: { en: 'Export', ko: '내보내기' },
+  exportList: { en: 'List for Excel', ko: '엑셀용 명단' },
+  exportReport: { en: 'Receipt report (PDF)', ko: '수신 확인 보고서 (PDF)' },
+});
