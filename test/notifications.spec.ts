@@ -31,3 +31,9 @@ test('a new notification is toasted, counted by the bell, and opens its subject'
   await button(page, 'Mark all read').click();
   await expect(button(page, 'Notifications')).toBeVisible();
 });
+
+test('More explains how to turn denied notifications on', async ({ pabal, open }) => {
+  // Granting some permissions denies the rest.
+  const page = await open(await pabal.outsider(), '/more', { permissions: ['clipboard-read'] });
+  await expect(shown(page, 'Notifications are off. To turn them on')).toBeVisible();
+});

@@ -96,3 +96,22 @@ test('a mailed link offers a switch of account, and then a choice of company', a
   await expect(page).toHaveURL(/\/communities/);
   await expect(button(page, `${chosen.name}, switch organization`)).toBeVisible();
 });
+
+test('signing out warns about a draft, and then leaves nothing of the member in the browser', async ({
+  pabal,
+  open,
+}) => {
+  const { admin } = await pabal.company();
+  const page = await open(admin, '/messages/new');
+  const stored = () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  await field(page, 'Subject').fill('Half written');
+  await page.getByRole('link', { name: 'More', exact: true }).click();
+  await button(page, 'Sign out').click();
+  await expect(shown(page, 'One draft, queued send or upload')).toBeVisible();
+  expect(await stored()).toContain('Half written');
+
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page).toHaveURL('/sign-in');
+  expect(await stored()).not.toMatch(new RegExp(`Half written|${admin.id}`));
+  expect(await page.context().cookies()).toEqual([]);
+});

@@ -1,12 +1,12 @@
 import { inviteMember } from '@pabal/backend/auth/invites';
-import { linkTo } from '@pabal/backend/test/mailed-codes';
+import { linkTo, newAddress } from '@pabal/backend/test/mailed-codes';
 import { linkPath } from '@pabal/contract/links';
 import { mailed } from '../support/fixtures';
 
 export async function screens({ pabal, demo }) {
   const { admin, clerk, departments } = demo.trader;
   const invitee = {
-    email: 'sujin@nuri.example',
+    email: newAddress(),
     name: '임수진',
     role: 'employee',
     deptId: departments.overseas,

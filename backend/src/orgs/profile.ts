@@ -28,6 +28,8 @@ export async function listMemberships(ctx: Context, actor: Actor) {
   const outsider: Actor = {
     ...actor,
     memberId: one(all.slice(-1)).id,
+    // What waits at the address is open to each of the user's members, so none of them holds it yet.
+    email: '',
     role: 'external',
     orgId: null,
     orgName: null,

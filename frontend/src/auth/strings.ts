@@ -103,6 +103,6 @@ export const { useStrings, translate } = defineStrings('auth', {
   unsentText: {
     en: '{{count}} drafts, queued sends or uploads on this device will be deleted.',
     enOne: 'One draft, queued send or upload on this device will be deleted.',
-    ko: '로그아웃하면 이 기기의 임시 저장, 전송 대기, 업로드 {{count}}건이 삭제됩니다.',
+    ko: '로그아웃하면 이 기기의 임시 저장, 전송 대기, 올리는 중인 파일 {{count}}건이 삭제됩니다.',
   },
 });

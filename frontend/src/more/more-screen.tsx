@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useIdentity } from '@/src/api/session';
 import { signOutSafely } from '@/src/auth/sign-in-and-out';
 import { Button } from '@/src/components/button';
+import { Badge } from '@/src/components/capsule';
 import { Card, FeaturedCard, Section } from '@/src/components/card';
 import { copyText } from '@/src/components/copy-text';
 import { Column, Inline } from '@/src/components/layout';
@@ -11,6 +12,7 @@ import { attempt } from '@/src/components/overlays/toasts';
 import { Row } from '@/src/components/row';
 import { Screen } from '@/src/components/screens/screen';
 import { Text } from '@/src/components/text';
+import { useCounts } from '@/src/home/use-counts';
 import { dotted } from '@/src/i18n/format';
 import { PermissionBanner } from '@/src/notifications/permission-banner';
 import { CompanyDialog } from '@/src/orgs/company-switcher';
@@ -38,6 +40,7 @@ const menus = {
 function Menu({ name, children }: { name: keyof typeof menus; children?: ReactNode }) {
   const t = useStrings();
   const { role } = useIdentity().member;
+  const { waiting } = useCounts();
   const places = menus[name].filter((place) => mayCall(role, place.for));
   if (places.length === 0) return null;
   return (
@@ -48,6 +51,7 @@ function Menu({ name, children }: { name: keyof typeof menus; children?: ReactNo
           icon={place.icon}
           title={t(place.name)}
           second={t(`${place.name}Hint`)}
+          cells={<Badge count={waiting[place.href]} />}
           onPress={() => router.push(place.href)}
         />
       ))}

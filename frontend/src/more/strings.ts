@@ -4,7 +4,7 @@ export const { useStrings } = defineStrings('more', {
   more: { en: 'More', ko: '더보기' },
   orgCode: { en: 'Organization code', ko: '조직 코드' },
   orgCodeHint: {
-    en: 'Other organizations send documents to this code. You can sign in with it and your login ID, {{loginId}}.',
+    en: 'Other organizations send documents to this code. You can sign in with it and your login ID ({{loginId}}).',
     ko: '다른 조직이 공문을 보낼 때 쓰는 코드입니다. 이 코드와 아이디({{loginId}})로 로그인할 수도 있습니다.',
   },
   copy: { en: 'Copy', ko: '복사' },
@@ -16,7 +16,7 @@ export const { useStrings } = defineStrings('more', {
   notices: { en: 'Notices', ko: '공지사항' },
   noticesHint: { en: 'Company announcements', ko: '사내 공지 확인' },
   communities: { en: 'Community', ko: '커뮤니티' },
-  communitiesHint: { en: 'Associations, partners and advice', ko: '협회·협력사 게시판과 자문' },
+  communitiesHint: { en: 'Associations, partners and advice', ko: '협회·거래처 게시판과 자문' },
   faxSms: { en: 'Fax & SMS', ko: '팩스·문자' },
   faxSmsHint: { en: 'Web fax and bulk sending', ko: '웹팩스 수발신과 대량 발송' },
   contacts: { en: 'Contacts', ko: '주소록' },

@@ -11,6 +11,7 @@ import { FormButtons } from '@/src/components/screens/form-screen';
 import { ListScreen } from '@/src/components/screens/list-screen';
 import { useAction } from '@/src/hooks/use-action';
 import { useSchemaForm } from '@/src/hooks/use-form';
+import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useCommon } from '@/src/i18n/common';
 import { space } from '@/src/theme';
 import { DepartmentField } from './department-field';
@@ -93,14 +94,17 @@ function DepartmentRow({ department, onDraft }: { department: Department; onDraf
 export function DepartmentsScreen() {
   const t = useStrings();
   const common = useCommon();
+  const list = useList(orgsApi.listDepartments, {});
   const [draft, setDraft] = useState<Draft>();
   const add = () => setDraft({ name: '', parentId: null });
   return (
     <>
       <ListScreen
         title={t('departments')}
+        second={list.items && t('departmentCount', { count: list.items.length })}
+        back={useIsWide() ? undefined : '/more'}
         add={{ label: common('add'), onPress: add }}
-        list={useList(orgsApi.listDepartments, {})}
+        list={list}
         empty={{
           icon: 'git-network-outline',
           title: t('noDepartments'),

@@ -5,14 +5,14 @@ export const { useStrings } = defineStrings('orgs', {
   manager: { en: 'Manager', ko: '부서장' },
   admin: { en: 'Admin', ko: '관리자' },
   consultant: { en: 'Consultant', ko: '자문위원' },
-  external: { en: 'Outside partner', ko: '외부 협력자' },
+  external: { en: 'Outside partner', ko: '외부 거래처' },
   employeeHint: {
     en: 'Uses messages, approvals, work logs, files and documents.',
     ko: '쪽지, 전자결재, 업무일지, 자료실, 문서함을 사용합니다.',
   },
   managerHint: {
-    en: 'Also approves work logs and sees Sales Progress.',
-    ko: '직원 권한에 더해 업무일지를 결재하고 영업현황을 봅니다.',
+    en: 'Also issues task orders, approves work logs and sees Sales Progress.',
+    ko: '직원 권한에 더해 업무지시, 업무일지 결재, 영업현황 조회를 할 수 있습니다.',
   },
   adminHint: {
     en: 'Also manages members, departments, notices and bulk sending.',
@@ -65,7 +65,7 @@ export const { useStrings } = defineStrings('orgs', {
   inviteMember: { en: 'Invite a colleague', ko: '구성원 초대' },
   inviteHint: {
     en: 'The invite lasts {{days}} days. Invite outside partners to a web-drive folder or a community instead.',
-    ko: '초대는 {{days}}일 동안 유효합니다. 외부 협력사는 웹하드 폴더나 커뮤니티로 초대해 주세요.',
+    ko: '초대는 {{days}}일 동안 유효합니다. 거래처는 웹하드 폴더나 커뮤니티로 초대해 주세요.',
   },
   sendInvite: { en: 'Send invite', ko: '초대 보내기' },
   inviteSent: { en: 'Invite sent', ko: '초대 메일을 보냈습니다' },
@@ -84,6 +84,7 @@ export const { useStrings } = defineStrings('orgs', {
   inviteCancelled: { en: 'Invite withdrawn', ko: '초대를 철회했습니다' },
 
   departments: { en: 'Departments', ko: '부서' },
+  departmentCount: { en: '{{count}} departments', enOne: '1 department', ko: '{{count}}개' },
   noDepartments: { en: 'No departments yet', ko: '아직 부서가 없습니다' },
   noDepartmentsHint: {
     en: 'Add some to address messages and open folders to a whole team.',
