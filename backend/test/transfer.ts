@@ -1,16 +1,9 @@
-import { documentsApi } from '@pabal/contract/documents';
 import { receiptsApi } from '@pabal/contract/receipts';
 import { transfersApi } from '@pabal/contract/transfers';
+import { archive } from './archive';
 
-export async function archiveLetter(author, { content = 'Please attend', ...details } = {}) {
-  const file = await author.upload('letter.txt', content);
-  return author.call(documentsApi.register, {
-    title: '정기총회 개최 안내',
-    type: '공문',
-    fileId: file.id,
-    ...details,
-  });
-}
+export const archiveLetter = (author, details = {}) =>
+  archive(author, { title: '정기총회 개최 안내', type: '공문', name: 'letter.txt', ...details });
 
 /** A company goes by its code, and a text or a person by e-mail. Anything else is an address already. */
 function addressOf(party) {

@@ -36,8 +36,7 @@ export async function gridsOf(ctx: Context, actor: Staff, source: { text?: strin
   const { file, recordRead } = await openFile(ctx, actor, { id: source.fileId }, 'download');
   refuseUnless(file.size <= MAX_ROSTER_BYTES, contactErrors.rosterTooLarge);
   await recordRead();
-  // Plain text has no signature, so it is stored without a type.
-  if (file.mime === 'application/octet-stream')
+  if (/\.(csv|tsv|txt)$/i.test(file.name))
     return [splitText(decodeText(await buffer(await ctx.storage.read(file.blobId))))];
 
   const { value: sheets } = await askReader(ctx, file, 'sheets');

@@ -24,6 +24,9 @@ function tidy(cell = '') {
   return NOTHING.test(value) ? '' : value;
 }
 
+/** A Seoul number that lost its zero is as short as one without an area code, but has no dash. */
+const SEOUL_WITHOUT_ZERO = /^2[3-9]\d{6}$/;
+
 function firstTable(grids: string[][][]) {
   for (const grid of grids) {
     const header = findHeader(grid);
@@ -52,7 +55,8 @@ export function readRoster(grids: string[][][], language: Language) {
 
     const line = index + 1;
     const groups = values.groups.split(/[,;]/).map(tidy).filter(Boolean);
-    const { data, error } = rosterEntry.safeParse({ ...values, groups }, issuesIn(language));
+    const fax = values.fax.replace(SEOUL_WITHOUT_ZERO, '0$&');
+    const { data, error } = rosterEntry.safeParse({ ...values, fax, groups }, issuesIn(language));
     if (data) rows.push({ ...data, line });
     else {
       const faults = error.issues.map(({ path, message }) => {
