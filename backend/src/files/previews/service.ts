@@ -6,7 +6,7 @@ import type { Context } from '../../core/context';
 import { describeContent } from '../../core/http/attachment';
 import { languageOf } from '../../core/http/language';
 import type { Http } from '../../core/http/route';
-import { refuseUnless } from '../../core/refusal';
+import { Refusal, refuseUnless } from '../../core/refusal';
 import { sendStoredFile } from '../download';
 import type { StoredFile } from '../policy';
 import { askReader } from '../readers/ask-reader';
@@ -53,9 +53,9 @@ export async function sendPreview(
   const { file, recordRead } = opened;
   if (file.mime === PDF) return sendStoredFile(ctx, opened, http, 'inline');
 
-  const drawn = await askReader(ctx, file, 'page', input.page - 1);
-  if (drawn.reason === 'unsupported') return sendStoredFile(ctx, opened, http, 'attachment');
-  const page = valueOf(drawn);
+  const { value: outline } = await askReader(ctx, file, 'outline');
+  if (outline?.kind !== 'pages') return sendStoredFile(ctx, opened, http, 'attachment');
+  const page = valueOf(await askReader(ctx, file, 'page', input.page - 1));
   refuseUnless(page, previewErrors.noSuchPage);
 
   if (http.req.method !== 'HEAD') await recordRead({ isPart: page.pageCount > 1 });
@@ -75,7 +75,9 @@ export async function sendAsPdf(ctx: Context, actor: Actor, input: FileVersion, 
   const { req, res } = http;
   const opened = await openFile(ctx, actor, input, 'download');
   const { file, recordRead } = opened;
-  if (file.mime === PDF) return sendStoredFile(ctx, opened, http, 'attachment');
+  const preview = await previewOf(ctx, file);
+  if (preview.kind === 'none') throw new Refusal(previewErrors[preview.reason]);
+  if (preview.kind === 'pdf') return sendStoredFile(ctx, opened, http, 'attachment');
 
   // A phone asks by HEAD before each download, which must not draw every page a second time.
   const pdf = req.method === 'HEAD' ? undefined : valueOf(await printout(ctx, file, languageOf(req)));

@@ -2,8 +2,10 @@ const MEGABYTE = 1024 * 1024;
 
 /** What reading one file may cost. A file that needs more is reported as `too_large`. */
 export const limits = {
-  readingMs: 30_000,
-  pdfMakingMs: 120_000,
+  /** To open it, or to draw one page. */
+  openingMs: 30_000,
+  /** To read all its text, or to make a PDF of it. */
+  wholeFileMs: 120_000,
   /** Of a reader's whole process, so buffers, WebAssembly and native libraries count. */
   memoryBytes: 768 * MEGABYTE,
   unpackedBytes: 256 * MEGABYTE,

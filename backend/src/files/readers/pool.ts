@@ -30,7 +30,11 @@ interface PooledDesk extends Desk {
 const desks = Array.from({ length: READERS }, (): PooledDesk => ({}));
 const waiting = new Map<Claim, (desk: PooledDesk) => void>();
 
-function deskFor({ key }: Claim) {
+function deskFor({ key, isViewed }: Claim) {
+  // Indexing and printing can take minutes, so they always leave one desk.
+  const inBackground = desks.filter((desk) => desk.isBusy && !desk.lastClaim?.isViewed);
+  if (!isViewed && inBackground.length >= READERS - 1) return undefined;
+
   const holder = desks.find((desk) => desk.lastClaim?.key === key);
   if (holder) return holder.isBusy ? undefined : holder;
   return minBy(

@@ -6,7 +6,7 @@ import type { Answer, Outcome, OutcomeOf, Question, TaskName } from './messages'
 import type { Tasks } from './tasks';
 
 const { dir, ext } = path.parse(fileURLToPath(import.meta.url));
-const makesPdf = new Set<TaskName>(['pagesAsPdf', 'textAsPdf', 'join']);
+const wholeFileTasks = new Set<TaskName>(['text', 'pagesAsPdf', 'textAsPdf', 'join']);
 
 /** A child process that does one task at a time, and is killed when one goes over its limits. */
 export class ReaderProcess {
@@ -40,12 +40,14 @@ export class ReaderProcess {
   }
 
   async ask<Name extends TaskName>(task: Name, ...args: Parameters<Tasks[Name]>) {
-    const allowedMs = makesPdf.has(task) ? limits.pdfMakingMs : limits.readingMs;
+    if (!this.isAlive) throw new Error('The reader has ended');
+    const allowedMs = wholeFileTasks.has(task) ? limits.wholeFileMs : limits.openingMs;
     const deadline = setTimeout(() => this.stop('out of time', true), allowedMs);
     try {
       return (await new Promise<Outcome<unknown>>((settle) => {
         this.#settle = settle;
-        this.#child.send({ task, args } satisfies Question);
+        // A message only fails to go when the process has died, and its exit says why.
+        this.#child.send({ task, args } satisfies Question, () => {});
       })) as OutcomeOf<Name>;
     } finally {
       clearTimeout(deadline);

@@ -2,7 +2,7 @@ import type { Endpoint, InputOf } from '@pabal/contract/core/endpoint';
 import type { FileRecord } from '@pabal/contract/files';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { hasStatus } from '@/src/api/api-error';
-import { call, checkDownload, type CallOptions } from '@/src/api/client';
+import { call, type CallOptions } from '@/src/api/client';
 import { onSignOut, useSignIn } from '@/src/api/session';
 
 export type ShownFile = Pick<FileRecord, 'id' | 'version' | 'name' | 'size' | 'mime'>;
@@ -31,7 +31,7 @@ export async function readBlob<E extends Endpoint>(endpoint: E, input: InputOf<E
     return (await call(endpoint, input, { ...options, responseType: 'blob', timeout: 0 })) as Blob;
   } catch (error) {
     // A refusal came as bytes too, so its message takes another request.
-    if (hasStatus(error, 403, 404, 422)) await checkDownload(endpoint, input);
+    if (hasStatus(error, 403, 404, 422)) await call(endpoint, input, options);
     throw error;
   }
 }

@@ -1,21 +1,22 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { MAX_PAGES } from '@pabal/contract/previews';
-import { getDocument, Util, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { Unreadable, unreadableUnless, type OpenDocument } from '../open-document';
 import { inReadingOrder } from './reading-order';
 
 const library = path.dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
 async function runsOn(page: PDFPageProxy) {
-  const { transform: toUpright } = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent();
   return items
     .filter((item) => 'str' in item)
     .filter((item) => item.str.trim())
     .map(({ str, transform, width, height }) => {
-      const [, , , , x = 0, y = 0] = Util.transform(toUpright, transform) as number[];
-      return { text: str, x, y, width, height };
+      // Measured along the run's own direction, so that a table set sideways reads like any other.
+      const [a = 1, b = 0, , , left = 0, bottom = 0] = transform as number[];
+      const [cos, sin] = [a / Math.hypot(a, b), b / Math.hypot(a, b)];
+      return { text: str, x: left * cos + bottom * sin, y: bottom * cos - left * sin, width, height };
     });
 }
 

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { limits } from '../limits';
-import { unreadableUnless, type DrawnPages, type OpenDocument } from '../open-document';
+import { Unreadable, unreadableUnless, type DrawnPages, type OpenDocument } from '../open-document';
+import { pixelHeights } from './tiff-resolution';
 
 const MAX_TIFF_PAGES = 1000;
 // A larger PNG is a photograph.
@@ -12,6 +13,11 @@ sharp.cache(false);
 function aspectRatioOf({ width, height }: { width: number; height: number }) {
   unreadableUnless(width * height <= limits.pixels, 'too_large');
   return width / height;
+}
+
+/** TIFF has many variants that libvips leaves out, and a sound file must not be called damaged. */
+function unsupported(): never {
+  throw new Unreadable('unsupported');
 }
 
 async function decodeHeic(content: Buffer): Promise<DrawnPages> {
@@ -27,22 +33,41 @@ async function decodeHeic(content: Buffer): Promise<DrawnPages> {
   };
 }
 
-async function decode(content: Buffer): Promise<DrawnPages> {
-  // Every page's size is checked here, from its header, before any is drawn.
-  const draw = (page: number) =>
-    sharp(content, { page, autoOrient: true, failOn: 'none', limitInputPixels: false });
-  const { format, pages = 1 } = await draw(0).metadata();
-  // The frames of an animation are not pages.
-  const pageCount = format === 'tiff' ? pages : 1;
-  unreadableUnless(pageCount <= MAX_TIFF_PAGES, 'too_large');
+// Every page's size is checked from its header before any is drawn.
+const load = (content: Buffer, page = 0) =>
+  sharp(content, { page, autoOrient: true, failOn: 'none', limitInputPixels: false });
+
+async function decodeTiff(content: Buffer): Promise<DrawnPages> {
+  const { pages = 1 } = await load(content).metadata().catch(unsupported);
+  unreadableUnless(pages <= MAX_TIFF_PAGES, 'too_large');
+  const stretches = pixelHeights(content, pages);
+
+  async function sizeOf(page: number) {
+    const { width, height } = (await load(content, page).metadata()).autoOrient;
+    return { width, height: Math.round(height * (stretches[page] ?? 1)) };
+  }
 
   const aspectRatios = [];
-  for (let page = 0; page < pageCount; page++)
-    aspectRatios.push(aspectRatioOf((await draw(page).metadata()).autoOrient));
-  return { aspectRatios, draw };
+  for (let page = 0; page < pages; page++) aspectRatios.push(aspectRatioOf(await sizeOf(page)));
+  await load(content).extract({ left: 0, top: 0, width: 1, height: 1 }).raw().toBuffer().catch(unsupported);
+
+  return {
+    aspectRatios,
+    async draw(page) {
+      if (stretches[page] === 1) return load(content, page);
+      const stretched = load(content, page).resize({ ...(await sizeOf(page)), fit: 'fill' });
+      return sharp(await stretched.png({ compressionLevel: 1 }).toBuffer());
+    },
+  };
+}
+
+async function decode(content: Buffer, mime: string): Promise<DrawnPages> {
+  if (mime.startsWith('image/hei')) return decodeHeic(content);
+  if (mime === 'image/tiff') return decodeTiff(content);
+  return { aspectRatios: [aspectRatioOf((await load(content).metadata()).autoOrient)], draw: () => load(content) };
 }
 
 export const openPicture = (content: Buffer, mime: string): OpenDocument => ({
-  pages: () => (mime.startsWith('image/hei') ? decodeHeic(content) : decode(content)),
+  pages: () => decode(content, mime),
   isLineArt: mime === 'image/png' && content.length <= MAX_LINE_ART_BYTES,
 });

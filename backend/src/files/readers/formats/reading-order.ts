@@ -15,7 +15,10 @@ function joinLine(line: Run[]) {
     .toSorted((a, b) => a.x - b.x)
     .map((run, index, sorted) => {
       const left = sorted[index - 1];
-      return left && run.x - left.x - left.width > run.height * WORD_GAP ? ` ${run.text}` : run.text;
+      if (!left) return run.text;
+      // Some writers make bold by drawing the same letters again, a hair to the right.
+      if (run.text === left.text && run.x - left.x < left.width / 2) return '';
+      return run.x - left.x - left.width > run.height * WORD_GAP ? ` ${run.text}` : run.text;
     })
     .join('');
 }

@@ -17,8 +17,8 @@ export type XmlParts = Awaited<ReturnType<typeof openXmlParts>>;
 
 const byNumber = new Intl.Collator('en', { numeric: true }).compare;
 
-/** A second copy of a text box for older programs, phonetic guides, and the definitions of tab stops. */
-const SKIPPED = new Set(['Fallback', 'rPh', 'tabs', 'tabLst']);
+/** A second copy of a text box for older programs, phonetic guides, slide numbers, and the definitions of tab stops. */
+const SKIPPED = new Set(['Fallback', 'rPh', 'fld', 'tabs', 'tabLst']);
 
 async function* visit(xml: AsyncIterable<string>, visitor: XmlVisitor) {
   const parser = new SaxesParser({ position: false, xmlns: false });
