@@ -10,7 +10,7 @@ const quote = [
 ];
 
 export async function screens({ pabal, demo }) {
-  const as = demo.trading.admin;
+  const as = demo.trader.admin;
   const files = {
     pdf: ['2027년도 금형 부품 공급 계약서 (법무 검토 반영, 날인 전 최종본).pdf', paperPdf(title, clauses)],
     hwp: ['공급 계약서.hwp', hwpFile([title, ...clauses])],

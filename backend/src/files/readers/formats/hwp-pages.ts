@@ -32,8 +32,7 @@ export function openWithLayout(content: Buffer): OpenDocument {
 
   return {
     async *text() {
-      const document = await layOut();
-      for (let page = 0; page < document.pageCount(); page++) yield `${document.getPageText(page)}\n`;
+      yield JSON.parse((await layOut()).getTextFileUnicode()) as string;
     },
     async pages() {
       const [document, sharp] = await Promise.all([layOut(), loadSharpWithFonts()]);
