@@ -31,9 +31,11 @@ export const hostedBy = (viewer: Viewer<'memberId' | 'orgId' | 'role' | 'deptIds
 export const addressedTo = ({ email, memberId }: Viewer<'email' | 'memberId'>) =>
   sql`(${shares.partnerEmail} = ${email} and coalesce(${shares.partnerMemberId} = ${memberId}, true))`;
 
-/** On `items`: the partner with this share is in its audience. Null stands for the host. */
-export const inAudienceOf = (shareId: string | null | SQLWrapper) =>
-  sql`coalesce(${items.shareId} = ${shareId}, true)`;
+/** Null stands for the host. */
+type ShareId = string | null | SQLWrapper;
+
+/** On `items`: the partner with this share is in its audience. */
+export const inAudienceOf = (shareId: ShareId) => sql`coalesce(${items.shareId} = ${shareId}, true)`;
 
 export const shareState = (now: Date | SQLWrapper) => sql<ShareState>`(case
   when ${shares.revokedAt} is not null then 'revoked'
@@ -60,16 +62,16 @@ export const isMeantFor = sql`(
 export const within = (ids: string[]) =>
   sql`(${items.id} = any(${idArray(ids)}) or ${items.lineage} && ${idArray(ids)})`;
 
-const filesOfRoot = (shareId: SQLWrapper | null) => sql`
+const filesOfRoot = (shareId: ShareId) => sql`
   ${items} where ${items.rootId} = ${roots.id} and ${items.kind} = 'file' and ${items.trashedAt} is null
   and ${inAudienceOf(shareId)}`;
 
 /** On `roots`: when a file that this share can see was last added. */
-export const lastFileAt = (shareId: SQLWrapper) =>
+export const lastFileAt = (shareId: ShareId) =>
   sql`(select max(${items.updatedAt}) from ${filesOfRoot(shareId)})`;
 
 /** On `roots`: somebody else has added a file that the member can see since they last looked. */
-export const hasNewsFor = (memberId: string | SQLWrapper, shareId: SQLWrapper | null): SQL<boolean> => sql`
+export const hasNewsFor = (memberId: string | SQLWrapper, shareId: ShareId): SQL<boolean> => sql`
   exists (
     select from ${filesOfRoot(shareId)} and ${items.updatedBy} <> ${memberId}
     and ${items.updatedAt} > coalesce(

@@ -10,7 +10,7 @@ import { emptyTrash, remindOfEndingShares } from './jobs';
 import { listItems } from './listing';
 import { changeFile, checkMove, moveItems } from './move';
 import { listShares, readOwnShare, readShare } from './share-views';
-import { listSharedFolders, visitFolder } from './shared-folders';
+import { listPastPartners, listSharedFolders, visitFolder } from './shared-folders';
 import { acceptShare, askForTime, changeShare, closeFolder, revokeShare } from './shares';
 import { deleteItems, listTrash, restoreItems } from './trash';
 import { sendZip } from './zip';
@@ -41,6 +41,7 @@ export const driveFeature: Feature = {
     route(api.shares, listShares),
     route(api.share, readShare),
     route(api.ownShare, readOwnShare),
+    route(api.pastPartners, listPastPartners),
     creatingRoute(api.createShare, createShare, readShare),
     creatingRoute(
       api.invite,

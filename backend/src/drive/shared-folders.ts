@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { driveApi } from '@pabal/contract/drive';
-import { and, eq, ilike, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, ilike, isNotNull, isNull, sql } from 'drizzle-orm';
+import differenceBy from 'lodash/differenceBy.js';
+import partition from 'lodash/partition.js';
+import uniqBy from 'lodash/uniqBy.js';
 import type { Actor, Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { containing } from '../core/db/columns';
-import { transaction } from '../core/db/database';
+import { one, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
+import { publish } from '../core/realtime/publish';
 import { personOf, requireColleagues, requireDepartments } from '../orgs/people';
-import { openItem, topFolder } from './access';
+import { openAsHost, openItem, topFolder } from './access';
 import { addItem } from './items';
 import { announce } from './log';
 import { hasNewsFor, hostedBy, isOpenAt } from './policy';
@@ -16,7 +20,9 @@ import { partnerName } from './share-views';
 import { activity, grants, roots, shares, visits } from './tables';
 import { purgeLine } from './trash';
 
-export interface Colleagues {
+const RECENT_SHARES = 1000;
+
+interface Colleagues {
   companyWide?: boolean;
   memberIds?: string[];
   departmentIds?: string[];
@@ -121,17 +127,35 @@ export async function listSharedFolders(
   return page.toPage(rows, (row) => [row.createdAt, row.id]);
 }
 
+export async function listPastPartners(ctx: Context, actor: Staff, { id }: { id: string }) {
+  const { root } = await openAsHost(ctx, actor, id, 'folder');
+  const isHere = sql<boolean>`${shares.folderId} = ${root.id} and ${isOpenAt(ctx.clock.now())}`;
+  const recent = await ctx.db
+    .select({ email: shares.partnerEmail, name: partnerName, isHere })
+    .from(shares)
+    .innerJoin(roots, eq(roots.id, shares.folderId))
+    .where(and(eq(shares.orgId, actor.orgId), hostedBy(actor)))
+    .orderBy(desc(shares.createdAt))
+    .limit(RECENT_SHARES);
+  const [here, elsewhere] = partition(recent, 'isHere');
+  return { partners: uniqBy(differenceBy(elsewhere, here, 'email'), 'email') };
+}
+
 export async function visitFolder(ctx: Context, actor: Actor, { id }: { id: string }) {
-  const { root } = await openItem(ctx, actor, id, 'folder');
+  const { root, share } = await openItem(ctx, actor, id, 'folder');
   const { memberId } = actor;
-  const [last] = await ctx.db
-    .select()
-    .from(visits)
-    .where(and(eq(visits.memberId, memberId), eq(visits.rootId, root.id)));
+  const { lastSeenAt, hadNews } = one(
+    await ctx.db
+      .select({ lastSeenAt: visits.seenAt, hadNews: hasNewsFor(memberId, share?.id ?? null) })
+      .from(roots)
+      .leftJoin(visits, and(eq(visits.rootId, roots.id), eq(visits.memberId, memberId)))
+      .where(eq(roots.id, root.id)),
+  );
   const seenAt = ctx.clock.now();
   await ctx.db
     .insert(visits)
     .values({ memberId, rootId: root.id, seenAt })
     .onConflictDoUpdate({ target: [visits.memberId, visits.rootId], set: { seenAt } });
-  return { lastSeenAt: last?.seenAt ?? null };
+  if (hadNews) await publish(ctx, { event: 'folder.updated', id: root.id, to: [memberId] });
+  return { lastSeenAt };
 }

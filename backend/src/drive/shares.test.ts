@@ -6,7 +6,7 @@ import { previewsApi } from '@pabal/contract/previews';
 import { systemApi } from '@pabal/contract/system';
 import { and, eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { bidOf, namesOf } from '../../test/drive';
+import { bidOf, namesOf, sharedFolderOf } from '../../test/drive';
 import { pabalForFile } from '../../test/harness';
 import { unique } from '../../test/server';
 import { notifications } from '../notifications/tables';
@@ -193,6 +193,16 @@ describe('invites', () => {
     ]);
     expect(answers.map((answer) => answer.status)).toEqual([403, 403, 403, 403, 403, 404]);
     expect(await supplier.call(driveApi.folder, { id: folder.id })).toMatchObject({ host: null });
+  });
+
+  test('past partners are suggested only from folders that the caller can open', async () => {
+    const { company, host, supplier, solo } = await bidOf(pabal);
+    const next = await sharedFolderOf(host, { companyWide: true });
+    await next.invite(solo.email);
+    const suggestedTo = async (who) => (await who.call(driveApi.pastPartners, { id: next.id })).partners;
+
+    expect(await suggestedTo(host)).toEqual([{ email: supplier.email, name: '새봄정밀' }]);
+    expect(await suggestedTo(await company.hire())).toEqual([]);
   });
 
   test('only admins list every outside share of the company', async () => {

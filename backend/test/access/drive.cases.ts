@@ -62,6 +62,7 @@ export const cases = [
   [api.shares, inBid(({ guest }) => ({ as: guest, input: { box: 'company' }, openTo: ['otherAdmin'] }))],
   [api.share, onShare()],
   [api.ownShare, inBid(({ folder, guest }) => ({ as: guest, input: { id: folder.id } }))],
+  [api.pastPartners, onFolder()],
   [api.createShare, intoFolder({ partnerEmail: 'new@test.example' })],
   [api.invite, intoFolder({ partnerEmails: ['new@test.example'] })],
   [api.changeShare, onShare({ canUpload: false })],

@@ -86,6 +86,14 @@ export const sharesApi = {
     output: share,
     refreshOn: ['share.updated'],
   }),
+  pastPartners: endpoint({
+    method: 'GET',
+    path: '/folders/:id/past-partners',
+    summary: 'Partners of the caller’s shared folders who have no open share of this one, most recent first',
+    caller: 'staff',
+    input: byId,
+    output: z.object({ partners: z.array(z.object({ email: z.string(), name: z.string() })) }),
+  }),
   createShare: endpoint({
     method: 'POST',
     path: '/shares',

@@ -1,0 +1,1 @@
+export { FolderSettingsScreen as default } from '@/src/drive/lists/folder-form';

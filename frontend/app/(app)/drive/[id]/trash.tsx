@@ -1,0 +1,1 @@
+export { TrashScreen as default } from '@/src/drive/folder/trash-screen';

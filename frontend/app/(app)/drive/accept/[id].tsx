@@ -1,0 +1,1 @@
+export { AcceptScreen as default } from '@/src/drive/partners/accept-screen';

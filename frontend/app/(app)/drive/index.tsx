@@ -1,0 +1,1 @@
+export { DriveScreen as default } from '@/src/drive/lists/drive-screen';

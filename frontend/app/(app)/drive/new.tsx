@@ -1,0 +1,1 @@
+export { NewFolderScreen as default } from '@/src/drive/lists/folder-form';

@@ -1,0 +1,1 @@
+export { FileRoomScreen as default } from '@/src/drive/folder/folder-screen';

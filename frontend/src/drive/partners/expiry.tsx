@@ -1,0 +1,91 @@
+import { addDays } from '@pabal/contract/core/days';
+import { driveApi } from '@pabal/contract/drive';
+import type { Share } from '@pabal/contract/drive/shares';
+import { Button } from '@/src/components/button';
+import { Choice } from '@/src/components/inputs/chips';
+import { DateInput } from '@/src/components/inputs/date-input';
+import { fieldOf } from '@/src/components/inputs/fields';
+import type { InputProps } from '@/src/components/inputs/labelled';
+import { Column, Inline } from '@/src/components/layout';
+import { confirm } from '@/src/components/overlays/prompts';
+import { toast } from '@/src/components/overlays/toasts';
+import { useAction } from '@/src/hooks/use-action';
+import { todayIn, useDeadlineWords } from './share-state';
+import { translate, useStrings } from './strings';
+
+const PRESET_DAYS = [3, 7, 14, 30];
+const EXTENSION_DAYS = [1, 2, 7];
+
+function ExpiryInput({
+  value,
+  onChange,
+  timeZone,
+  ...labels
+}: InputProps<string | null> & { timeZone: string }) {
+  const t = useStrings();
+  const deadline = useDeadlineWords();
+  const choose = (day: string | undefined) => onChange(day || null);
+  const presets = PRESET_DAYS.map((count) => ({
+    value: addDays(todayIn(timeZone), count),
+    label: t('inDays', { count }),
+  }));
+
+  return (
+    <Column gap="none">
+      <DateInput
+        {...labels}
+        hint={deadline.exactly(value, timeZone)}
+        value={value ?? undefined}
+        onChange={choose}
+      />
+      <Choice
+        hideLabel
+        label={t('lastDayPresets')}
+        options={[...presets, { value: '', label: t('noExpiry') }]}
+        value={value ?? ''}
+        onChange={choose}
+      />
+    </Column>
+  );
+}
+
+export const ExpiryField = fieldOf(ExpiryInput);
+
+/** A day in the past ends the share, so it needs a confirmation. */
+export const confirmIfPast = async (day: string | null | undefined, timeZone: string) =>
+  !day ||
+  day >= todayIn(timeZone) ||
+  confirm({
+    title: translate('pastTitle'),
+    text: translate('pastText'),
+    action: translate('endShare'),
+    danger: true,
+  });
+
+/** Extends a share in one tap: from its last day or, once that has passed, from today. */
+export function ExtendButtons({ share }: { share: Share }) {
+  const t = useStrings();
+  const { dayName } = useDeadlineWords();
+  const extend = useAction(driveApi.changeShare, {
+    onDone: ({ partnerName, expiresOn }) =>
+      expiresOn && toast(t('extended', { name: partnerName, day: dayName(expiresOn) })),
+  });
+  if (!share.expiresOn) return null;
+  const from = share.state === 'expired' ? todayIn(share.timeZone) : share.expiresOn;
+
+  return (
+    <Inline>
+      {EXTENSION_DAYS.map((count) => (
+        <Button
+          key={count}
+          small
+          grow
+          kind="outline"
+          label={t('moreDays', { count })}
+          disabled={extend.isPending}
+          onPress={() => extend.run({ id: share.id, expiresOn: addDays(from, count) })}
+        />
+      ))}
+    </Inline>
+  );
+}
