@@ -6,7 +6,10 @@ import { createLog } from '../src/core/log';
 /** Files for the readers, which need storage but no database. */
 export function shelf() {
   const contents = new Map();
-  const ctx = { log: createLog('warn'), storage: { read: async (key) => Readable.from([contents.get(key)]) } };
+  const ctx = {
+    log: createLog('warn'),
+    storage: { read: async (key) => Readable.from([contents.get(key)]) },
+  };
 
   async function stored(name, making) {
     const blobId = randomUUID();

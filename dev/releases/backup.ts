@@ -16,6 +16,11 @@ export async function backUp({ DATABASE_URL, STORAGE_DIR }: Place, folder: strin
 }
 
 export async function restore(folder: string, { DATABASE_URL, STORAGE_DIR }: Place) {
-  await run('pg_restore', ['--no-owner', '--exit-on-error', `--dbname=${DATABASE_URL}`, path.join(folder, 'pabal.dump')]);
+  await run('pg_restore', [
+    '--no-owner',
+    '--exit-on-error',
+    `--dbname=${DATABASE_URL}`,
+    path.join(folder, 'pabal.dump'),
+  ]);
   await run('tar', ['-xzf', path.join(folder, 'files.tar.gz'), '-C', STORAGE_DIR]);
 }

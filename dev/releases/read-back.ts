@@ -27,8 +27,13 @@ const lists: Record<string, string[]> = {
 export async function readBack(ctx: Context, origin: string) {
   const seen = Object.fromEntries(Object.keys(lists).map((list) => [list, [] as string[]]));
 
-  for (const { id: memberId, userId } of await ctx.db.select().from(members).where(eq(members.status, 'active'))) {
-    const headers = { Authorization: `Bearer ${(await signInAs(ctx, String(userId), memberId)).session.accessToken}` };
+  for (const { id: memberId, userId } of await ctx.db
+    .select()
+    .from(members)
+    .where(eq(members.status, 'active'))) {
+    const headers = {
+      Authorization: `Bearer ${(await signInAs(ctx, String(userId), memberId)).session.accessToken}`,
+    };
     for (const [list, details] of Object.entries(lists)) {
       const page = await fetch(`${origin}/api${list}&limit=200`, { headers });
       for (const { id } of ((await page.json()) as { items?: { id: string }[] }).items ?? []) {
@@ -42,6 +47,9 @@ export async function readBack(ctx: Context, origin: string) {
     }
   }
 
-  const fingerprint = (ids: string[]) => createHash('sha256').update(ids.sort().join()).digest('hex').slice(0, 12);
-  return Object.fromEntries(Object.entries(seen).map(([list, ids]) => [list, `${ids.length} records, ${fingerprint(ids)}`]));
+  const fingerprint = (ids: string[]) =>
+    createHash('sha256').update(ids.sort().join()).digest('hex').slice(0, 12);
+  return Object.fromEntries(
+    Object.entries(seen).map(([list, ids]) => [list, `${ids.length} records, ${fingerprint(ids)}`]),
+  );
 }

@@ -19,7 +19,10 @@ const releases = readdirSync(import.meta.dirname).filter((name) => /^\d+\.\d+\.\
 const scratchFolder = () => mkdtemp(path.join(tmpdir(), 'pabal-test-'));
 
 async function expectToOpenWhole(backup) {
-  const environment = { DATABASE_URL: await ensureDatabase(`${TEST_TEMPLATE}_${unique()}`), STORAGE_DIR: await scratchFolder() };
+  const environment = {
+    DATABASE_URL: await ensureDatabase(`${TEST_TEMPLATE}_${unique()}`),
+    STORAGE_DIR: await scratchFolder(),
+  };
   await restore(backup, environment);
   await migrateDatabase(environment.DATABASE_URL);
   const restored = await startPabal({ environment });
@@ -30,23 +33,32 @@ async function expectToOpenWhole(backup) {
   expect(await readBack(restored.ctx, restored.url)).toEqual(lists);
 }
 
-describe.skipIf(spawnSync('pg_dump', ['--version']).error)('with the PostgreSQL tools', { timeout: 240_000 }, () => {
-  test('a backup of the demo data restores whole', async () => {
-    const pabal = await startPabal();
-    onTestFinished(pabal.close);
-    await seedDemo(pabal.ctx);
-    await pabal.runJobs();
+describe.skipIf(spawnSync('pg_dump', ['--version']).error)(
+  'with the PostgreSQL tools',
+  { timeout: 240_000 },
+  () => {
+    test('a backup of the demo data restores whole', async () => {
+      const pabal = await startPabal();
+      onTestFinished(pabal.close);
+      await seedDemo(pabal.ctx);
+      await pabal.runJobs();
 
-    const backup = KEEP_RELEASE ? path.join(import.meta.dirname, KEEP_RELEASE) : await scratchFolder();
-    if (!KEEP_RELEASE) onTestFinished(() => rm(backup, { recursive: true }));
-    const contents = { files: (await verifyStorage(pabal.ctx)).checked, lists: await readBack(pabal.ctx, pabal.url) };
-    expect(Object.entries(contents.lists).filter(([, held]) => held.startsWith('0 '))).toEqual([]);
+      const backup = KEEP_RELEASE ? path.join(import.meta.dirname, KEEP_RELEASE) : await scratchFolder();
+      if (!KEEP_RELEASE) onTestFinished(() => rm(backup, { recursive: true }));
+      const contents = {
+        files: (await verifyStorage(pabal.ctx)).checked,
+        lists: await readBack(pabal.ctx, pabal.url),
+      };
+      expect(Object.entries(contents.lists).filter(([, held]) => held.startsWith('0 '))).toEqual([]);
 
-    await mkdir(backup, { recursive: true });
-    await writeFile(path.join(backup, 'contents.json'), `${JSON.stringify(contents, null, 2)}\n`);
-    await backUp(pabal.settings, backup);
-    await expectToOpenWhole(backup);
-  });
+      await mkdir(backup, { recursive: true });
+      await writeFile(path.join(backup, 'contents.json'), `${JSON.stringify(contents, null, 2)}\n`);
+      await backUp(pabal.settings, backup);
+      await expectToOpenWhole(backup);
+    });
 
-  test.for(releases)('what release %s stored opens whole', (release) => expectToOpenWhole(path.join(import.meta.dirname, release)));
-});
+    test.for(releases)('what release %s stored opens whole', (release) =>
+      expectToOpenWhole(path.join(import.meta.dirname, release)),
+    );
+  },
+);

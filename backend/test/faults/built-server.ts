@@ -10,7 +10,11 @@ export const sentLogOf = ({ settings }) => `${settings.STORAGE_DIR}/sent.log`;
 
 /** The production build as a process of its own, on a test server's database, storage and mailbox. */
 export async function startBuiltServer(pabal) {
-  const { child, url } = await startServerProcess([entry], { ...pabal.settings, PORT: await freePort(), SENT_LOG: sentLogOf(pabal) });
+  const { child, url } = await startServerProcess([entry], {
+    ...pabal.settings,
+    PORT: await freePort(),
+    SENT_LOG: sentLogOf(pabal),
+  });
   return {
     url,
     as: (person) => apiClient(url, person?.token),

@@ -23,7 +23,11 @@ const { admin } = await pabal.company();
 const to = [{ orgCode: (await pabal.company()).code }, { orgCode: (await pabal.company()).code }];
 const folder = await sharedFolderOf(admin);
 const firstFile = await admin.upload('first.bin', 'first');
-const document = await admin.call(documentsApi.register, { title: 'Drawing', type: '도면', fileId: firstFile.id });
+const document = await admin.call(documentsApi.register, {
+  title: 'Drawing',
+  type: '도면',
+  fileId: firstFile.id,
+});
 const numbers = Array.from({ length: 20 }, (_, index) => `010-2345-${6700 + index}`);
 
 const hashOf = (content) => createHash('sha256').update(content).digest('hex');
@@ -38,7 +42,10 @@ const workloads = {
   },
   async versions(client) {
     const content = randomBytes(50_000);
-    const [{ id, version: baseVersion }, file] = [await client.call(documentsApi.read, { id: document.id }), await client.upload('next.bin', content)];
+    const [{ id, version: baseVersion }, file] = [
+      await client.call(documentsApi.read, { id: document.id }),
+      await client.upload('next.bin', content),
+    ];
     const { version } = await client.call(documentsApi.addVersion, { id, baseVersion, fileId: file.id });
     return { version, hash: hashOf(content) };
   },
@@ -59,7 +66,10 @@ async function workUntilCut(client, kind) {
 }
 
 beforeAll(async () => {
-  for (const lifeMs of fc.sample(fc.noBias(fc.integer({ min: 100, max: 900 })), { numRuns: KILLS, seed: 8 })) {
+  for (const lifeMs of fc.sample(fc.noBias(fc.integer({ min: 100, max: 900 })), {
+    numRuns: KILLS,
+    seed: 8,
+  })) {
     const server = await startBuiltServer(pabal);
     await Promise.all([
       ...Object.keys(workloads).map((kind) => workUntilCut(server.as(admin), kind)),
@@ -73,16 +83,19 @@ beforeAll(async () => {
   await pabal.runJobs();
 }, KILLS * 20_000);
 
-const downloadedHash = async (file) => hashOf(Buffer.from(await (await admin.request(filesApi.download, file)).arrayBuffer()));
+const downloadedHash = async (file) =>
+  hashOf(Buffer.from(await (await admin.request(filesApi.download, file)).arrayBuffer()));
 
 test(`after ${KILLS} kills, everything that was acknowledged is there with its hash`, async () => {
   expect(Math.min(...Object.values(acknowledged).map((items) => items.length))).toBeGreaterThan(0);
-  for (const { id, version, hash } of acknowledged.uploads) expect(await downloadedHash({ id, version })).toBe(hash);
+  for (const { id, version, hash } of acknowledged.uploads)
+    expect(await downloadedHash({ id, version })).toBe(hash);
   for (const { version, hash } of acknowledged.versions) {
     const { fileId } = await admin.call(documentsApi.read, { id: document.id, version });
     expect(await downloadedHash({ id: fileId })).toBe(hash);
   }
-  for (const { id } of acknowledged.transfers) expect((await admin.call(transfersApi.read, { id })).total).toBe(2);
+  for (const { id } of acknowledged.transfers)
+    expect((await admin.call(transfersApi.read, { id })).total).toBe(2);
 }, 300_000);
 
 test('nothing is half made', async () => {
@@ -90,7 +103,7 @@ test('nothing is half made', async () => {
   const halfMade = await rowsOf(sql`
     select id from files where version <> (select count(*) from file_versions where file_id = files.id)
     union all select blob_id from file_versions join blobs on blobs.id = blob_id where sha256 = ''
-    union all select id from documents where version <> (select count(*) from document_versions where document_id = documents.id)
+    union all select id from documents where latest_version <> (select count(*) from document_versions where document_id = documents.id)
     union all select id from transfers where 2 <> (select count(*) from transfer_recipients where transfer_id = transfers.id)
     union all select id from send_jobs where 20 <> (select count(*) from send_results where job_id = send_jobs.id)`);
   expect(halfMade).toEqual([]);
@@ -105,6 +118,8 @@ test('every bulk job finishes, and nobody is sent a message twice', async () => 
 test('a week later the sweeper has taken the stray bytes, and only those', async () => {
   pabal.clock.advance({ days: 8 });
   await pabal.runJobs(sweepStorage);
-  const referenced = (await rowsOf(sql`select distinct blob_id from file_versions`)).map((row) => row.blob_id);
+  const referenced = (await rowsOf(sql`select distinct blob_id from file_versions`)).map(
+    (row) => row.blob_id,
+  );
   expect(await storedKeys(pabal)).toEqual([...referenced, 'sent.log'].sort());
 });

@@ -37,7 +37,9 @@ test('an event on one server reaches a socket on the other, and a removal closes
 });
 
 test('guesses used up on one server are used up on the other', async () => {
-  const guess = async (client) => (await client.request(authApi.login, { email: 'shared@test.example', password: 'wrong password' })).status;
+  const guess = async (client) =>
+    (await client.request(authApi.login, { email: 'shared@test.example', password: 'wrong password' }))
+      .status;
   const statuses = [];
   while (statuses.length < 50 && statuses.at(-1) !== 429) statuses.push(await guess(first.nobody));
   expect([statuses[0], await guess(second.as())]).toEqual([401, 429]);
@@ -45,7 +47,10 @@ test('guesses used up on one server are used up on the other', async () => {
 
 test('each job runs once', async () => {
   const addresses = Array.from({ length: 60 }, (_, index) => `once${index}@test.example`);
-  await queueMails(first.ctx, addresses.map((to) => ({ to, language: 'en', subject: { en: 'Once' }, paragraphs: [] })));
+  await queueMails(
+    first.ctx,
+    addresses.map((to) => ({ to, language: 'en', subject: { en: 'Once' }, paragraphs: [] })),
+  );
   await expect.poll(jobsLeft, { timeout: 40_000 }).toBe(0);
   expect(addresses.filter((address) => first.mailTo(address).length !== 1)).toEqual([]);
 });
@@ -56,7 +61,9 @@ test('a reminder goes out once, even when several workers look for it together',
   const told = () => first.ctx.db.$count(notifications, sql`member_id = ${partner.id}`);
   const before = await told();
 
-  await first.ctx.db.execute(sql`select graphile_worker.add_job(${remindOfEndingShares.name}) from generate_series(1, 8)`);
+  await first.ctx.db.execute(
+    sql`select graphile_worker.add_job(${remindOfEndingShares.name}) from generate_series(1, 8)`,
+  );
   await expect.poll(jobsLeft, { timeout: 40_000 }).toBe(0);
   expect(await told()).toBe(before + 1);
 });

@@ -37,12 +37,25 @@ async function forgetSignIn() {
 
 let refreshing: Promise<void> | undefined;
 
-const refreshAs = async (memberId?: string) =>
-  adoptSession(await send(sessionsApi.refresh, { memberId, refreshToken: signIn.get()?.refreshToken }));
+const sessionAs = (memberId?: string) =>
+  send(sessionsApi.refresh, { memberId, refreshToken: signIn.get()?.refreshToken });
+
+/** Someone who was removed from a company goes on as another of their own members, never as another user. */
+async function renewedSession() {
+  const member = signIn.get()?.member;
+  try {
+    return await sessionAs(member?.id);
+  } catch (error) {
+    const other = hasStatus(error, 401) && (await sessionAs());
+    if (!other || other.member.userId !== member?.userId) throw error;
+    return other;
+  }
+}
 
 /** Gets a new access token. Callers at the same moment share one request. */
 export function refreshSession() {
-  refreshing ??= refreshAs(signIn.get()?.member.id)
+  refreshing ??= renewedSession()
+    .then(adoptSession)
     .catch(async (error: unknown) => {
       if (hasStatus(error, 401)) await forgetSignIn();
       throw error;
@@ -53,7 +66,7 @@ export function refreshSession() {
 
 export async function switchMember(memberId: string) {
   await refreshing;
-  await refreshAs(memberId);
+  await adoptSession(await sessionAs(memberId));
 }
 
 /** At start. When the server is slow or out of reach, the app opens on what it has stored. */

@@ -104,7 +104,13 @@ export function ListScreen<Item extends { id: string }>(props: ScreenProps<Item>
         ListEmptyComponent={
           <NoRows list={list} empty={empty} isFiltered={isFiltered || Boolean(search?.value)} />
         }
-        ListFooterComponent={list.hasMore && !list.error ? <Skeleton rows={1} /> : null}
+        ListFooterComponent={
+          list.hasMore && !list.error ? (
+            <View aria-hidden>
+              <Skeleton rows={1} />
+            </View>
+          ) : null
+        }
       />
     </View>
   );
