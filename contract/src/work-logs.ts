@@ -15,8 +15,9 @@ import {
   timestamp,
 } from './core/fields';
 import { person } from './people';
+import { clientName } from './work-logs/clients';
 import { hours, MAX_DAY_HOURS, tooManyHours, totalHours } from './work-logs/hours';
-import { clientName, projectEndpoints } from './work-logs/projects';
+import { projectEndpoints } from './work-logs/projects';
 import { salesProgressEndpoints } from './work-logs/sales-progress';
 
 export const workLogStates = ['draft', 'submitted', 'approved', 'rejected'] as const;
@@ -84,7 +85,7 @@ const workLog = z.object({
   comment: z.string().nullable(),
   submittedAt: timestamp.nullable(),
   decidedAt: timestamp.nullable(),
-  actions: z.array(z.enum(['edit', 'submit', 'approve', 'reject'])),
+  actions: z.array(z.enum(['edit', 'approve', 'reject'])),
 });
 export type WorkLog = z.output<typeof workLog>;
 

@@ -1,4 +1,3 @@
-import { isManager } from '@pabal/contract/core/roles';
 import { workLogErrors } from '@pabal/contract/work-logs';
 import { and, eq } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
@@ -6,10 +5,9 @@ import type { Context } from '../core/context';
 import { transaction } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
 import { found, refuseUnless } from '../core/refusal';
-import { isActiveIn } from '../orgs/people';
 import { members } from '../orgs/tables';
 import { announceLog, logNews } from './announce';
-import { isEditable, logsVisibleTo } from './policy';
+import { isEditable, logsVisibleTo, mayApproveFor } from './policy';
 import { workLogEntries, workLogs } from './tables';
 
 const lockLog = async (ctx: Context, actor: Staff, id: string) =>
@@ -23,14 +21,12 @@ const lockLog = async (ctx: Context, actor: Staff, id: string) =>
 
 async function requireApprover(ctx: Context, actor: Staff, approverId: string) {
   // The lock makes the approver's removal wait, so that its handover finds this log.
-  const { role } = found(
-    await ctx.db
-      .select({ role: members.role })
-      .from(members)
-      .where(and(eq(members.id, approverId), isActiveIn(actor.orgId)))
-      .for('share'),
-  );
-  refuseUnless(isManager(role) && approverId !== actor.memberId, workLogErrors.badApprover);
+  const [approver] = await ctx.db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(eq(members.id, approverId), mayApproveFor(actor)))
+    .for('share');
+  refuseUnless(approver, workLogErrors.badApprover);
 }
 
 export function submitLog(

@@ -1,5 +1,8 @@
-import { and, eq, ne, or } from 'drizzle-orm';
+import { isManager, roles } from '@pabal/contract/core/roles';
+import { and, eq, inArray, ne, or } from 'drizzle-orm';
 import { allowed, type Staff } from '../core/actor';
+import { isActiveIn } from '../orgs/people';
+import { members } from '../orgs/tables';
 import { workLogs } from './tables';
 
 type Log = Pick<typeof workLogs.$inferSelect, 'memberId' | 'approverId' | 'state'>;
@@ -11,10 +14,14 @@ export const logsVisibleTo = ({ memberId }: Staff) =>
 export const logsWaitingFor = (memberId: string) =>
   and(eq(workLogs.approverId, memberId), eq(workLogs.state, 'submitted'));
 
+/** The members that someone may submit a log to. */
+export const mayApproveFor = ({ orgId, memberId }: Staff) =>
+  and(isActiveIn(orgId), inArray(members.role, roles.filter(isManager)), ne(members.id, memberId));
+
 export const isEditable = (log: Log) => log.state === 'draft' || log.state === 'rejected';
 
-export function actionsOn(log: Log, actor: Staff, entryCount: number) {
+export function actionsOn(log: Log, actor: Staff) {
   const edits = log.memberId === actor.memberId && isEditable(log);
   const decides = log.approverId === actor.memberId && log.state === 'submitted';
-  return allowed({ edit: edits, submit: edits && entryCount > 0, approve: decides, reject: decides });
+  return allowed({ edit: edits, approve: decides, reject: decides });
 }

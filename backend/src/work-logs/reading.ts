@@ -10,7 +10,8 @@ import { isAnyOf } from '../core/db/columns';
 import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
 import { personOf } from '../orgs/people';
-import { actionsOn, logsVisibleTo, logsWaitingFor } from './policy';
+import { members } from '../orgs/tables';
+import { actionsOn, logsVisibleTo, logsWaitingFor, mayApproveFor } from './policy';
 import { projects, workLogEntries, workLogs } from './tables';
 
 const ENTRIES_TO_SUGGEST_FROM = 1000;
@@ -36,7 +37,7 @@ async function withEntries(ctx: Context, actor: Staff, logs: Awaited<ReturnType<
 
   return logs.map((log) => {
     const entries = byLog[log.id] ?? [];
-    return { ...log, entries, hours: totalHours(entries), actions: actionsOn(log, actor, entries.length) };
+    return { ...log, entries, hours: totalHours(entries), actions: actionsOn(log, actor) };
   });
 }
 
@@ -78,9 +79,10 @@ export async function readLogForDay(ctx: Context, actor: Staff, { date }: { date
 
 export async function readSuggestions(ctx: Context, actor: Staff) {
   const recent = await ctx.db
-    .select({ client: workLogEntries.client, key: workLogEntries.clientKey, approverId: workLogs.approverId })
+    .select({ client: workLogEntries.client, key: workLogEntries.clientKey, approverId: members.id })
     .from(workLogs)
     .innerJoin(workLogEntries, eq(workLogEntries.logId, workLogs.id))
+    .leftJoin(members, and(eq(members.id, workLogs.approverId), mayApproveFor(actor)))
     .where(eq(workLogs.memberId, actor.memberId))
     .orderBy(desc(workLogs.date))
     .limit(ENTRIES_TO_SUGGEST_FROM);

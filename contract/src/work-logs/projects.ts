@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { endpoint } from '../core/endpoint';
 import { refusal } from '../core/errors';
-import { id, pageInput, pageOf, requiredText, text } from '../core/fields';
+import { id, pageInput, pageOf, requiredText } from '../core/fields';
+import { clientName } from './clients';
 
 export const projectStatuses = ['active', 'closed'] as const;
 
@@ -12,8 +13,6 @@ export const projectErrors = {
   }),
 };
 
-/** Empty for work that has no client. */
-export const clientName = text(100).overwrite((name) => name.replace(/\s+/g, ' '));
 const name = requiredText(100);
 const status = z.enum(projectStatuses);
 

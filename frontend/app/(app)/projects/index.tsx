@@ -1,0 +1,1 @@
+export { ProjectsScreen as default } from '@/src/work-logs/projects/projects-screen';

@@ -1,0 +1,1 @@
+export { SalesProgressScreen as default } from '@/src/work-logs/sales-progress/sales-progress-screen';

@@ -1,0 +1,1 @@
+export { DayEditorScreen as default } from '@/src/work-logs/editor/day-editor-screen';

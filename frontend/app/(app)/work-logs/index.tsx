@@ -1,0 +1,1 @@
+export { WorkLogsScreen as default } from '@/src/work-logs/work-logs-screen';
