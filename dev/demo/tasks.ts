@@ -15,8 +15,13 @@ export async function seedTasks({ ctx, day, goBack, trader, supplier, associatio
   const { id: communityId } = one(await ctx.db.select().from(communities));
 
   const issue = (issuer: Staff, assignees: Actor[], details: Details) =>
-    issueTask(ctx, issuer, tasksApi.create.input.parse({ ...details, assigneeIds: assignees.map(({ memberId }) => memberId) }));
-  const make = (actor: Actor, move: TaskMove, id: string, comment = '') => moveTask(ctx, actor, { id, move, comment });
+    issueTask(
+      ctx,
+      issuer,
+      tasksApi.create.input.parse({ ...details, assigneeIds: assignees.map(({ memberId }) => memberId) }),
+    );
+  const make = (actor: Actor, move: TaskMove, id: string, comment = '') =>
+    moveTask(ctx, actor, { id, move, comment });
 
   goBack(14);
   const cards = await issue(manager, [employee], { title: '전시회 상담 고객 명단 정리', dueOn: day(-10) });
@@ -48,7 +53,10 @@ export async function seedTasks({ ctx, day, goBack, trader, supplier, associatio
   await make(employee, 'start', quote);
 
   goBack(2, '15:10');
-  await addComment(ctx, employee, { id: quote, text: '원가 산출은 끝났고, 청해로지스 운임 회신을 기다리고 있습니다.' });
+  await addComment(ctx, employee, {
+    id: quote,
+    text: '원가 산출은 끝났고, 청해로지스 운임 회신을 기다리고 있습니다.',
+  });
   await issue(association.admin, [admin], {
     title: '회원사 수출 실적 조사표 회신',
     detail: '지난해 품목별 수출 실적을 회신해 주시기 바랍니다.',
@@ -59,5 +67,10 @@ export async function seedTasks({ ctx, day, goBack, trader, supplier, associatio
 
   goBack(1, '17:00');
   await make(supplier.employee, 'resolve', report, '성적서를 메일로 보내 드렸습니다. 전 항목 합격입니다.');
-  await issue(manager, [outsider], { title: '제품 카탈로그 베트남어 번역 검수', dueOn: day(8), priority: 'low', communityId });
+  await issue(manager, [outsider], {
+    title: '제품 카탈로그 베트남어 번역 검수',
+    dueOn: day(8),
+    priority: 'low',
+    communityId,
+  });
 }

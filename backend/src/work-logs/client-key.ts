@@ -3,7 +3,4 @@ import { foldClient } from '@pabal/contract/work-logs/clients';
 
 /** Identifies a client whatever the letter case or spacing, as the 32 digits of a UUID. */
 export const clientKeyOf = (name: string) =>
-  createHash('sha256')
-    .update(foldClient(name))
-    .digest('hex')
-    .slice(0, 32);
+  createHash('sha256').update(foldClient(name)).digest('hex').slice(0, 32);

@@ -16,7 +16,12 @@ function LogButtons({ log: { id, date, author, actions } }: { log: WorkLog }) {
   const title = dotted(author.name, useFormat().weekday(date));
   return actions.map((action) =>
     action === 'edit' ? (
-      <Button key={action} icon="create-outline" label={t('editOrSubmit')} onPress={() => router.push(`/work-logs/edit?date=${date}`)} />
+      <Button
+        key={action}
+        icon="create-outline"
+        label={t('editOrSubmit')}
+        onPress={() => router.push(`/work-logs/edit?date=${date}`)}
+      />
     ) : (
       <DecisionButton key={action} endpoint={workLogsApi[action]} decision={action} id={id} title={title} />
     ),
@@ -30,7 +35,11 @@ export function LogDetail({ id }: { id: string }) {
     <DetailScreen title={t('logDetail')} back="/work-logs" query={useApi(workLogsApi.read, { id })}>
       {(log) => (
         <>
-          <FeaturedCard headline={format.weekday(log.date)} capsules={<StateCapsule log={log} />} date={format.date(log.date)}>
+          <FeaturedCard
+            headline={format.weekday(log.date)}
+            capsules={<StateCapsule log={log} />}
+            date={format.date(log.date)}
+          >
             <Text>{t('total', { hours: log.hours })}</Text>
           </FeaturedCard>
           <ApproverComment log={log} />

@@ -8,11 +8,20 @@ export const { useStrings } = defineStrings('work-logs', {
   'to-approve': { en: 'To approve', ko: '결재 대기' },
   decided: { en: 'Done', ko: '결재 완료' },
   'mine.empty': { en: 'No work logs yet', ko: '작성한 업무일지가 없습니다' },
-  'mine.hint': { en: 'Write down what you did today and submit it.', ko: '오늘 한 일을 작성해 상신해 보세요.' },
+  'mine.hint': {
+    en: 'Write down what you did today and submit it.',
+    ko: '오늘 한 일을 작성해 상신해 보세요.',
+  },
   'to-approve.empty': { en: 'Nothing to approve', ko: '결재할 업무일지가 없습니다' },
-  'to-approve.hint': { en: 'Logs that are submitted to you appear here.', ko: '나에게 상신된 업무일지가 여기에 표시됩니다.' },
+  'to-approve.hint': {
+    en: 'Logs that are submitted to you appear here.',
+    ko: '나에게 상신된 업무일지가 여기에 표시됩니다.',
+  },
   'decided.empty': { en: 'Nothing decided yet', ko: '결재한 업무일지가 없습니다' },
-  'decided.hint': { en: 'Logs that you approve or reject appear here.', ko: '승인하거나 반려한 업무일지가 여기에 표시됩니다.' },
+  'decided.hint': {
+    en: 'Logs that you approve or reject appear here.',
+    ko: '승인하거나 반려한 업무일지가 여기에 표시됩니다.',
+  },
 
   draft: { en: 'Draft', ko: '임시 저장' },
   submitted: { en: 'Submitted', ko: '결재 대기' },
@@ -74,7 +83,10 @@ export const { useStrings } = defineStrings('work-logs', {
   active: { en: 'Active', ko: '진행 중' },
   closed: { en: 'Closed', ko: '종료' },
   'active.empty': { en: 'No active projects', ko: '진행 중인 프로젝트가 없습니다' },
-  'active.hint': { en: 'Add one, and staff can choose it in their work logs.', ko: '프로젝트를 추가하면 업무일지에서 선택할 수 있습니다.' },
+  'active.hint': {
+    en: 'Add one, and staff can choose it in their work logs.',
+    ko: '프로젝트를 추가하면 업무일지에서 선택할 수 있습니다.',
+  },
   'closed.empty': { en: 'No closed projects', ko: '종료된 프로젝트가 없습니다' },
   'closed.hint': {
     en: 'A closed project keeps its hours and is no longer offered in work logs.',

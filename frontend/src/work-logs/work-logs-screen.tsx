@@ -34,7 +34,11 @@ function LogList() {
   useChoices();
 
   const waiting = list.firstPage?.toApproveCount ?? 0;
-  const tabs = workLogBoxes.map((value) => ({ value, label: t(value), count: value === 'to-approve' ? waiting : 0 }));
+  const tabs = workLogBoxes.map((value) => ({
+    value,
+    label: t(value),
+    count: value === 'to-approve' ? waiting : 0,
+  }));
   const add = { label: t('write'), onPress: () => write(today) };
   const isOwnBox = box === 'mine';
 
@@ -42,7 +46,9 @@ function LogList() {
     <ListScreen
       title={t('workLog')}
       add={add}
-      menu={[manages && { label: t('projects'), icon: 'albums-outline', onPress: () => router.push('/projects') }]}
+      menu={[
+        manages && { label: t('projects'), icon: 'albums-outline', onPress: () => router.push('/projects') },
+      ]}
       // A successor can have logs to approve without being a manager.
       filters={(manages || waiting > 0 || !isOwnBox) && <Tabs options={tabs} value={box} onChange={setBox} />}
       header={
@@ -59,7 +65,12 @@ function LogList() {
         ))
       }
       list={list}
-      empty={{ icon: 'journal-outline', title: t(`${box}.empty`), hint: t(`${box}.hint`), action: isOwnBox && add }}
+      empty={{
+        icon: 'journal-outline',
+        title: t(`${box}.empty`),
+        hint: t(`${box}.hint`),
+        action: isOwnBox && add,
+      }}
       renderItem={(log) => (
         <Row
           icon="journal-outline"

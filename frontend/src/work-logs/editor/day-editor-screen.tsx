@@ -32,7 +32,9 @@ function DayEditor({ date, slot }: { date: string; slot: FormSlot }) {
   const isOnline = useIsOnline();
   const { data, error, isFetched, refetch } = useApi(workLogsApi.forDay, { date });
   // Offline, the list stands in. If that is out of date, the server refuses the save by its version.
-  const listed = useList(workLogsApi.list, { box: 'mine' }, { enabled: false }).items?.find((log) => log.date === date);
+  const listed = useList(workLogsApi.list, { box: 'mine' }, { enabled: false }).items?.find(
+    (log) => log.date === date,
+  );
   const log = data && !error ? data.log : (listed ?? data?.log ?? null);
   const choices = useChoices(log);
   const draft = useDrafts<LogValues>(LOG_DRAFT).find(({ id }) => id === date);
@@ -61,7 +63,12 @@ export function DayEditorScreen() {
   return (
     <Screen title={t('write')} back="/work-logs" maxWidth={720}>
       <Card>
-        <DateInput label={t('date')} value={typed} onChange={choose} error={isDay ? undefined : t('chooseDate')} />
+        <DateInput
+          label={t('date')}
+          value={typed}
+          onChange={choose}
+          error={isDay ? undefined : t('chooseDate')}
+        />
       </Card>
       {slot && isDay && <DayEditor key={date} date={date} slot={slot} />}
     </Screen>

@@ -25,7 +25,9 @@ function ClientField({ form, index, choices }: Props) {
   const name = `entries.${index}.client` as const;
   const { value = '', onChange } = useField({ form, name });
   const typed = value as string;
-  const suggested = choices.clients.filter((client) => foldClient(client).includes(foldClient(typed)) && client !== typed);
+  const suggested = choices.clients.filter(
+    (client) => foldClient(client).includes(foldClient(typed)) && client !== typed,
+  );
 
   return (
     <Column gap="none">
@@ -71,12 +73,21 @@ export function EntryFields({ onRemove, ...props }: Props & { onRemove: () => vo
   }
 
   return (
-    <Section title={t('entry', { number: index + 1 })} action={{ label: t('removeEntry'), tone: 'grey', onPress: remove }}>
+    <Section
+      title={t('entry', { number: index + 1 })}
+      action={{ label: t('removeEntry'), tone: 'grey', onPress: remove }}
+    >
       <Card>
         <ClientField {...props} />
         <ProjectField {...props} />
         <TextField form={form} name={`entries.${index}.activity`} label={t('activity')} />
-        <TextField form={form} name={`entries.${index}.hours`} label={t('hours')} placeholder={t('hoursExample')} {...keypads.decimal} />
+        <TextField
+          form={form}
+          name={`entries.${index}.hours`}
+          label={t('hours')}
+          placeholder={t('hoursExample')}
+          {...keypads.decimal}
+        />
         <TextField form={form} name={`entries.${index}.note`} label={t('note')} />
       </Card>
     </Section>

@@ -70,7 +70,13 @@ export function LogForm({ date, log, slot, choices }: Props) {
         <DraftBanner form={form} slot={slot} />
       )}
       {fields.map((field, index) => (
-        <EntryFields key={field.id} form={form} index={index} choices={choices} onRemove={() => remove(index)} />
+        <EntryFields
+          key={field.id}
+          form={form}
+          index={index}
+          choices={choices}
+          onRemove={() => remove(index)}
+        />
       ))}
       <Button kind="outline" icon="add" label={t('addEntry')} onPress={() => append(blankEntry)} />
       <Card>
@@ -86,10 +92,26 @@ export function LogForm({ date, log, slot, choices }: Props) {
           hint={choices.approvers.length === 0 ? t('noApprovers') : undefined}
         />
       </Card>
-      {isOverfull ? <Banner tone="red" icon="alert-circle-outline" text={tooManyHours[language]} /> : <FormError form={form} />}
+      {isOverfull ? (
+        <Banner tone="red" icon="alert-circle-outline" text={tooManyHours[language]} />
+      ) : (
+        <FormError form={form} />
+      )}
       <Inline>
-        <Button grow kind="outline" label={t('saveDraft')} busy={isSubmitting && !submits} onPress={form.submit} />
-        <Button grow label={t('submit')} busy={isSubmitting && submits} disabled={fields.length === 0} onPress={() => finish(true)} />
+        <Button
+          grow
+          kind="outline"
+          label={t('saveDraft')}
+          busy={isSubmitting && !submits}
+          onPress={form.submit}
+        />
+        <Button
+          grow
+          label={t('submit')}
+          busy={isSubmitting && submits}
+          disabled={fields.length === 0}
+          onPress={() => finish(true)}
+        />
       </Inline>
     </>
   );

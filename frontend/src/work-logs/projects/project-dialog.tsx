@@ -25,7 +25,11 @@ export function ProjectDialog({ project, onClose }: { project?: Project; onClose
   );
 
   return (
-    <Dialog title={t(project ? 'editProject' : 'newProject')} onClose={onClose} footer={<FormButtons form={form} onCancel={onClose} />}>
+    <Dialog
+      title={t(project ? 'editProject' : 'newProject')}
+      onClose={onClose}
+      footer={<FormButtons form={form} onCancel={onClose} />}
+    >
       <TextField form={form} name="name" label={t('projectName')} autoFocus />
       <TextField form={form} name="client" label={t('client')} />
     </Dialog>

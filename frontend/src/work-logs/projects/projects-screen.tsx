@@ -26,8 +26,16 @@ export function ProjectsScreen() {
   const menuFor = (project: Project): Actions => [
     { label: common('edit'), icon: 'create-outline', onPress: () => setEditing({ project }) },
     project.status === 'active'
-      ? { label: t('closeProject'), icon: 'archive-outline', onPress: () => update.run({ id: project.id, status: 'closed' }) }
-      : { label: t('reopenProject'), icon: 'refresh', onPress: () => update.run({ id: project.id, status: 'active' }) },
+      ? {
+          label: t('closeProject'),
+          icon: 'archive-outline',
+          onPress: () => update.run({ id: project.id, status: 'closed' }),
+        }
+      : {
+          label: t('reopenProject'),
+          icon: 'refresh',
+          onPress: () => update.run({ id: project.id, status: 'active' }),
+        },
   ];
 
   return (
@@ -36,9 +44,20 @@ export function ProjectsScreen() {
         title={t('projects')}
         back="/sales-progress"
         add={add}
-        filters={<Tabs options={projectStatuses.map((value) => ({ value, label: t(value) }))} value={status} onChange={setStatus} />}
+        filters={
+          <Tabs
+            options={projectStatuses.map((value) => ({ value, label: t(value) }))}
+            value={status}
+            onChange={setStatus}
+          />
+        }
         list={useList(workLogsApi.listProjects, { status })}
-        empty={{ icon: 'albums-outline', title: t(`${status}.empty`), hint: t(`${status}.hint`), action: status === 'active' && add }}
+        empty={{
+          icon: 'albums-outline',
+          title: t(`${status}.empty`),
+          hint: t(`${status}.hint`),
+          action: status === 'active' && add,
+        }}
         renderItem={(project) => (
           <Row
             icon="albums-outline"

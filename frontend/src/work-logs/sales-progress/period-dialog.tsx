@@ -47,7 +47,11 @@ export function PeriodDialog({ current, onClose }: { current: Period; onClose: (
   });
 
   return (
-    <Dialog title={t('period')} onClose={onClose} footer={<FormButtons form={form} submitLabel={t('apply')} />}>
+    <Dialog
+      title={t('period')}
+      onClose={onClose}
+      footer={<FormButtons form={form} submitLabel={t('apply')} />}
+    >
       <ChipGroup>
         {presets.map(([name, days]) => (
           <Chip key={name} label={t(name)} onPress={() => apply(days)} />

@@ -33,7 +33,11 @@ function Filters() {
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <Inline wrap gap="none" style={styles.filters}>
-      <Tabs options={salesGroupings.map((value) => ({ value, label: t(`by.${value}`) }))} value={scope.by} onChange={(by) => router.setParams({ by, id: undefined })} />
+      <Tabs
+        options={salesGroupings.map((value) => ({ value, label: t(`by.${value}`) }))}
+        value={scope.by}
+        onChange={(by) => router.setParams({ by, id: undefined })}
+      />
       <Chip
         icon="calendar-outline"
         trailingIcon="chevron-down"
@@ -56,7 +60,8 @@ function GroupList() {
   const list = useList(workLogsApi.salesProgress, scope);
   const mostHours = list.items?.[0]?.hours ?? 1;
   // A phone's detail is a screen of its own, which has to be told the scope.
-  const open = (id: string) => (isWide ? select(id) : router.push({ pathname: `/sales-progress/${id}`, params: scope }));
+  const open = (id: string) =>
+    isWide ? select(id) : router.push({ pathname: `/sales-progress/${id}`, params: scope });
 
   return (
     <ListScreen
@@ -71,13 +76,18 @@ function GroupList() {
           tone={group.name ? 'green' : 'grey'}
           title={group.name || t(`${scope.by}.none`)}
           second={group.client}
-          date={dotted(t('entryCount', { count: group.entryCount }), t('lastActivity', { date: format.date(group.lastActivity) }))}
+          date={dotted(
+            t('entryCount', { count: group.entryCount }),
+            t('lastActivity', { date: format.date(group.lastActivity) }),
+          )}
           selected={group.id === selectedId}
           onPress={() => open(group.id)}
         >
           <Inline>
             <HoursBar share={group.hours / mostHours} />
-            <Text variant="rowTitle" style={styles.hours}>{t('inHours', { hours: group.hours })}</Text>
+            <Text variant="rowTitle" style={styles.hours}>
+              {t('inHours', { hours: group.hours })}
+            </Text>
           </Inline>
         </Row>
       )}

@@ -20,8 +20,13 @@ function Summary({ group }: { group: SalesGroup }) {
   const { scope, periodName } = useScope();
   return (
     <>
-      <FeaturedCard headline={group.name || t(`${scope.by}.none`)} capsules={<Capsule icon="calendar-outline" label={periodName} />}>
-        <Text variant="second">{dotted(group.client, t('lastActivity', { date: format.date(group.lastActivity) }))}</Text>
+      <FeaturedCard
+        headline={group.name || t(`${scope.by}.none`)}
+        capsules={<Capsule icon="calendar-outline" label={periodName} />}
+      >
+        <Text variant="second">
+          {dotted(group.client, t('lastActivity', { date: format.date(group.lastActivity) }))}
+        </Text>
       </FeaturedCard>
       <Tiles
         tiles={[
@@ -40,8 +45,14 @@ function Entry({ entry, by }: { entry: SalesEntry; by: SalesScope['by'] }) {
   return (
     <Column gap="none">
       <Text selectable>{activity}</Text>
-      {note ? <Text variant="second" selectable>{note}</Text> : null}
-      <Text variant="meta">{dotted(author.name, by === 'client' ? projectName : client, t('inHours', { hours }))}</Text>
+      {note ? (
+        <Text variant="second" selectable>
+          {note}
+        </Text>
+      ) : null}
+      <Text variant="meta">
+        {dotted(author.name, by === 'client' ? projectName : client, t('inHours', { hours }))}
+      </Text>
     </Column>
   );
 }
@@ -52,7 +63,9 @@ export function SalesTimeline({ id }: { id: string }) {
   const { scope } = useScope();
   const list = useList(workLogsApi.salesTimeline, { ...scope, id });
   const group = list.firstPage?.group;
-  const days = list.items && Object.entries(groupBy(list.items, 'date')).map(([date, entries]) => ({ id: date, entries }));
+  const days =
+    list.items &&
+    Object.entries(groupBy(list.items, 'date')).map(([date, entries]) => ({ id: date, entries }));
 
   return (
     <ListScreen

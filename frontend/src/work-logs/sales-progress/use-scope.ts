@@ -14,6 +14,12 @@ export function useScope() {
   const [from, to] = [params.from, params.to].map((given) => day.safeParse(given).data);
 
   const scope: SalesScope = { by, ...(from && { from }), ...(to && { to }) };
-  const periodName = from || to ? [from, to].map((bound) => bound && format.date(bound)).join(' – ').trim() : t('allTime');
+  const periodName =
+    from || to
+      ? [from, to]
+          .map((bound) => bound && format.date(bound))
+          .join(' – ')
+          .trim()
+      : t('allTime');
   return { scope, periodName };
 }

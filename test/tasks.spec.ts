@@ -1,0 +1,57 @@
+import { communityOf } from '@pabal/backend/test/community';
+import { tasksApi } from '@pabal/contract/tasks';
+import { button, expect, shown, test } from './support/fixtures';
+
+test('acceptance 7: a partner resolves a task, the issuer confirms, and it leaves the Open list', async ({ pabal, open }) => {
+  const [company, supplier] = [await pabal.company(), await pabal.company()];
+  const [issuer, partner] = [await company.hire({ role: 'manager' }), await supplier.hire()];
+  await communityOf(company, supplier);
+  const theirs = await open(partner, '/tasks');
+  await expect(shown(theirs, 'No open task orders')).toBeVisible();
+
+  const ours = await open(issuer, '/tasks');
+  await button(ours, 'New task').first().click();
+  await button(ours, /^Assignees/).click();
+  await ours.getByRole('checkbox', { name: partner.name }).click();
+  await button(ours, 'Done').click();
+  await ours.getByLabel('Title').fill('Send the test report');
+  await ours.getByLabel('Due date').fill('2099-01-15');
+  await ours.getByLabel('Priority').selectOption('High');
+  await button(ours, 'Issue').click();
+
+  await button(theirs, /^Send the test report.*High priority/).click();
+  await expect(shown(theirs, 'Due Jan 15, 2099 23:59')).toBeVisible();
+  await button(theirs, 'Accept').click();
+  await button(theirs, 'Resolve').click();
+  await button(ours, 'Confirm').click();
+  await expect(shown(ours.getByRole('group', { name: 'Progress' }), 'Confirmed')).toBeVisible();
+
+  await ours.goBack();
+  await expect(ours.getByRole('tab', { name: 'Open', selected: true })).toBeVisible();
+  await expect(shown(ours, 'No open task orders')).toBeVisible();
+  await ours.getByRole('tab', { name: 'Confirmed' }).click();
+  await expect(button(ours, /^Send the test report/)).toBeVisible();
+});
+
+test('an overdue order takes comments, is reopened with a reason, and is cancelled', async ({ pabal, open }) => {
+  const company = await pabal.company();
+  const assignee = await company.hire();
+  const { id } = await company.admin.call(tasksApi.create, { title: 'Count the stock', assigneeIds: [assignee.id], dueOn: '2020-01-15' });
+  const desk = await open(company.admin, `/tasks/${id}`);
+  const phone = await open(assignee, `/tasks/${id}`, { width: 'phone' });
+  await expect(shown(phone, 'Overdue', { exact: true })).toBeVisible();
+
+  await phone.getByLabel('Comment').fill('Two aisles to go');
+  await button(phone, 'Add comment').click();
+  await expect(shown(desk, 'Two aisles to go')).toBeVisible();
+  await expect(phone.getByLabel('Comment')).toBeEmpty();
+  for (const move of ['Accept', 'Start', 'Resolve']) await button(phone, move).click();
+
+  for (const [move, reason] of [['Reopen', 'The cellar is missing'], ['Cancel order', 'No longer needed']]) {
+    await button(desk, move).click();
+    await desk.getByLabel('Reason').fill(reason);
+    await button(desk.getByRole('dialog'), move).click();
+    await expect(shown(phone, reason)).toBeVisible();
+  }
+  await expect(button(phone, 'Resolve')).toBeHidden();
+});
