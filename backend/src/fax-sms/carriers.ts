@@ -11,10 +11,10 @@ const failed = z.object({
 });
 
 /** What became of a message that `send` left pending. */
-export const deliveryReport = z.union([delivered, failed]);
+export const deliveryReport = z.discriminatedUnion('status', [delivered, failed]);
 export type DeliveryReport = z.output<typeof deliveryReport>;
 
-export const sendOutcome = z.union([
+export const sendOutcome = z.discriminatedUnion('status', [
   z.object({ status: z.literal('pending'), providerId }),
   delivered,
   failed.partial({ providerId: true }),

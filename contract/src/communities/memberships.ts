@@ -8,7 +8,7 @@ export const membershipStates = ['invited', 'active'] as const;
 export const membershipErrors = {
   unknownCode: refusal(422, 'unknown_org_code', {
     en: 'No organization has this code',
-    ko: '이 기관 코드를 쓰는 곳이 없습니다',
+    ko: '이 조직 코드를 쓰는 곳이 없습니다',
   }),
   alreadyInvited: refusal(409, 'already_in_community', {
     en: 'They are already in this community, or invited to it',
@@ -47,7 +47,7 @@ export const membershipEndpoints = {
         rule(
           {
             en: 'Give an organization code or an e-mail address',
-            ko: '기관 코드나 이메일 중 하나를 입력해 주세요',
+            ko: '조직 코드나 이메일 중 하나를 입력해 주세요',
           },
           ['orgCode'],
         ),

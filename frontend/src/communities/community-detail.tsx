@@ -2,6 +2,7 @@ import { communitiesApi } from '@pabal/contract/communities';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApi } from '@/src/api/queries';
+import { Section } from '@/src/components/card';
 import { Tabs } from '@/src/components/inputs/chips';
 import { confirm } from '@/src/components/overlays/prompts';
 import { DetailScreen } from '@/src/components/screens/screen';
@@ -74,6 +75,7 @@ export function CommunityDetail({ id, meetings }: MeetingsSlot & { id: string })
         <>
           <Advisers names={adviserNames} />
           {meetings(id)}
+          <Section title={t('threads')} />
         </>
       )}
     </PostsTab>

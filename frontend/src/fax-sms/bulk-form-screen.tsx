@@ -1,11 +1,13 @@
+import { mayCall } from '@pabal/contract/core/endpoint';
 import { id } from '@pabal/contract/core/fields';
 import { bulkSend, faxSmsApi, faxSmsErrors, MAX_RECIPIENTS } from '@pabal/contract/fax-sms';
 import { channels, type Channel } from '@pabal/contract/fax-sms/records';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
 import { call } from '@/src/api/client';
+import { useIdentity } from '@/src/api/session';
 import { Card } from '@/src/components/card';
 import { ChoiceField, MultiPickerField, TextField } from '@/src/components/inputs/fields';
 import { keypads } from '@/src/components/inputs/text-box';
@@ -52,7 +54,7 @@ function RecipientPreview({
   );
 }
 
-export function BulkFormScreen() {
+function BulkForm() {
   const t = useStrings();
   const common = useCommon();
   const form = useSchemaForm(bulkForm, send, {
@@ -72,7 +74,8 @@ export function BulkFormScreen() {
   async function askThenSubmit() {
     const count = recipients.numbers.length;
     // A form that will be refused is submitted without the question, which shows its errors.
-    const wouldGoOut = count > 0 && count <= MAX_RECIPIENTS && (await form.trigger());
+    const wouldGoOut =
+      count > 0 && count <= MAX_RECIPIENTS && form.holds.size === 0 && (await form.trigger());
     const question = { title: t('confirmTitle', { count }), text: t('confirmText'), action: t('sendNow') };
     if (!wouldGoOut || (await confirm({ ...question, icon: 'paper-plane-outline' }))) form.submit();
   }
@@ -103,11 +106,16 @@ export function BulkFormScreen() {
         />
         <RecipientPreview channel={channel} recipients={recipients} />
       </Card>
-      {channel === 'sms' && <SmsField form={form} name="body" label={t('message')} />}
+      {channel === 'sms' && <SmsField form={form} name="body" />}
       {/* It stays mounted, so that a chosen file is still shown after switching to SMS and back. */}
       <View style={channel === 'sms' && { display: 'none' }}>
         <FaxContent form={form} />
       </View>
     </FormScreen>
   );
+}
+
+export function BulkFormScreen() {
+  const { member } = useIdentity();
+  return mayCall(member.role, faxSmsApi.sendBulk.caller) ? <BulkForm /> : <Redirect href={SENT} />;
 }

@@ -1,10 +1,11 @@
 import { faxSmsApi, faxSmsErrors } from '@pabal/contract/fax-sms';
 import { isLongSms, MAX_SMS_BYTES, SHORT_SMS_BYTES, smsBytes } from '@pabal/contract/fax-sms/sms-length';
+import { useEffect } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useApi } from '@/src/api/queries';
 import { Capsule } from '@/src/components/capsule';
 import { Card } from '@/src/components/card';
-import { fieldOf } from '@/src/components/inputs/fields';
-import type { InputProps } from '@/src/components/inputs/labelled';
+import { useField, type FieldProps } from '@/src/components/inputs/fields';
 import { TextBox } from '@/src/components/inputs/text-box';
 import { Inline } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
@@ -25,21 +26,28 @@ function useUnsupportedCharacters(text: string) {
   return data?.unsupported.filter((character) => unusual.includes(character)) ?? [];
 }
 
-function SmsContent({ error, ...input }: InputProps<string>) {
+/** Counts bytes, and holds the form back while the text has a character that an SMS cannot carry. */
+export function SmsField<Values extends FieldValues>({ form, name }: FieldProps<Values>) {
   const t = useStrings();
   const format = useFormat();
   const language = useLanguage();
-  const unsupported = useUnsupportedCharacters(input.value);
-  const bytes = smsBytes(input.value);
-  const isLong = isLongSms(input.value);
+  const { value, onChange, error } = useField({ form, name });
+  const text = value as string;
+  const unsupported = useUnsupportedCharacters(text);
+  const hold = unsupported.length > 0 && faxSmsErrors.unsupportedCharacters(unsupported)[language];
+  const { holds } = form;
+
+  useEffect(() => {
+    if (hold) holds.set(name, hold);
+    return () => void holds.delete(name);
+  }, [holds, name, hold]);
+
+  const bytes = smsBytes(text);
+  const isLong = isLongSms(text);
 
   return (
     <Card>
-      <TextBox
-        multiline
-        {...input}
-        error={unsupported.length > 0 ? faxSmsErrors.unsupportedCharacters(unsupported)[language] : error}
-      />
+      <TextBox multiline label={t('message')} value={text} onChange={onChange} error={hold || error} />
       <Inline>
         <Capsule tone={isLong ? 'amber' : 'grey'} label={t(isLong ? 'long' : 'short')} />
         <Text variant="second" tone={bytes > MAX_SMS_BYTES ? 'red' : undefined}>
@@ -52,5 +60,3 @@ function SmsContent({ error, ...input }: InputProps<string>) {
     </Card>
   );
 }
-
-export const SmsField = fieldOf(SmsContent);
