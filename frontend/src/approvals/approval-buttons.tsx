@@ -5,6 +5,7 @@ import { confirm } from '@/src/components/overlays/prompts';
 import { useAction } from '@/src/hooks/use-action';
 import { useCommon } from '@/src/i18n/common';
 import { discardDraft } from '@/src/offline/draft-store';
+import { DecisionButton } from './decision-button';
 import { REQUEST_DRAFT } from './request-forms';
 import { useStrings } from './strings';
 
@@ -59,11 +60,15 @@ function DeleteButton({ approval: { id, requesterId } }: Props) {
 /** None of these is ever queued: without a connection, each shows a toast with a retry. */
 export function ApprovalButtons({ approval }: Props) {
   const t = useStrings();
-  const { id, actions } = approval;
+  const { id, title, actions } = approval;
   return (
     <>
-      {actions.includes('approve') && <DecisionButton approval={approval} decision="approve" />}
-      {actions.includes('reject') && <DecisionButton approval={approval} decision="reject" />}
+      {actions.includes('approve') && (
+        <DecisionButton endpoint={approvalsApi.approve} decision="approve" id={id} title={title} />
+      )}
+      {actions.includes('reject') && (
+        <DecisionButton endpoint={approvalsApi.reject} decision="reject" id={id} title={title} />
+      )}
       {actions.includes('withdraw') && <WithdrawButton approval={approval} />}
       {actions.includes('edit') && (
         <Button
