@@ -13,7 +13,10 @@ async function office(pabal) {
 const agree = (page, action) => button(page.getByRole('dialog'), action).click();
 const lineOn = (page) => page.getByRole('group', { name: 'Approval line' });
 
-test('acceptance 2: the second approver rejects with a reason, and the requester gets a push', async ({ pabal, open }) => {
+test('acceptance 2: the second approver rejects with a reason, and the requester gets a push', async ({
+  pabal,
+  open,
+}) => {
   const { requester, zoe, ann } = await office(pabal);
   const page = await open(requester, '/approvals');
   await button(page, 'New request').click();

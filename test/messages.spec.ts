@@ -2,7 +2,10 @@ import { communityOf } from '@pabal/backend/test/community';
 import { pick, textbox, textFile } from './support/composing';
 import { button, expect, pickFiles, shown, test } from './support/fixtures';
 
-test('acceptance 4: one of three opens a message, and the chip lists who has and who has not', async ({ pabal, open }) => {
+test('acceptance 4: one of three opens a message, and the chip lists who has and who has not', async ({
+  pabal,
+  open,
+}) => {
   const { admin, hire } = await pabal.company();
   const inbox = await open(await hire({ name: 'Ann' }), '/messages');
   await Promise.all([hire({ name: 'Bob' }), hire({ name: 'Cho' })]);
@@ -20,11 +23,16 @@ test('acceptance 4: one of three opens a message, and the chip lists who has and
   await expect(shown(inbox, 'We count on Friday.')).toBeVisible();
 
   await shown(page, '(1/3)').click();
-  await expect(page.getByRole('group', { name: 'Confirmed', exact: true })).toContainText(/^Confirmed1.*Ann.*\d\d:\d\d$/);
+  await expect(page.getByRole('group', { name: 'Confirmed', exact: true })).toContainText(
+    /^Confirmed1.*Ann.*\d\d:\d\d$/,
+  );
   await expect(page.getByRole('group', { name: 'Not confirmed' })).toContainText(/^Not confirmed2.*Bob.*Cho/);
 });
 
-test('a message reaches a department and a community member, shows markup as text, and is answered', async ({ pabal, open }) => {
+test('a message reaches a department and a community member, shows markup as text, and is answered', async ({
+  pabal,
+  open,
+}) => {
   const company = await pabal.company();
   await company.hire({ name: 'Ann', deptId: await company.department('Sales') });
   const guest = await pabal.outsider({ name: 'Guest' });

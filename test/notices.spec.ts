@@ -2,9 +2,13 @@ import { noticesApi } from '@pabal/contract/notices';
 import { textbox, textFile } from './support/composing';
 import { button, expect, pickFiles, shown, test } from './support/fixtures';
 
-test('acceptance 11: double-tapping the title scrolls a long notice list to its first item', async ({ pabal, open }) => {
+test('acceptance 11: double-tapping the title scrolls a long notice list to its first item', async ({
+  pabal,
+  open,
+}) => {
   const { admin } = await pabal.company();
-  for (let number = 1; number <= 60; number++) await admin.call(noticesApi.create, { title: `Notice #${number}.` });
+  for (let number = 1; number <= 60; number++)
+    await admin.call(noticesApi.create, { title: `Notice #${number}.` });
   const page = await open(admin, '/notices');
   await expect(shown(page, 'Notice #60.')).toBeInViewport();
 
@@ -18,7 +22,10 @@ test('acceptance 11: double-tapping the title scrolls a long notice list to its 
   await expect(shown(page, 'Notice #60.')).toBeInViewport();
 });
 
-test('an admin posts a formatted notice, sees who reads it, and edits it @both-widths', async ({ pabal, open }) => {
+test('an admin posts a formatted notice, sees who reads it, and edits it @both-widths', async ({
+  pabal,
+  open,
+}) => {
   const { admin, hire } = await pabal.company();
   const reader = await open(await hire({ name: 'Ann' }), '/notices');
   await hire({ name: 'Bob' });

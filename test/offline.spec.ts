@@ -95,6 +95,19 @@ test('a refused send returns to drafts with the reason', async ({ pabal, open })
   await expect(textbox(page, 'Subject')).toHaveValue('Too late');
 });
 
+test('a form that shows a queued message closes when the queue sends it', async ({ pabal, open }) => {
+  const { page } = await atMessages({ pabal, open });
+  await goOffline(page);
+  await compose(page, 'Once only');
+  await button(page, 'Send').click();
+  await button(page, /^Once only.*Queued/).click();
+  await expect(shown(page, 'This is waiting to be sent')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(shown(page, '(0/1)')).toBeVisible();
+  await expect(button(page, 'Send')).toBeHidden();
+});
+
 test('two tabs keep each other’s drafts, and each queued message goes once', async ({ pabal, open }) => {
   const { ann, page } = await atMessages({ pabal, open });
   await expect(shown(page, 'No messages yet')).toBeVisible();

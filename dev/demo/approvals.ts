@@ -36,7 +36,11 @@ export async function seedApprovals(demo: Demo) {
   await reject(ctx, manager, { id: laptop, comment: '비교 견적 두 곳을 첨부해서 다시 올려 주세요.' });
 
   goBack(6, '17:05');
-  const halfDay = await request(employee, [manager], { formType: 'leave', title: '오후 반차 신청', body: '은행 업무로 오후 반차를 신청합니다.' });
+  const halfDay = await request(employee, [manager], {
+    formType: 'leave',
+    title: '오후 반차 신청',
+    body: '은행 업무로 오후 반차를 신청합니다.',
+  });
   await withdraw(ctx, employee, { id: halfDay });
 
   goBack(3, '13:10');
@@ -53,9 +57,17 @@ export async function seedApprovals(demo: Demo) {
   await approve(ctx, manager, { id: fair, comment: '공동관이라 비용 부담이 적습니다.' });
 
   goBack(1, '09:20');
-  await request(clerk, [admin], { formType: 'expense', title: '복합기 토너 구입', body: '검정 토너 2개, 합계 176,000원입니다.' });
+  await request(clerk, [admin], {
+    formType: 'expense',
+    title: '복합기 토너 구입',
+    body: '검정 토너 2개, 합계 176,000원입니다.',
+  });
   goBack(1, '14:35');
-  await request(manager, [admin], { formType: 'general', title: '해외영업팀 인턴 채용 건', body: '전시회 준비와 바이어 응대를 도울 인턴 한 명을 3개월간 채용하고자 합니다.' });
+  await request(manager, [admin], {
+    formType: 'general',
+    title: '해외영업팀 인턴 채용 건',
+    body: '전시회 준비와 바이어 응대를 도울 인턴 한 명을 3개월간 채용하고자 합니다.',
+  });
 
   goBack(0, '09:05');
   await request(employee, [manager], {
@@ -63,5 +75,10 @@ export async function seedApprovals(demo: Demo) {
     title: '연차 신청 (2일)',
     body: `기간: ${demo.day(14)} ~ ${demo.day(15)}\n사유: 가족 행사\n업무 대행: 최민재`,
   });
-  await request(employee, [manager], { formType: 'expense', title: '샘플 국제 특송비', body: '영수증을 받는 대로 금액을 적어 올릴 예정입니다.', draft: true });
+  await request(employee, [manager], {
+    formType: 'expense',
+    title: '샘플 국제 특송비',
+    body: '영수증을 받는 대로 금액을 적어 올릴 예정입니다.',
+    draft: true,
+  });
 }

@@ -5,11 +5,31 @@ import type { Demo } from './demo';
 
 /** What an office announces every month, each on its day. */
 const monthly = [
-  [2, '월례회의 안내', '이번 주 목요일 오전 9시에 대회의실에서 진행합니다. 팀별 실적 자료는 전날까지 자료실에 올려 주세요.'],
-  [8, '선적 일정 공유', '부산항 출항 일정이 확정되었습니다. 선적 서류는 출항 사흘 전까지 포워더에 전달해 주세요.'],
-  [14, '안전·보안 점검 실시', '퇴근 전에 전열기 전원과 서랍 잠금을 확인해 주세요. 거래처 서류는 책상 위에 두지 않습니다.'],
-  [20, '법인카드 증빙 제출 안내', '사용 내역과 영수증을 25일까지 지출결의로 올려 주세요. 접대비는 참석자를 함께 적습니다.'],
-  [26, '매출 마감 안내', '세금계산서 발행 요청은 말일 오후 3시에 마감합니다. 이후 건은 다음 달 매출로 넘어갑니다.'],
+  [
+    2,
+    '월례회의 안내',
+    '이번 주 목요일 오전 9시에 대회의실에서 진행합니다. 팀별 실적 자료는 전날까지 자료실에 올려 주세요.',
+  ],
+  [
+    8,
+    '선적 일정 공유',
+    '부산항 출항 일정이 확정되었습니다. 선적 서류는 출항 사흘 전까지 포워더에 전달해 주세요.',
+  ],
+  [
+    14,
+    '안전·보안 점검 실시',
+    '퇴근 전에 전열기 전원과 서랍 잠금을 확인해 주세요. 거래처 서류는 책상 위에 두지 않습니다.',
+  ],
+  [
+    20,
+    '법인카드 증빙 제출 안내',
+    '사용 내역과 영수증을 25일까지 지출결의로 올려 주세요. 접대비는 참석자를 함께 적습니다.',
+  ],
+  [
+    26,
+    '매출 마감 안내',
+    '세금계산서 발행 요청은 말일 오후 3시에 마감합니다. 이후 건은 다음 달 매출로 넘어갑니다.',
+  ],
 ] as const;
 
 const ROUTINE_COUNT = 55;
@@ -68,6 +88,7 @@ export async function seedNotices(demo: Demo) {
     demo.goBack(days, '09:10');
     const id = await postNotice(demo.ctx, admin, { pinned: false, attachmentIds: [], ...notice });
     demo.goBack(days, '11:25');
-    for (const reader of days > 3 ? [manager, employee, clerk] : [clerk]) await openNotice(demo.ctx, reader, id);
+    for (const reader of days > 3 ? [manager, employee, clerk] : [clerk])
+      await openNotice(demo.ctx, reader, id);
   }
 }

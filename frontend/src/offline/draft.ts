@@ -12,15 +12,13 @@ export interface QueuedCall {
   idempotencyKey: string;
   /** Still to be uploaded and added to the input's `attachmentIds`. */
   files: KeptFile[];
-  /** Fields of the input that come from the answer to the call before it. */
-  fromAnswer: string[];
 }
 
-export const queuedCall = <E extends Endpoint, Carried extends keyof InputOf<E> & string = never>(
+export const queuedCall = <E extends Endpoint>(
   { method, path }: E,
-  input: Omit<InputOf<E>, NoInfer<Carried>>,
-  { files = [], fromAnswer = [] }: { files?: KeptFile[]; fromAnswer?: Carried[] } = {},
-): QueuedCall => ({ endpoint: { method, path }, input, idempotencyKey: newId(), files, fromAnswer });
+  input: InputOf<E> & object,
+  { files = [] }: { files?: KeptFile[] } = {},
+): QueuedCall => ({ endpoint: { method, path }, input, idempotencyKey: newId(), files });
 
 /** Where one form keeps its draft. */
 export interface DraftSlot {

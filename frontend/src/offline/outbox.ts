@@ -8,7 +8,7 @@ import { discardDraft, draftIn, keyOf, writeDraft } from './draft-store';
 import { keptFiles } from './kept-files';
 import { translate } from './strings';
 
-type Outcome = { state: 'sent'; answer: unknown } | { state: 'waiting' | 'refused'; error?: unknown };
+export type Outcome = { state: 'sent'; answer: unknown } | { state: 'waiting' | 'refused'; error?: unknown };
 
 /** The attachment on its way up, and how much of it has gone. */
 export const uploading = observable<{ id: string; progress: number } | undefined>(undefined);
@@ -36,11 +36,7 @@ async function advance(first: QueuedCall, later: QueuedCall[], as: string) {
   }
 
   const { endpoint, input, idempotencyKey } = first;
-  const answer = (await call(endpoint as Endpoint, input, { as, idempotencyKey })) as Record<string, unknown>;
-  const [next, ...rest] = later;
-  if (!next) return { calls: [], answer };
-  const carried = Object.fromEntries(next.fromAnswer.map((name) => [name, answer[name]]));
-  return { calls: [{ ...next, input: { ...next.input, ...carried } }, ...rest] };
+  return { calls: later, answer: await call(endpoint as Endpoint, input, { as, idempotencyKey }) };
 }
 
 async function sendRest(slot: DraftSlot): Promise<Outcome> {

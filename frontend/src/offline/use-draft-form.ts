@@ -1,14 +1,16 @@
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type * as z from 'zod';
 import { online } from '@/src/api/connection';
 import { toast } from '@/src/components/overlays/toasts';
-import { useSchemaForm } from '@/src/hooks/use-form';
-import type { Draft, DraftSlot, QueuedCall } from './draft';
-import { discardDraft, draftIn, writeDraft } from './draft-store';
-import { sendQueued } from './outbox';
+import { useSchemaForm, type Form } from '@/src/hooks/use-form';
+import { isQueued, type Draft, type DraftSlot, type QueuedCall } from './draft';
+import { discardDraft, draftIn, drafts, writeDraft } from './draft-store';
+import { sendQueued, type Outcome } from './outbox';
 import { translate } from './strings';
 import type { FormSlot } from './use-drafts';
+import { announceOutcome } from './use-flush';
 
 interface Options<Values, Answer> {
   /** What the form starts with when the slot holds no draft. */
@@ -16,9 +18,8 @@ interface Options<Values, Answer> {
   callsFor: (values: Values) => QueuedCall[];
   /** Gets the last call's answer. */
   onSent: (answer: Answer) => unknown;
-  onQueued?: () => unknown;
-  /** Gets a refusal. Returns true when it has dealt with it itself. */
-  onError?: (error: unknown) => boolean;
+  /** Leaves the form once the queue has taken over. */
+  onQueued: () => unknown;
 }
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
@@ -35,38 +36,16 @@ function store({ authorId, kind, id }: DraftSlot, values: FieldValues, calls: Qu
   });
 }
 
-/** A form that saves as it is typed in and submits through the queue. Editing takes a draft off the queue. */
-export function useDraftForm<Values extends FieldValues, Answer = unknown>(
+function useAutosave<Values extends FieldValues>(
+  { subscribe, getValues }: Form<Values>,
   slot: FormSlot,
-  schema: z.ZodType<unknown, Values>,
-  { defaultValues, callsFor, onSent, onQueued, onError }: Options<NoInfer<Values>, Answer>,
+  untouched: Values,
 ) {
-  const [initial] = useState(() => ({ ...defaultValues, ...draftIn(slot)?.values }));
-
-  async function send(values: Values) {
-    await store(slot, values, callsFor(values));
-    const outcome = online.get() ? await sendQueued(slot) : undefined;
-    if (outcome?.state === 'refused') throw outcome.error;
-    return outcome;
-  }
-
-  const form = useSchemaForm(schema, send, {
-    defaultValues: initial as DefaultValues<Values>,
-    asksBeforeLeaving: false,
-    onError,
-    onDone(outcome) {
-      if (outcome?.state === 'sent') return onSent(outcome.answer as Answer);
-      toast(translate('queuedToast'), { tone: 'amber' });
-      return onQueued?.();
-    },
-  });
-
-  const autosave = useEffectEvent((values: Values) => {
-    const saving = isSame(values, defaultValues) ? discardDraft(slot) : store(slot, values, []);
+  const save = useEffectEvent((values: Values) => {
+    const saving = isSame(values, untouched) ? discardDraft(slot) : store(slot, values, []);
     saving.then(slot.onSaved, () => toast(translate('notSaved'), { tone: 'red' }));
   });
 
-  const { subscribe, getValues } = form;
   useEffect(() => {
     let last = JSON.stringify(getValues());
     return subscribe({
@@ -74,11 +53,67 @@ export function useDraftForm<Values extends FieldValues, Answer = unknown>(
       callback({ values, name }) {
         const now = JSON.stringify(values);
         // A reset names no field.
-        if (name && now !== last) autosave(values);
+        if (name && now !== last) save(values);
         last = now;
       },
     });
   }, [subscribe, getValues]);
+}
 
+/** Calls back when the queue sends what the form shows, so that the form cannot send it a second time. */
+function useSentMeanwhile<Values extends FieldValues>(
+  form: Form<Values>,
+  slot: DraftSlot,
+  callback: () => unknown,
+) {
+  const { isSubmitting } = form.formState;
+  const onGone = useEffectEvent((gone: Draft) => {
+    if (isQueued(gone) && !isSubmitting && isSame(gone.values, form.getValues())) callback();
+  });
+  const current = useEffectEvent(() => draftIn(slot));
+
+  useEffect(() => {
+    let last = current();
+    return drafts.subscribe(() => {
+      if (last && !current()) onGone(last);
+      last = current();
+    });
+  }, []);
+}
+
+/** A form that saves as it is typed in and submits through the queue. Editing takes a draft off the queue. */
+export function useDraftForm<Values extends FieldValues, Answer = unknown>(
+  slot: FormSlot,
+  schema: z.ZodType<unknown, Values>,
+  { defaultValues, callsFor, onSent, onQueued }: Options<NoInfer<Values>, Answer>,
+) {
+  const navigation = useNavigation();
+  const [initial] = useState(() => ({ ...defaultValues, ...draftIn(slot)?.values }));
+
+  async function send(values: Values) {
+    const stored = draftIn(slot);
+    // What is queued already keeps its idempotency keys.
+    if (!(stored && isQueued(stored) && isSame(stored.values, values)))
+      await store(slot, values, callsFor(values));
+    const outcome: Outcome = online.get() ? await sendQueued(slot) : { state: 'waiting' };
+    if (outcome.state === 'refused' && navigation.isFocused()) throw outcome.error;
+    return outcome;
+  }
+
+  function conclude(outcome: Outcome) {
+    // The author may have moved on during a long upload.
+    if (!navigation.isFocused()) return announceOutcome(outcome);
+    if (outcome.state === 'sent') return onSent(outcome.answer as Answer);
+    toast(translate('queuedToast'), { tone: 'amber' });
+    return onQueued();
+  }
+
+  const form = useSchemaForm(schema, send, {
+    defaultValues: initial as DefaultValues<Values>,
+    asksBeforeLeaving: false,
+    onDone: conclude,
+  });
+  useAutosave(form, slot, defaultValues);
+  useSentMeanwhile(form, slot, () => navigation.isFocused() && onQueued());
   return form;
 }
