@@ -8,7 +8,6 @@ import { transfer, transferPreview, transferRecipient, transferSummary } from '.
 import { MAX_RECIPIENTS } from './transfers/rules';
 
 export const transferBoxes = ['inbox', 'outbox', 'not-received'] as const;
-export type TransferBox = (typeof transferBoxes)[number];
 
 /** An address that someone types. */
 export const typedAddress = z.union([

@@ -1,7 +1,15 @@
 import { importRoster } from '@pabal/backend/contacts/import';
 import type { Demo } from './demo';
 
-export async function seedContacts({ ctx, goBack, trader, supplier, association, accountants, outsider }: Demo) {
+export async function seedContacts({
+  ctx,
+  goBack,
+  trader,
+  supplier,
+  association,
+  accountants,
+  outsider,
+}: Demo) {
   goBack(400);
   const tradersBook = `회사명,담당자,이메일,휴대폰,팩스,조직 코드,그룹
     가온전자,문지훈,jihun@gaon.example,010-2010-0101,02-555-0101,,고객사

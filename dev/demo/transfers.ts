@@ -12,8 +12,9 @@ import { paperPdf } from './papers';
 const typeUp = async ({ ctx }: Demo, author: Staff, title: string, paragraphs: string[]) =>
   storeAsUpload(ctx, author, `${title}.pdf`, await paperPdf(title, paragraphs, author.orgName));
 
-const archiveLetter = async (demo: Demo, author: Staff, title: string, paragraphs: string[]) =>
+const archiveLetter = async (demo: Demo, author: Staff, docNumber: string, title: string, paragraphs: string[]) =>
   registerDocument(demo.ctx, author, {
+    docNumber,
     title,
     type: '공문',
     tags: [],
@@ -44,9 +45,12 @@ async function generalMeeting(demo: Demo) {
   ];
 
   goBack(6, '09:40');
-  const documentId = await archiveLetter(demo, association.admin, title, notice('협회 3층 회의실'));
+  const documentId = await archiveLetter(demo, association.admin, '한빛협 제112호', title, notice('협회 3층 회의실'));
   const letter = { documentId, to: await groupsNamed(demo, association.admin, '회원사'), openBy: day(5) };
-  const first = await sendTransfer(ctx, association.admin, { ...letter, note: '참석이 어려우면 위임장을 회신해 주세요.' });
+  const first = await sendTransfer(ctx, association.admin, {
+    ...letter,
+    note: '참석이 어려우면 위임장을 회신해 주세요.',
+  });
   await openAt(demo, first, [
     [trader.clerk, 6, '10:12'],
     [supplier.admin, 6, '13:30'],
@@ -69,7 +73,7 @@ async function requestAndReply(demo: Demo) {
   const { ctx, goBack, trader, supplier } = demo;
   goBack(12, '14:00');
   const request = await sendTransfer(ctx, trader.employee, {
-    documentId: await archiveLetter(demo, trader.employee, '원산지 확인서 제출 요청', [
+    documentId: await archiveLetter(demo, trader.employee, '누리-영업-231', '원산지 확인서 제출 요청', [
       '베트남 수출 건의 원산지 증명에 필요하오니, 납품하신 사출 금형의 원산지 확인서를 보내 주시기 바랍니다.',
     ]),
     to: [{ orgCode: supplier.org.code }],
@@ -79,7 +83,7 @@ async function requestAndReply(demo: Demo) {
 
   goBack(10, '10:30');
   const reply = await sendTransfer(ctx, supplier.admin, {
-    documentId: await archiveLetter(demo, supplier.admin, '원산지 확인서 송부', [
+    documentId: await archiveLetter(demo, supplier.admin, '새봄-품질-087', '원산지 확인서 송부', [
       '요청하신 사출 금형 3종은 모두 당사 인천 공장에서 제작한 국내산임을 확인합니다.',
     ]),
     to: [{ orgId: trader.org.id }],
@@ -92,11 +96,12 @@ async function requestAndReply(demo: Demo) {
 /** The trader tells everyone it deals with. Some have opened it, and two addresses are wrong. */
 async function changeOfAddress(demo: Demo) {
   const { ctx, day, goBack, trader, supplier } = demo;
-  const guest = async (email: string, name: string) => (await enrolOutsider(ctx, { email, name, language: 'ko' })).actor;
+  const guest = async (email: string, name: string) =>
+    (await enrolOutsider(ctx, { email, name, language: 'ko' })).actor;
 
   goBack(3, '09:15');
   const id = await sendTransfer(ctx, trader.manager, {
-    documentId: await archiveLetter(demo, trader.manager, '물류창고 이전 안내', [
+    documentId: await archiveLetter(demo, trader.manager, '누리-영업-238', '물류창고 이전 안내', [
       '1. 평소 거래에 감사드립니다.',
       `2. 당사 물류창고가 ${day(14)}부터 평택 포승 물류단지로 이전합니다. 이날 이후의 납품과 반품은 새 창고로 보내 주시기 바랍니다.`,
     ]),
@@ -117,7 +122,7 @@ async function personalCertificate(demo: Demo) {
   const { ctx, goBack, trader, association } = demo;
   goBack(2, '15:45');
   await sendTransfer(ctx, association.admin, {
-    documentId: await archiveLetter(demo, association.admin, '수출 실무 교육 수료 안내', [
+    documentId: await archiveLetter(demo, association.admin, '한빛협 제115호', '수출 실무 교육 수료 안내', [
       '협회가 주관한 수출 실무 과정 16시간을 수료하셨음을 알려 드립니다.',
     ]),
     to: [trader.employee, trader.manager].map(({ name, email }) => ({ name, email })),
@@ -126,5 +131,6 @@ async function personalCertificate(demo: Demo) {
 }
 
 export async function seedTransfers(demo: Demo) {
-  for (const story of [requestAndReply, generalMeeting, changeOfAddress, personalCertificate]) await story(demo);
+  for (const story of [requestAndReply, generalMeeting, changeOfAddress, personalCertificate])
+    await story(demo);
 }

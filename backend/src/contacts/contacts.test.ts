@@ -3,8 +3,14 @@ import { expect, test } from 'vitest';
 import { pabalForFile } from '../../test/harness';
 
 const pabal = await pabalForFile();
-const hanul = { company: '한울상사', person: '조은비', email: ' Eunbi@Hanul.example', mobile: '010.2345.6789' };
-const namesFound = async (person, input) => (await person.call(contactsApi.list, input)).items.map(({ name }) => name);
+const hanul = {
+  company: '한울상사',
+  person: '조은비',
+  email: ' Eunbi@Hanul.example',
+  mobile: '010.2345.6789',
+};
+const namesFound = async (person, input) =>
+  (await person.call(contactsApi.list, input)).items.map(({ name }) => name);
 
 test('a contact is stored tidied, and found by name, address or number as people type it', async () => {
   const { admin } = await pabal.company();
@@ -15,7 +21,8 @@ test('a contact is stored tidied, and found by name, address or number as people
     mobile: '+821023456789',
   });
 
-  for (const q of ['한울', '은비', 'HANUL', '010-2345']) expect(await namesFound(admin, { q })).toEqual(['한울상사']);
+  for (const q of ['한울', '은비', 'HANUL', '010-2345'])
+    expect(await namesFound(admin, { q })).toEqual(['한울상사']);
   expect(await namesFound(admin, { q: '%' })).toEqual(['100% 오태식']);
   await expect(admin.call(contactsApi.create, hanul)).rejects.toMatchObject({ code: 'contact_exists' });
 });
@@ -38,9 +45,13 @@ test('a group filters the book, and deleting it keeps its contacts', async () =>
   const { id } = await admin.call(contactsApi.createGroup, { name: '고객사' });
   const contact = await admin.call(contactsApi.create, hanul);
   await admin.call(contactsApi.create, { ...hanul, company: '가온전자', groupIds: [id] });
-  await expect(admin.call(contactsApi.createGroup, { name: '고객사' })).rejects.toMatchObject({ status: 409 });
+  await expect(admin.call(contactsApi.createGroup, { name: '고객사' })).rejects.toMatchObject({
+    status: 409,
+  });
 
-  expect(await admin.call(contactsApi.changeGroup, { id, contactIds: [contact.id] })).toMatchObject({ size: 1 });
+  expect(await admin.call(contactsApi.changeGroup, { id, contactIds: [contact.id] })).toMatchObject({
+    size: 1,
+  });
   expect(await namesFound(admin, { groupId: id })).toEqual(['한울상사']);
   await admin.call(contactsApi.removeGroup, { id });
   expect(await namesFound(admin, {})).toEqual(['가온전자', '한울상사']);

@@ -25,7 +25,9 @@ function splitText(text: string) {
     refuseUnless(grid.length <= MAX_LINES, contactErrors.rosterTooLarge);
     return grid;
   } catch (error) {
-    throw error instanceof CsvError ? new Refusal(contactErrors.rosterOpenQuote(Number(error.records) + 1)) : error;
+    throw error instanceof CsvError
+      ? new Refusal(contactErrors.rosterOpenQuote(Number(error.records) + 1))
+      : error;
   }
 }
 

@@ -16,7 +16,13 @@ const body = [
   ['한울상사', '조은비', '', '010-3456-7890', '031-555-0102'],
 ];
 const expected = [
-  { company: body[0][0], person: '문지훈', email: 'jihun@gaon.example', mobile: '+821023456789', fax: '+8225550101' },
+  {
+    company: body[0][0],
+    person: '문지훈',
+    email: 'jihun@gaon.example',
+    mobile: '+821023456789',
+    fax: '+8225550101',
+  },
   { company: '한울상사', person: '조은비', email: '', mobile: '+821034567890', fax: '+82315550102' },
 ];
 const rows = [header, ...body];
@@ -88,15 +94,26 @@ test.for([
 ])('a file that is no roster is refused with %s', async ([code, name, content]) => {
   const { admin } = await pabal.company();
   const file = await admin.upload(name, content);
-  await expect(admin.call(contactsApi.importRoster, { fileId: file.id })).rejects.toMatchObject({ status: 422, code });
+  await expect(admin.call(contactsApi.importRoster, { fileId: file.id })).rejects.toMatchObject({
+    status: 422,
+    code,
+  });
 });
 
 test('after any import, every row is in the book and a second import changes nothing', () => {
   const cell = fc.constantFrom('', 'a', 'b');
   const roster = fc.array(
-    fc.record({ company: fc.constantFrom('x', 'y'), person: fc.constant(''), email: cell, mobile: cell, fax: cell, orgCode: cell }),
+    fc.record({
+      company: fc.constantFrom('x', 'y'),
+      person: fc.constant(''),
+      email: cell,
+      mobile: cell,
+      fax: cell,
+      orgCode: cell,
+    }),
   );
-  const changesFrom = (rows, book) => matchRows(rows, book).filter(({ outcome }) => ['new', 'changed'].includes(outcome));
+  const changesFrom = (rows, book) =>
+    matchRows(rows, book).filter(({ outcome }) => ['new', 'changed'].includes(outcome));
   const load = (rows, book) => uniqBy([...changesFrom(rows, book), ...book], 'id');
 
   fc.assert(

@@ -19,8 +19,11 @@ export type RosterRow = RosterEntry & { line: number };
 /** What people write in a cell to say that there is nothing. */
 const NOTHING = /^([-–—.]+|없음|n\/a)$/i;
 
+/** Marks that come along when text is copied. The joiners are part of some scripts and of emoji. */
+const INVISIBLE = /(?!\p{Join_Control})\p{Cf}/gu;
+
 function tidy(cell = '') {
-  const value = cleanText(cell.replace(/\p{Cf}/gu, '').replace(/\s+/g, ' '));
+  const value = cleanText(cell.replace(INVISIBLE, '').replace(/[\s\p{Cc}]+/gu, ' '));
   return NOTHING.test(value) ? '' : value;
 }
 

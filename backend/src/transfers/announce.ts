@@ -72,6 +72,8 @@ export async function announce(
     to,
     kind: 'transfer',
     text,
+    // Mailing a refused organization again must not ring its bell again.
+    onceKey: occasion === 'transferNotice' ? `transfer:${transfer.id}` : undefined,
     subjectId: transfer.id,
     link: `/transfers/${transfer.id}`,
   });

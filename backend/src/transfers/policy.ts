@@ -44,7 +44,7 @@ export const isAddressedTo = (actor: Actor) => or(...Object.values(addressesOf(a
 export const isLive = isNull(recipients.recalledAt);
 export const isAwaited = and(isLive, isNull(recipients.readAt));
 
-export const selectSent = (ctx: Context, actor: Actor, id: string) =>
+const selectSent = (ctx: Context, actor: Actor, id: string) =>
   ctx.db
     .select({ ...getTableColumns(transfers), document: documents })
     .from(transfers)

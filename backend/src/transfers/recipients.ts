@@ -8,6 +8,7 @@ import { containing } from '../core/db/columns';
 import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
 import { documentActions } from '../documents/policy';
+import { localPartOf } from '../orgs/users';
 import { findSent, isAwaited, isLive, type SentTransfer } from './policy';
 import { transferRecipients as recipients } from './tables';
 
@@ -39,9 +40,11 @@ export const mayReaddress = (actor: Staff, transfer: SentTransfer) =>
 function describeRecipient(actor: Staff, transfer: SentTransfer, recipient: TrackedRecipient) {
   const { name, email, readAt, readByName, recalledAt } = recipient;
   const isWaiting = !readAt && !recalledAt;
+  // Someone who never gave a name goes by the start of their address.
+  const opener = email && readByName === localPartOf(email) ? null : readByName;
   return {
     ...recipient,
-    detail: [readByName, email].filter((part) => part && part !== name).join(' · ') || null,
+    detail: [opener, email].filter((part) => part && part !== name).join(' · ') || null,
     actions: allowed({ recall: isWaiting, readdress: isWaiting && mayReaddress(actor, transfer) }),
   };
 }

@@ -7,7 +7,16 @@ const LINES_PER_TURN = 20;
 const defaultStyle = { border: 0.5, borderColor: '#B8B8C0', padding: 4 };
 const heading = (text: string) => ({ text, backgroundColor: '#EEEEF2' });
 
-export const drawReport = ({ words, facts, lines }: Report) =>
+function numberPages(pdf: PDFKit.PDFDocument, label: string) {
+  const { count } = pdf.bufferedPageRange();
+  for (let index = 0; index < count; index++) {
+    pdf.switchToPage(index);
+    // Without `lineBreak: false`, text in the margin would start another page.
+    pdf.text(`${label} · ${index + 1} / ${count}`, pdf.page.margins.left, pdf.page.height - 40, { lineBreak: false });
+  }
+}
+
+export const drawReport = ({ words, fileStem, facts, lines }: Report) =>
   drawPdf(
     async (pdf) => {
       pdf.font('bold').fontSize(20).text(words.report, { align: 'center' }).moveDown(0.6);
@@ -34,6 +43,7 @@ export const drawReport = ({ words, facts, lines }: Report) =>
         await setImmediate();
       }
       table.end();
+      numberPages(pdf, `${fileStem} ${words.report}`);
     },
-    { info: { Title: words.report } },
+    { bufferPages: true, info: { Title: words.report } },
   );

@@ -4,6 +4,7 @@ import type { NewTransfer } from '@pabal/contract/transfers';
 import { automaticReminderAt, transferErrors } from '@pabal/contract/transfers/rules';
 import { and, eq, sql } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
+import pick from 'lodash/pick.js';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
@@ -79,31 +80,21 @@ export async function deliver(ctx: Context, actor: Staff, transfer: TransferRow,
 }
 
 export function sendTransfer(ctx: Context, actor: Staff, input: NewTransfer) {
-  const { documentId, note, openBy, supersedesId, replyToId } = input;
+  const { documentId, openBy, supersedesId } = input;
   return transaction(ctx, async (ctx) => {
     const { document, addressees } = await planTransfer(ctx, actor, input);
     if (supersedesId) await supersede(ctx, actor, supersedesId);
     await markSent(ctx, documentId);
 
-    const { version, title, docNumber, type, date } = document;
+    const { title, docNumber } = document;
     const sentAt = ctx.clock.now();
     const transfer = one(
       await ctx.db
         .insert(transfers)
         .values({
-          ...{
-            documentId,
-            version,
-            title,
-            docNumber,
-            type,
-            date,
-            note,
-            openBy,
-            supersedesId,
-            replyToId,
-            sentAt,
-          },
+          ...pick(input, 'documentId', 'note', 'openBy', 'supersedesId', 'replyToId'),
+...pick(document, 'version', 'title', 'docNumber', 'type', 'date'),
+sentAt,
           fromOrgId: actor.orgId,
           fromOrgName: actor.orgName,
           senderId: actor.memberId,

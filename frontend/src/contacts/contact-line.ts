@@ -2,6 +2,6 @@ import type { ContactDetails } from '@pabal/contract/contacts';
 import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
 import { dotted } from '@/src/i18n/format';
 
-/** The line under a contact's name. */
+/** What stands under a contact's name. */
 export const contactLine = ({ company, person, email, mobile, fax }: ContactDetails) =>
-  dotted(company && person, email, formatPhoneNumber(mobile || fax));
+  `${dotted(company && person, formatPhoneNumber(mobile || fax))}\n${email}`.trim();

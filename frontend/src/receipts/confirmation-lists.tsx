@@ -1,4 +1,4 @@
-import type { Confirmation } from '@pabal/contract/receipts';
+import type { Confirmation, ConfirmationState } from '@pabal/contract/receipts';
 import type { ListQuery } from '@/src/api/queries';
 import { Section } from '@/src/components/card';
 import { Row, TableCell, type RowProps } from '@/src/components/row';
@@ -18,6 +18,8 @@ interface Props<Item> {
   notConfirmed: ListQuery<Item>;
   /** The lists show the matches of a search, while the counts stay whole. */
   isFiltered?: boolean;
+  /** Shows one list alone. */
+  only?: ConfirmationState;
   /** States and actions that only one kind of item has. */
   extrasOf?: (item: Item) => Pick<RowProps, 'capsules' | 'menu'>;
 }
@@ -29,6 +31,7 @@ export function ConfirmationLists<Item extends Confirmation>({
   confirmed,
   notConfirmed,
   isFiltered,
+  only,
   extrasOf,
 }: Props<Item>) {
   const t = useStrings();
@@ -55,24 +58,28 @@ export function ConfirmationLists<Item extends Confirmation>({
     );
   }
 
-  return (
-    <>
-      <Section title={t('notConfirmed')} count={total - read}>
-        <InlineList
-          list={notConfirmed}
-          renderItem={renderItem}
-          isFiltered={isFiltered}
-          empty={{ icon: 'checkmark-done', title: t('nobodyLeft') }}
-        />
+  const sections = [
+    {
+      state: 'not-confirmed',
+      title: t('notConfirmed'),
+      count: total - read,
+      list: notConfirmed,
+      empty: { icon: 'checkmark-done', title: t('nobodyLeft') },
+    },
+    {
+      state: 'confirmed',
+      title: t('confirmed'),
+      count: read,
+      list: confirmed,
+      empty: { icon: 'time-outline', title: t('nobodyYet') },
+    },
+  ] as const;
+
+  return sections
+    .filter(({ state }) => !only || state === only)
+    .map(({ state, title, count, ...content }) => (
+      <Section key={state} title={title} count={count}>
+        <InlineList {...content} renderItem={renderItem} isFiltered={isFiltered} />
       </Section>
-      <Section title={t('confirmed')} count={read}>
-        <InlineList
-          list={confirmed}
-          renderItem={renderItem}
-          isFiltered={isFiltered}
-          empty={{ icon: 'time-outline', title: t('nobodyYet') }}
-        />
-      </Section>
-    </>
-  );
+    ));
 }

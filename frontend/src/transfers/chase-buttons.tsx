@@ -42,9 +42,21 @@ export function ChaseButtons({ transfer: { id, actions, remindedAt } }: { transf
     <>
       <Inline>
         {actions.includes('remind') && (
-          <Button grow={grow} icon="notifications-outline" label={t('remind')} busy={remind.isPending} onPress={askToRemind} />
+          <Button
+            grow={grow}
+            icon="notifications-outline"
+            label={t('remind')}
+            busy={remind.isPending}
+            onPress={askToRemind}
+          />
         )}
-        <Button grow={grow} kind="outline" icon="download-outline" label={t('export')} onPress={chooseExport} />
+        <Button
+          grow={grow}
+          kind="outline"
+          icon="download-outline"
+          label={t('export')}
+          onPress={chooseExport}
+        />
       </Inline>
       {remindedAt && <Text variant="second">{t('lastReminded', { time: format.recent(remindedAt) })}</Text>}
     </>

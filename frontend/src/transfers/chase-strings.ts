@@ -3,6 +3,8 @@ import { defineStrings } from '@/src/i18n';
 export const { useStrings: useChaseStrings } = defineStrings('transfer-chase', {
   recipients: { en: 'Recipients', ko: '수신 확인' },
   search: { en: 'Search recipients', ko: '수신처 검색' },
+  confirmed: { en: 'Confirmed', ko: '확인' },
+  'not-confirmed': { en: 'Not confirmed', ko: '미확인' },
   notOpened: { en: 'Not opened', ko: '미열람' },
   mailWaiting: { en: 'Mail waiting', ko: '메일 발송 대기' },
   refused: { en: 'Mail refused', ko: '메일 거부' },
@@ -26,7 +28,11 @@ export const { useStrings: useChaseStrings } = defineStrings('transfer-chase', {
     en: 'They are told in the app and by mail, at most once a day.',
     ko: '앱과 메일로 알립니다. 재알림은 하루에 한 번만 보낼 수 있습니다.',
   },
-  reminded: { en: 'Reminding {{count}} recipients', enOne: 'Reminding 1 recipient', ko: '{{count}}곳에 재알림을 보냅니다' },
+  reminded: {
+    en: 'Reminding {{count}} recipients',
+    enOne: 'Reminding 1 recipient',
+    ko: '{{count}}곳에 재알림을 보냅니다',
+  },
   recall: { en: 'Recall', ko: '회수' },
   recallTitle: { en: 'Recall it from {{name}}?', ko: '{{name}} 앞으로 보낸 문서를 회수할까요?' },
   recallAll: { en: 'Recall from all who have not opened it', ko: '미열람 수신처 모두 회수' },

@@ -22,7 +22,13 @@ function NameList({ title, lines }: { title: string; lines: { name: string; seco
   );
 }
 
-function SendQuestion({ preview, onAnswer }: { preview: TransferPreview; onAnswer: (agreed: boolean) => void }) {
+function SendQuestion({
+  preview,
+  onAnswer,
+}: {
+  preview: TransferPreview;
+  onAnswer: (agreed: boolean) => void;
+}) {
   const t = useSendStrings();
   const { title, docNumber, version, latestVersion, fileNames, recipients, leftOut, merged } = preview;
   return (
@@ -38,14 +44,19 @@ function SendQuestion({ preview, onAnswer }: { preview: TransferPreview; onAnswe
         capsules={
           <>
             <Capsule tone="green" label={t('versionNumber', { version })} />
-            {version < latestVersion && <Capsule tone="amber" label={t('notLatest', { version: latestVersion })} />}
+            {version < latestVersion && (
+              <Capsule tone="amber" label={t('notLatest', { version: latestVersion })} />
+            )}
           </>
         }
       >
         <Text variant="second">{dotted(docNumber, ...fileNames)}</Text>
       </Row>
       {merged > 0 && <Text variant="second">{t('merged', { count: merged })}</Text>}
-      <NameList title={t('leftOut')} lines={leftOut.map(({ name, reason }) => ({ name, second: t(reason) }))} />
+      <NameList
+        title={t('leftOut')}
+        lines={leftOut.map(({ name, reason }) => ({ name, second: t(reason) }))}
+      />
       <NameList
         title={t('recipients')}
         lines={recipients.map(({ name, email }) => ({ name, second: email ?? t('onPabal') }))}

@@ -44,13 +44,19 @@ export function DocumentFields({ form, corrected }: { form: Form<SendValues>; co
         <Select
           label={t('version')}
           none={t('latest', { version: latest })}
-          options={range(latest - 1, 0).map((version) => ({ value: String(version), label: t('versionNumber', { version }) }))}
+          options={range(latest - 1, 0).map((version) => ({
+            value: String(version),
+            label: t('versionNumber', { version }),
+          }))}
           value={version < latest ? String(version) : undefined}
           onChange={(chosen) => versionField.onChange(Number(chosen) || undefined)}
         />
       )}
       {corrected?.documentId === id && corrected.version === version && (
-        <Banner text={t('unchanged')} action={{ label: t('editDocument'), onPress: () => router.push(`/documents/${id}`) }} />
+        <Banner
+          text={t('unchanged')}
+          action={{ label: t('editDocument'), onPress: () => router.push(`/documents/${id}`) }}
+        />
       )}
     </>
   );

@@ -20,13 +20,23 @@ const readdressForm = z.object({
   updateContacts: z.boolean(),
 });
 
-export function ReaddressDialog({ recipient, onClose }: { recipient: TransferRecipient; onClose: () => void }) {
+export function ReaddressDialog({
+  recipient,
+  onClose,
+}: {
+  recipient: TransferRecipient;
+  onClose: () => void;
+}) {
   const t = useChaseStrings();
   const { id, name, email, mailState } = recipient;
   const form = useSchemaForm(
     readdressForm,
     ({ to, updateContacts }, idempotencyKey) =>
-      call(transfersApi.readdress, { id, to: typedAddress.parse(parseAddresses(to)[0]), updateContacts }, { idempotencyKey }),
+      call(
+        transfersApi.readdress,
+        { id, to: typedAddress.parse(parseAddresses(to)[0]), updateContacts },
+        { idempotencyKey },
+      ),
     {
       defaultValues: { to: email ?? '', updateContacts: mailState === 'refused' },
       asksBeforeLeaving: false,

@@ -1,4 +1,5 @@
 import type { InputOf } from '@pabal/contract/core/endpoint';
+import type { ConfirmationState } from '@pabal/contract/receipts';
 import { transfersApi } from '@pabal/contract/transfers';
 import type { Transfer, TransferRecipient } from '@pabal/contract/transfers/records';
 import { useEffect } from 'react';
@@ -20,11 +21,15 @@ interface Props {
   q: string;
 }
 
-function useRecipients({ transfer: { id }, q }: Props, state: InputOf<typeof transfersApi.recipients>['state']) {
+function useRecipients(
+  { transfer: { id }, q }: Props,
+  state: InputOf<typeof transfersApi.recipients>['state'],
+) {
   const list = useList(transfersApi.recipients, { id, state, q }, { keepPrevious: true });
   const { refetch } = list;
   // A refusal is announced on the socket, but mail that simply goes out is not.
-  const isMailWaiting = state === 'not-confirmed' && list.items?.some(({ mailState }) => mailState === 'queued');
+  const isMailWaiting =
+    state === 'not-confirmed' && list.items?.some(({ mailState }) => mailState === 'queued');
   useEffect(() => {
     if (!isMailWaiting) return;
     const timer = setInterval(() => void refetch(), MAIL_POLL_MS);
@@ -45,7 +50,7 @@ function WhyNotConfirmed({ recipient: { mailState } }: { recipient: TransferReci
   );
 }
 
-export function AllRecipients(props: Props) {
+export function StandingRecipients({ only, ...props }: Props & { only?: ConfirmationState }) {
   const { menuOf, dialog } = useRecipientMenu();
   return (
     <>
@@ -55,8 +60,11 @@ export function AllRecipients(props: Props) {
         confirmed={useRecipients(props, 'confirmed')}
         notConfirmed={useRecipients(props, 'not-confirmed')}
         isFiltered={Boolean(props.q)}
+        only={only}
         extrasOf={(recipient) =>
-          recipient.readAt ? {} : { capsules: <WhyNotConfirmed recipient={recipient} />, menu: menuOf(recipient) }
+          recipient.readAt
+            ? {}
+            : { capsules: <WhyNotConfirmed recipient={recipient} />, menu: menuOf(recipient) }
         }
       />
       {dialog}
@@ -79,7 +87,13 @@ export function RefusedRecipients(props: Props) {
         isFiltered={Boolean(props.q)}
         empty={{ icon: 'checkmark-done', title: t('noneRefused') }}
         renderItem={(recipient) => (
-          <Row icon="alert" tone="red" title={recipient.name} second={recipient.detail} menu={menuOf(recipient)} />
+          <Row
+            icon="alert"
+            tone="red"
+            title={recipient.name}
+            second={recipient.detail}
+            menu={menuOf(recipient)}
+          />
         )}
       />
       {dialog}

@@ -10,29 +10,37 @@ import { useUrlChoice, useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { ChaseButtons } from './chase-buttons';
 import { useChaseStrings } from './chase-strings';
-import { AllRecipients, RecalledRecipients, RefusedRecipients } from './recipient-lists';
+import { RecalledRecipients, RefusedRecipients, StandingRecipients } from './recipient-lists';
 
-const FEW_RECIPIENTS = 8;
-const lists = { all: AllRecipients, refused: RefusedRecipients, recalled: RecalledRecipients };
+/** Up to this many are taken in at a glance, and need neither search nor a tab for each list. */
+const FEW_RECIPIENTS = 6;
+const narrowViews = ['not-confirmed', 'confirmed', 'refused', 'recalled'] as const;
 
 function Recipients({ transfer }: { transfer: Transfer }) {
   const t = useChaseStrings();
   const common = useCommon();
   const [q, setQ] = useUrlState('q');
-  const [view, setView] = useUrlChoice('view', ['all', 'refused', 'recalled']);
-  const otherViews = (['refused', 'recalled'] as const)
-    .filter((value) => transfer[value] || value === view)
-    .map((value) => ({ value, label: `${t(value)} ${transfer[value] ?? 0}` }));
-  const List = lists[view];
+  const [view, setView] = useUrlChoice('view', ['all', ...narrowViews]);
+  const { total = 0, received = 0, refused = 0, recalled = 0 } = transfer;
+  const areMany = total > FEW_RECIPIENTS;
+  const counts = { 'not-confirmed': total - received, confirmed: received, refused, recalled };
+  const isOffered = { ...counts, 'not-confirmed': areMany, confirmed: areMany };
+  const tabs = narrowViews
+    .filter((value) => isOffered[value] || value === view)
+    .map((value) => ({ value, label: `${t(value)} ${counts[value]}` }));
+
+  function chosenList() {
+    if (view === 'refused') return <RefusedRecipients transfer={transfer} q={q} />;
+    if (view === 'recalled') return <RecalledRecipients transfer={transfer} q={q} />;
+    return <StandingRecipients transfer={transfer} q={q} only={view === 'all' ? undefined : view} />;
+  }
 
   return (
     <>
       <ChaseButtons transfer={transfer} />
-      {((transfer.total ?? 0) > FEW_RECIPIENTS || q !== '') && <SearchBox label={t('search')} value={q} onChange={setQ} />}
-      {otherViews.length > 0 && (
-        <Tabs options={[{ value: 'all', label: common('all') }, ...otherViews]} value={view} onChange={setView} />
-      )}
-      <List transfer={transfer} q={q} />
+      {(areMany || q !== '') && <SearchBox label={t('search')} value={q} onChange={setQ} />}
+      {tabs.length > 0 && <Tabs options={[{ value: 'all', label: common('all') }, ...tabs]} value={view} onChange={setView} />}
+      {chosenList()}
     </>
   );
 }
@@ -55,7 +63,12 @@ export function RecipientsScreen() {
       second={title}
       back={`/transfers/${id}?box=outbox`}
       menu={[
-        actions?.includes('recall') && { label: t('recallAll'), icon: 'arrow-undo-outline', tone: 'red', onPress: askToRecallAll },
+        actions?.includes('recall') && {
+          label: t('recallAll'),
+          icon: 'arrow-undo-outline',
+          tone: 'red',
+          onPress: askToRecallAll,
+        },
       ]}
       query={query}
     >

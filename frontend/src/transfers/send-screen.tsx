@@ -33,7 +33,13 @@ function SendForm({ title, start, notice, corrected }: FormProps) {
       </Card>
       {!start.replyToId && (
         <Card>
-          <MultiPickerField form={form} name="picked" label={t('recipients')} hint={t('recipientsHint')} options={options} />
+          <MultiPickerField
+            form={form}
+            name="picked"
+            label={t('recipients')}
+            hint={t('recipientsHint')}
+            options={options}
+          />
           <TextField form={form} name="to" label={t('typed')} hint={t('typedHint')} {...keypads.verbatim} />
         </Card>
       )}
@@ -60,13 +66,30 @@ function CorrectionForm({ title, earlier }: SequelProps) {
     picked: [toPickerValue({ recipientsOf: id })],
     openBy: openBy && openBy >= today ? openBy : undefined,
   };
-  return <SendForm title={title} start={start} notice={t('corrects', { title: earlier.title })} corrected={earlier} />;
+  return (
+    <SendForm
+      title={title}
+      start={start}
+      notice={t('corrects', { title: earlier.title })}
+      corrected={earlier}
+    />
+  );
 }
 
 function ReplyForm({ title, earlier }: SequelProps) {
   const t = useSendStrings();
-  const start = { documentId: '', replyToId: earlier.id, picked: [toPickerValue({ orgId: earlier.fromOrgId })] };
-  return <SendForm title={title} start={start} notice={t('answers', { title: earlier.title, name: earlier.fromOrgName })} />;
+  const start = {
+    documentId: '',
+    replyToId: earlier.id,
+    picked: [toPickerValue({ orgId: earlier.fromOrgId })],
+  };
+  return (
+    <SendForm
+      title={title}
+      start={start}
+      notice={t('answers', { title: earlier.title, name: earlier.fromOrgName })}
+    />
+  );
 }
 
 export function SendScreen() {
@@ -78,7 +101,9 @@ export function SendScreen() {
   const earlierId = supersedesId || replyToId;
   const query = useApi(transfersApi.read, { id: earlierId }, { enabled: Boolean(earlierId) });
   if (!earlierId)
-    return <SendForm title={t('sendDocument')} start={{ documentId, version: Number(version) || undefined }} />;
+    return (
+      <SendForm title={t('sendDocument')} start={{ documentId, version: Number(version) || undefined }} />
+    );
 
   const title = t(supersedesId ? 'sendCorrection' : 'sendReply');
   const Sequel = supersedesId ? CorrectionForm : ReplyForm;

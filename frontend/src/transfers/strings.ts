@@ -1,7 +1,7 @@
 import { defineStrings } from '@/src/i18n';
 
 export const { useStrings } = defineStrings('transfers', {
-  transfers: { en: 'Transfers', ko: '문서 수발신' },
+  transfers: { en: 'Transfers', ko: '공문 수발신' },
   inbox: { en: 'Inbox', ko: '수신함' },
   outbox: { en: 'Outbox', ko: '발신함' },
   'not-received': { en: 'Not received', ko: '미수신함' },
@@ -9,7 +9,10 @@ export const { useStrings } = defineStrings('transfers', {
   oneDocument: { en: 'Showing the transfers of one document.', ko: '선택한 문서의 발송 내역만 표시합니다.' },
   showAll: { en: 'Show all', ko: '전체 보기' },
   'empty-inbox': { en: 'No documents received yet', ko: '받은 문서가 없습니다' },
-  'hint-inbox': { en: 'What other organizations send you arrives here.', ko: '다른 조직에서 보낸 문서가 여기에 도착합니다.' },
+  'hint-inbox': {
+    en: 'What other organizations send you arrives here.',
+    ko: '다른 조직에서 보낸 문서가 여기에 도착합니다.',
+  },
   'empty-outbox': { en: 'No documents sent yet', ko: '보낸 문서가 없습니다' },
   'hint-outbox': {
     en: 'Send a document from the archive to other organizations, and see who has opened it.',
@@ -34,17 +37,18 @@ export const { useStrings } = defineStrings('transfers', {
   unopened: { en: 'Unopened', ko: '미열람' },
   opened: { en: 'Opened', ko: '열람' },
   sent: { en: 'Sent', ko: '발송' },
-  allReceived: { en: 'Received', ko: '수신 완료' },
+  allReceived: { en: 'All received', ko: '수신 완료' },
   recalled: { en: 'Recalled', ko: '회수' },
   superseded: { en: 'Superseded', ko: '정정됨' },
   correction: { en: 'Correction', ko: '정정' },
   reply: { en: 'Reply', ko: '회신' },
   openBy: { en: 'Open by {{date}}', ko: '열람 기한 {{date}}' },
 
-  transfer: { en: 'Transfer', ko: '수발신 문서' },
+  transfer: { en: 'Transfer', ko: '공문' },
   from: { en: 'From', ko: '발신' },
   to: { en: 'To', ko: '수신' },
   number: { en: 'Number', ko: '문서번호' },
+  sendersNumber: { en: 'Sender’s number', ko: '발신 문서번호' },
   intakeNumber: { en: 'Intake number', ko: '접수번호' },
   type: { en: 'Type', ko: '종류' },
   date: { en: 'Document date', ko: '문서 일자' },
@@ -53,7 +57,10 @@ export const { useStrings } = defineStrings('transfers', {
   lastReminder: { en: 'Last reminder', ko: '최근 재알림' },
   nextReminder: { en: 'Automatic reminder', ko: '자동 재알림' },
   files: { en: 'Files', ko: '문서 파일' },
-  supersededNote: { en: 'The sender has replaced this with a correction.', ko: '발신처에서 정정 문서로 대체한 문서입니다.' },
+  supersededNote: {
+    en: 'The sender has replaced this with a correction.',
+    ko: '발신처에서 정정 문서로 대체한 문서입니다.',
+  },
   openCorrection: { en: 'Open it', ko: '정정 문서' },
   related: { en: 'Linked transfers', ko: '관련 문서' },
   corrects: { en: 'Corrected by this one', ko: '정정 전 문서' },

@@ -1,10 +1,8 @@
 import type { Transfer } from '@pabal/contract/transfers/records';
 import { router } from 'expo-router';
 import { Button } from '@/src/components/button';
-import { Capsule } from '@/src/components/capsule';
 import { FeaturedCard, Section } from '@/src/components/card';
 import { Facts } from '@/src/components/facts';
-import { Row } from '@/src/components/row';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { useSelection } from '@/src/components/screens/split-view';
 import { Banner } from '@/src/components/states';
@@ -12,6 +10,7 @@ import { Text } from '@/src/components/text';
 import { Tiles } from '@/src/components/tiles';
 import { FileRow } from '@/src/files/attachment-list';
 import { dotted, useFormat } from '@/src/i18n/format';
+import { RelatedTransfers } from './related-transfers';
 import { useStrings } from './strings';
 import { recipientsPath, stateOf, TransferCapsules, useRecipientLine } from './transfer-state';
 import { useOpenedTransfer } from './use-opened-transfer';
@@ -48,21 +47,26 @@ function Headline({ transfer }: Props) {
 
 function Progress({ transfer: { id, received = 0, total = 0, refused = 0, actions } }: Props) {
   const t = useStrings();
-  const onPress = () => router.push(recipientsPath(id));
+  const show = (view: string) => () => router.push(`${recipientsPath(id)}?view=${view}`);
   const waiting = total - received;
   return (
     <>
       <Tiles
         tiles={[
-          { label: t('confirmed'), figure: received, tone: 'green', icon: 'checkmark-done', onPress },
-          { label: t('notConfirmed'), figure: waiting, tone: waiting ? 'amber' : 'grey', icon: 'time-outline', onPress },
+          { label: t('confirmed'), figure: received, tone: 'green', icon: 'checkmark-done', onPress: show('confirmed') },
+          {
+            label: t('notConfirmed'),
+            figure: waiting,
+            tone: waiting ? 'amber' : 'grey',
+            icon: 'time-outline', onPress: show('not-confirmed'),
+          },
         ]}
       />
       {actions.includes('resend') && (
         <Banner
           icon="alert-circle-outline"
           text={t('refusedCount', { count: refused })}
-          action={{ label: t('review'), onPress: () => router.push(`${recipientsPath(id)}?view=refused`) }}
+          action={{ label: t('review'), onPress: show('refused') }}
         />
       )}
     </>
@@ -78,7 +82,7 @@ function TransferFacts({ transfer }: Props) {
       facts={[
         [t('from'), dotted(transfer.fromOrgName, transfer.senderName)],
         [t('to'), useRecipientLine(transfer)],
-        [t('number'), transfer.docNumber],
+        [t(transfer.archived ? 'sendersNumber' : 'number'), transfer.docNumber],
         [t('version'), transfer.version],
         [t('intakeNumber'), transfer.archived?.intakeNumber],
         [t('type'), transfer.type],
@@ -91,28 +95,6 @@ function TransferFacts({ transfer }: Props) {
   );
 }
 
-function RelatedTransfers({ transfer: { related } }: Props) {
-  const t = useStrings();
-  const format = useFormat();
-  const { select } = useSelection('/transfers');
-  return (
-    <Section title={t('related')} count={related.length}>
-      {related.map(({ id, relation, title, fromOrgName, sentAt }) => (
-        <Row
-          key={id}
-          icon="link-outline"
-          tone="blue"
-          title={title}
-          second={fromOrgName}
-          capsules={<Capsule label={t(relation)} />}
-          date={format.recent(sentAt)}
-          onPress={() => select(id)}
-        />
-      ))}
-    </Section>
-  );
-}
-
 function Buttons({ transfer }: Props) {
   const t = useStrings();
   const { id, actions, total } = transfer;
@@ -120,14 +102,32 @@ function Buttons({ transfer }: Props) {
   const goTo = (path: string) => () => router.push(path);
   return (
     <>
-      {total !== undefined && <Button icon="eye-outline" label={t('seeRecipients')} onPress={goTo(recipientsPath(id))} />}
+      {total !== undefined && (
+        <Button icon="eye-outline" label={t('seeRecipients')} onPress={goTo(recipientsPath(id))} />
+      )}
       {actions.includes('reply') && (
-        <Button icon="arrow-undo-outline" label={t('sendReply')} onPress={goTo(`/transfers/new?replyToId=${id}`)} />
+        <Button
+          icon="arrow-undo-outline"
+          label={t('sendReply')}
+          onPress={goTo(`/transfers/new?replyToId=${id}`)}
+        />
       )}
       {actions.includes('correct') && (
-        <Button kind="outline" icon="git-compare-outline" label={t('sendCorrection')} onPress={goTo(`/transfers/new?supersedesId=${id}`)} />
+        <Button
+          kind="outline"
+          icon="git-compare-outline"
+          label={t('sendCorrection')}
+          onPress={goTo(`/transfers/new?supersedesId=${id}`)}
+        />
       )}
-      {documentId && <Button kind="outline" icon="archive-outline" label={t('inArchive')} onPress={goTo(`/documents/${documentId}`)} />}
+      {documentId && (
+        <Button
+          kind="outline"
+          icon="archive-outline"
+          label={t('inArchive')}
+          onPress={goTo(`/documents/${documentId}`)}
+        />
+      )}
     </>
   );
 }
@@ -141,11 +141,13 @@ export function TransferDetail({ id }: { id: string }) {
           <Headline transfer={transfer} />
           {Boolean(transfer.total) && <Progress transfer={transfer} />}
           <Section title={t('files')} count={transfer.files?.length}>
-            {transfer.files?.map((file) => <FileRow key={file.id} file={file} />)}
+            {transfer.files?.map((file) => (
+              <FileRow key={file.id} file={file} />
+            ))}
           </Section>
           <TransferFacts transfer={transfer} />
           <Buttons transfer={transfer} />
-          {transfer.related.length > 0 && <RelatedTransfers transfer={transfer} />}
+          {transfer.related.length > 0 && <RelatedTransfers related={transfer.related} />}
         </>
       )}
     </DetailScreen>

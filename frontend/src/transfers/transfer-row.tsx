@@ -7,7 +7,10 @@ import { ReceiptChip } from '@/src/receipts/receipt-chip';
 import { useStrings } from './strings';
 import { recipientsPath, stateOf, TransferCapsules, useRecipientLine } from './transfer-state';
 
-export function TransferRow({ transfer, ...row }: { transfer: TransferSummary } & Pick<RowProps, 'selected' | 'onPress'>) {
+export function TransferRow({
+  transfer,
+  ...row
+}: { transfer: TransferSummary } & Pick<RowProps, 'selected' | 'onPress'>) {
   const t = useStrings();
   const format = useFormat();
   const today = useToday();

@@ -21,7 +21,11 @@ function nameOfState({ isSuperseded, readAt, received, total }: TransferSummary)
 export function stateOf(transfer: TransferSummary) {
   const name = nameOfState(transfer);
   // The open-by date matters only while somebody has yet to open it.
-  return { name, ...looks[name], deadline: name === 'unopened' || name === 'sent' ? transfer.openBy : null } as const;
+  return {
+    name,
+    ...looks[name],
+    deadline: name === 'unopened' || name === 'sent' ? transfer.openBy : null,
+  } as const;
 }
 
 export function TransferCapsules({ transfer }: { transfer: TransferSummary }) {

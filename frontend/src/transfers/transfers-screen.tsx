@@ -13,7 +13,11 @@ import { useStrings } from './strings';
 import { TransferDetail } from './transfer-detail';
 import { TransferRow } from './transfer-row';
 
-const emptyIcons = { inbox: 'file-tray-outline', outbox: 'paper-plane-outline', 'not-received': 'checkmark-done' } as const;
+const emptyIcons = {
+  inbox: 'file-tray-outline',
+  outbox: 'paper-plane-outline',
+  'not-received': 'checkmark-done',
+} as const;
 
 function TransferList() {
   const t = useStrings();
@@ -37,7 +41,11 @@ function TransferList() {
     <Inline gap="xs">
       {isStaff && (
         <Column grow>
-          <Tabs options={transferBoxes.map((value) => ({ value, label: t(value) }))} value={box} onChange={setBox} />
+          <Tabs
+            options={transferBoxes.map((value) => ({ value, label: t(value) }))}
+            value={box}
+            onChange={setBox}
+          />
         </Column>
       )}
       {isInbox && (
@@ -54,7 +62,11 @@ function TransferList() {
   const notice = isInbox
     ? handlers && <Banner tone="blue" text={t('handledBy', { names: handlers.join(', ') })} />
     : Boolean(documentId) && (
-        <Banner tone="blue" text={t('oneDocument')} action={{ label: t('showAll'), onPress: () => setDocumentId(undefined) }} />
+        <Banner
+          tone="blue"
+          text={t('oneDocument')}
+          action={{ label: t('showAll'), onPress: () => setDocumentId(undefined) }}
+        />
       );
 
   return (
@@ -73,12 +85,18 @@ function TransferList() {
         action: isStaff && box === 'outbox' && { label: t('sendDocument'), onPress: compose },
       }}
       renderItem={(transfer) => (
-        <TransferRow transfer={transfer} selected={transfer.id === selectedId} onPress={() => select(transfer.id)} />
+        <TransferRow
+          transfer={transfer}
+          selected={transfer.id === selectedId}
+          onPress={() => select(transfer.id)}
+        />
       )}
     />
   );
 }
 
 export function TransfersScreen() {
-  return <SplitView icon="swap-horizontal" list={<TransferList />} detail={(id) => <TransferDetail id={id} />} />;
+  return (
+    <SplitView icon="swap-horizontal" list={<TransferList />} detail={(id) => <TransferDetail id={id} />} />
+  );
 }

@@ -7,7 +7,9 @@ const NAMED_EMAIL = /^([^<]*)<([^>]+)>\s*$/;
 function addressesIn(entry: string): z.input<typeof typedAddress>[] {
   const [, name, email] = NAMED_EMAIL.exec(entry.replaceAll('"', '')) ?? [];
   if (email) return [{ name, email }];
-  return (entry.match(/\S+/g) ?? []).map((word) => (word.includes('@') ? { email: word } : { orgCode: word }));
+  return (entry.match(/\S+/g) ?? []).map((word) =>
+    word.includes('@') ? { email: word } : { orgCode: word },
+  );
 }
 
 export const parseAddresses = (typed: string) => typed.split(/[,;\n]/).flatMap(addressesIn);

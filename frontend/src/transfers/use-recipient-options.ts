@@ -27,7 +27,13 @@ export function useRecipientOptions(corrected?: Transfer) {
   return useMemo(
     () => [
       ...(corrected
-        ? [option({ recipientsOf: corrected.id }, 'repeat', t('sameRecipients', { count: corrected.total ?? 0 }))]
+        ? [
+            option(
+              { recipientsOf: corrected.id },
+              'repeat',
+              t('sameRecipients', { count: corrected.total ?? 0 }),
+            ),
+          ]
         : []),
       ...groups.map(({ value, icon, label, second }) => option({ groupId: value }, icon, label, second)),
       ...(known?.communities ?? []).map(({ id, name }) =>
@@ -39,7 +45,12 @@ export function useRecipientOptions(corrected?: Transfer) {
       ...contacts
         .filter(({ contact }) => contact.email || contact.orgCode)
         .map(({ value, icon, label, second, contact }) =>
-          option({ contactId: value }, icon, label, dotted(second, contact.orgCode ? t('onPabal') : contact.email)),
+          option(
+            { contactId: value },
+            icon,
+            label,
+            dotted(second, contact.orgCode ? t('onPabal') : contact.email),
+          ),
         ),
     ],
     [contacts, corrected, groups, known, t],

@@ -13,7 +13,10 @@ import { fromPickerValue } from './use-recipient-options';
 // The typed text is named `to`, so that the server's word about the recipients shows under it.
 const sendForm = newTransfer
   .extend({ picked: z.array(z.string()), to: addressText })
-  .refine(({ picked, to }) => picked.length + parseAddresses(to).length > 0, rule(transferErrors.noRecipients, ['to']));
+  .refine(
+    ({ picked, to }) => picked.length + parseAddresses(to).length > 0,
+    rule(transferErrors.noRecipients, ['to']),
+  );
 export type SendValues = z.input<typeof sendForm>;
 
 class Declined extends Error {}
