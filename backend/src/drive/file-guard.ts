@@ -13,7 +13,7 @@ export const guardFolderFile: FileGuard = async (ctx, actor, file, use) => {
     throw use === 'thumbnail' && error instanceof Refusal ? new Refusal(error.spec) : error;
   });
   refuseUnless(!share || file.version === file.latestVersion, errors.notFound);
-  if (use === 'details' || use === 'thumbnail') return;
+  if (use === 'details' || use === 'thumbnail' || root.area === 'fileroom') return;
 
   const entry = { action: use, ...aboutItem(file), version: file.version, shareId: share?.id };
   return (ctx, { isPart }) =>

@@ -79,7 +79,7 @@ function present(ctx: Context, row: Awaited<ReturnType<typeof selectViews>>[numb
     ...row,
     link: linkOf(ctx, row.id),
     hasNews: state === 'active' && row.hasNews,
-    lastActivityAt: state === 'active' ? row.lastActivityAt : row.createdAt,
+    lastActivityAt: isHost || state === 'active' ? row.lastActivityAt : row.createdAt,
     actions: allowed({
       change: isHost && state !== 'revoked',
       resend: isHost && isOpenState(state),

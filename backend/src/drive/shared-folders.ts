@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { driveApi } from '@pabal/contract/drive';
-import { and, desc, eq, ilike, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, ilike, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import differenceBy from 'lodash/differenceBy.js';
 import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
@@ -130,11 +130,13 @@ export async function listSharedFolders(
 export async function listPastPartners(ctx: Context, actor: Staff, { id }: { id: string }) {
   const { root } = await openAsHost(ctx, actor, id, 'folder');
   const isHere = sql<boolean>`${shares.folderId} = ${root.id} and ${isOpenAt(ctx.clock.now())}`;
+  // An invite that was revoked before anyone accepted it most likely went to a mistyped address.
+  const wasMeant = or(isNull(shares.revokedAt), isNotNull(shares.partnerMemberId));
   const recent = await ctx.db
     .select({ email: shares.partnerEmail, name: partnerName, isHere })
     .from(shares)
     .innerJoin(roots, eq(roots.id, shares.folderId))
-    .where(and(eq(shares.orgId, actor.orgId), hostedBy(actor)))
+    .where(and(eq(shares.orgId, actor.orgId), hostedBy(actor), wasMeant))
     .orderBy(desc(shares.createdAt))
     .limit(RECENT_SHARES);
   const [here, elsewhere] = partition(recent, 'isHere');

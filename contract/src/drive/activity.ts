@@ -120,7 +120,7 @@ export const activityApi = {
     caller: 'staff',
     input: byId,
     output: z.object({ people: z.array(person) }),
-    refreshOn: ['share.updated'],
+    refreshOn: ['folder.updated'],
   }),
   exportActivity: endpoint({
     method: 'GET',

@@ -1,10 +1,9 @@
 import { driveApi } from '@pabal/contract/drive';
-import type { Folder } from '@pabal/contract/drive/folders';
 import type { Share } from '@pabal/contract/drive/shares';
 import { previewsApi } from '@pabal/contract/previews';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useApi } from '@/src/api/queries';
+import { apiQuery, useApi } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { Screen } from '@/src/components/screens/screen';
@@ -14,21 +13,16 @@ import { useFormat } from '@/src/i18n/format';
 import { areaPaths } from './places';
 import { useDriveStrings } from './strings';
 
+/** Drops every cached list and file of a share. Its folders' own records stay: offline, they tell that it has ended. */
 function forgetShare(client: QueryClient, rootId: string) {
-  const forget = (...queryKey: unknown[]) => client.removeQueries({ queryKey, type: 'inactive' });
-  const folderIds = client
-    .getQueriesData<Folder>({ queryKey: [driveApi.folder.path] })
-    .flatMap(([, folder]) => (folder?.rootId === rootId ? [folder.id] : []));
-  for (const id of folderIds) forget(driveApi.folder.path, { id });
-
-  // A refused folder no longer says which share it was in, so every list without a known folder goes.
-  for (const [[path, input]] of client.getQueriesData({ queryKey: [driveApi.items.path] })) {
-    const { folderId: id } = input as { folderId: string };
-    const folder = client.getQueryData<Folder>([driveApi.folder.path, { id }]);
-    if (!folder || folder.rootId === rootId) forget(path, input);
+  for (const [queryKey] of client.getQueriesData({ queryKey: [driveApi.items.path] })) {
+    const { folderId: id } = queryKey[1] as { folderId: string };
+    const folder = client.getQueryData(apiQuery(driveApi.folder, { id }).queryKey);
+    // A folder that was refused no longer says which share it was in.
+    if (!folder || folder.rootId === rootId) client.removeQueries({ queryKey });
   }
-  forget(driveApi.activity.path, { id: rootId });
-  forget(previewsApi.details.path);
+  client.removeQueries({ queryKey: [driveApi.activity.path, { id: rootId }] });
+  client.removeQueries({ queryKey: [previewsApi.details.path] });
 }
 
 interface Props {

@@ -1,1 +1,1 @@
-export { FileRoomScreen as default } from '@/src/drive/folder/folder-screen';
+export { FileRoomScreen as default } from '@/src/drive/folder/file-room';

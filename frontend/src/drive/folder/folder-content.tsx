@@ -33,8 +33,16 @@ function backFrom({ area, parentId }: Folder) {
   return area === 'webdrive' ? areaPaths.webdrive : undefined;
 }
 
-/** A folder's files and subfolders, with all that can be done to them. `intro` goes above the rows. */
-export function FolderContent({ folder, intro }: { folder: Folder; intro?: ReactNode }) {
+interface Props {
+  folder: Folder;
+  /** Goes above the rows. */
+  intro?: ReactNode;
+  /** Goes first in the tool bar. */
+  chip?: ReactNode;
+}
+
+/** A folder's files and subfolders, with all that can be done to them. */
+export function FolderContent({ folder, intro, chip }: Props) {
   const t = useStrings();
   const format = useFormat();
   const refresh = useRefresh();
@@ -67,6 +75,7 @@ export function FolderContent({ folder, intro }: { folder: Folder; intro?: React
     <SelectionBar picked={picked} actions={actions} isTable={isTable} />
   ) : (
     <ChipBar>
+      {chip}
       {picksAudience && <AudienceChip partners={partners} value={audience} onChange={setAudience} />}
       <SortChip value={sort} onChange={setSort} />
       {mayUpload && (

@@ -27,10 +27,11 @@ function Branch({
 }: TreeProps & { node: TreeNode; childrenOf: Record<string, TreeNode[]> }) {
   const t = useStrings();
   const { id, parentId, name, privateTo } = node;
-  const [isOpen, setIsOpen] = useState(!parentId || tree.unfoldedIds.includes(id));
-  // Folded children would still take focus, so they go once the animation ends.
-  const [wasOpen, setWasOpen] = useState(isOpen);
-  const children = childrenOf[id] ?? [];
+  const [toggledTo, setIsOpen] = useState<boolean>();
+  const isOpen = toggledTo ?? (!parentId || tree.unfoldedIds.includes(id));
+  const children = (childrenOf[id] ?? []).map((child) => (
+    <Branch key={child.id} {...tree} node={child} childrenOf={childrenOf} />
+  ));
   const isChosen = id === tree.chosenId;
 
   return (
@@ -60,15 +61,14 @@ function Branch({
           </Touchable>
         )}
       </Inline>
-      <Collapsible
-        collapsed={!isOpen}
-        duration={150}
-        onAnimationEnd={() => setWasOpen(isOpen)}
-        style={styles.below}
-      >
-        {(isOpen || wasOpen) &&
-          children.map((child) => <Branch key={child.id} {...tree} node={child} childrenOf={childrenOf} />)}
-      </Collapsible>
+      {/* A Collapsible that mounts open has no height, so it takes over at the first toggle. */}
+      {isOpen && toggledTo === undefined ? (
+        <View style={styles.below}>{children}</View>
+      ) : (
+        <Collapsible collapsed={!isOpen} duration={150} renderChildrenCollapsed={false} style={styles.below}>
+          {children}
+        </Collapsible>
+      )}
     </View>
   );
 }
