@@ -47,6 +47,7 @@ export const homeApi = {
       'worklog.updated',
       'transfer.updated',
       'share.updated',
+      'folder.updated',
       'community.updated',
     ],
   }),

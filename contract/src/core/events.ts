@@ -7,6 +7,7 @@ export type EventName =
   | 'notification.new'
   | 'member.updated'
   | 'folder.updated'
+  | 'activity.logged'
   | 'share.updated'
   | 'document.updated'
   | 'transfer.updated'
