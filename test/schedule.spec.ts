@@ -2,7 +2,10 @@ import { communityOf } from '@pabal/backend/test/community';
 import { scheduleApi } from '@pabal/contract/schedule';
 import { button, expect, shown, test } from './support/fixtures';
 
-test('a weekly event reaches its attendee live, and only its owner edits or deletes it', async ({ pabal, open }) => {
+test('a weekly event reaches its attendee live, and only its owner edits or deletes it', async ({
+  pabal,
+  open,
+}) => {
   const company = await pabal.company();
   const attendee = await company.hire();
   const phone = await open(attendee, '/schedule?day=2026-03-16', { width: 'phone' });
@@ -39,7 +42,12 @@ test('a weekly event reaches its attendee live, and only its owner edits or dele
 test('an all-day event keeps its date when it is read and saved in Los Angeles', async ({ pabal, open }) => {
   const { admin } = await pabal.company();
   const day = '2026-01-15';
-  const { id } = await admin.call(scheduleApi.create, { title: 'Founding day', allDay: true, start: day, end: day });
+  const { id } = await admin.call(scheduleApi.create, {
+    title: 'Founding day',
+    allDay: true,
+    start: day,
+    end: day,
+  });
 
   const page = await open(admin, `/schedule?day=${day}`, { timezoneId: 'America/Los_Angeles' });
   await expect(button(page, /, 1 event$/)).toHaveAccessibleName('Thu, Jan 15, 1 event');
@@ -51,7 +59,10 @@ test('an all-day event keeps its date when it is read and saved in Los Angeles',
   expect(await admin.call(scheduleApi.read, { id })).toMatchObject({ firstDay: day, lastDay: day });
 });
 
-test('a monthly meeting planned in a community shows to a member with no company', async ({ pabal, open }) => {
+test('a monthly meeting planned in a community shows to a member with no company', async ({
+  pabal,
+  open,
+}) => {
   const [host, outsider] = [await pabal.company(), await pabal.outsider()];
   const advice = `/communities/${(await communityOf(host, outsider)).id}?tab=advice`;
 

@@ -2,7 +2,10 @@ import { communityOf } from '@pabal/backend/test/community';
 import { tasksApi } from '@pabal/contract/tasks';
 import { button, expect, shown, test } from './support/fixtures';
 
-test('acceptance 7: a partner resolves a task, the issuer confirms, and it leaves the Open list', async ({ pabal, open }) => {
+test('acceptance 7: a partner resolves a task, the issuer confirms, and it leaves the Open list', async ({
+  pabal,
+  open,
+}) => {
   const [company, supplier] = [await pabal.company(), await pabal.company()];
   const [issuer, partner] = [await company.hire({ role: 'manager' }), await supplier.hire()];
   await communityOf(company, supplier);
@@ -33,10 +36,17 @@ test('acceptance 7: a partner resolves a task, the issuer confirms, and it leave
   await expect(button(ours, /^Send the test report/)).toBeVisible();
 });
 
-test('an overdue order takes comments, is reopened with a reason, and is cancelled', async ({ pabal, open }) => {
+test('an overdue order takes comments, is reopened with a reason, and is cancelled', async ({
+  pabal,
+  open,
+}) => {
   const company = await pabal.company();
   const assignee = await company.hire();
-  const { id } = await company.admin.call(tasksApi.create, { title: 'Count the stock', assigneeIds: [assignee.id], dueOn: '2020-01-15' });
+  const { id } = await company.admin.call(tasksApi.create, {
+    title: 'Count the stock',
+    assigneeIds: [assignee.id],
+    dueOn: '2020-01-15',
+  });
   const desk = await open(company.admin, `/tasks/${id}`);
   const phone = await open(assignee, `/tasks/${id}`, { width: 'phone' });
   await expect(shown(phone, 'Overdue', { exact: true })).toBeVisible();
@@ -47,7 +57,10 @@ test('an overdue order takes comments, is reopened with a reason, and is cancell
   await expect(phone.getByLabel('Comment')).toBeEmpty();
   for (const move of ['Accept', 'Start', 'Resolve']) await button(phone, move).click();
 
-  for (const [move, reason] of [['Reopen', 'The cellar is missing'], ['Cancel order', 'No longer needed']]) {
+  for (const [move, reason] of [
+    ['Reopen', 'The cellar is missing'],
+    ['Cancel order', 'No longer needed'],
+  ]) {
     await button(desk, move).click();
     await desk.getByLabel('Reason').fill(reason);
     await button(desk.getByRole('dialog'), move).click();

@@ -17,7 +17,8 @@ async function office(pabal) {
 const entryCard = (page, number) => page.getByRole('group', { name: `Entry ${number}` });
 
 async function fillEntry(page, number, fields) {
-  for (const [label, value] of Object.entries(fields)) await entryCard(page, number).getByLabel(label).fill(value);
+  for (const [label, value] of Object.entries(fields))
+    await entryCard(page, number).getByLabel(label).fill(value);
 }
 
 async function submitTo(page, approver) {
@@ -33,7 +34,10 @@ async function decide(page, decision, comment = '') {
   await expect(button(page, decision)).toHaveCount(0);
 }
 
-test('acceptance 5: adding 5 hours to a log of 20 blocks saving with an hours error', async ({ pabal, open }) => {
+test('acceptance 5: adding 5 hours to a log of 20 blocks saving with an hours error', async ({
+  pabal,
+  open,
+}) => {
   const { author, savedLog } = await office(pabal);
   await author.call(workLogsApi.save, { date, entries: [entry(20)] });
 
@@ -55,9 +59,16 @@ test('acceptance 5: adding 5 hours to a log of 20 blocks saving with an hours er
   expect(await savedLog()).toMatchObject({ version: 2, entries: [entry(20), entry(3.5, 'Report')] });
 });
 
-test('acceptance 6: two approved logs show as 5 h and 2 entries for their client', async ({ pabal, open }) => {
+test('acceptance 6: two approved logs show as 5 h and 2 entries for their client', async ({
+  pabal,
+  open,
+}) => {
   const { author, manager } = await office(pabal);
-  await author.call(workLogsApi.save, { date: '2026-03-10', entries: [entry(2, 'Quote')], submitTo: manager.id });
+  await author.call(workLogsApi.save, {
+    date: '2026-03-10',
+    entries: [entry(2, 'Quote')],
+    submitTo: manager.id,
+  });
 
   const writing = await open(author, '/work-logs');
   await button(writing, 'Write log').click();
@@ -114,7 +125,14 @@ test('a log under a new project is rejected, corrected, approved and counted', a
 
 async function writeOffline(open, author) {
   const page = await open(author, '/work-logs', { width: 'phone' });
-  await page.waitForLoadState('networkidle');
+  const fetched = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  for (const needed of ['/directory', '.ttf']) await expect.poll(fetched).toContain(needed);
   await page.context().setOffline(true);
   await button(page, 'Write log').first().click();
   await page.getByLabel('Date').fill(date);

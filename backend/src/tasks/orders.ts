@@ -61,17 +61,15 @@ export function moveTask(
     const at = ctx.clock.now();
     const reached = passed.at(-1);
     await ctx.db.update(tasks).set({ state: reached, updatedAt: at }).where(eq(tasks.id, id));
-    await ctx.db
-      .insert(taskComments)
-      .values(
-        passed.map((state) => ({
-          taskId: id,
-          authorId: actor.memberId,
-          state,
-          text: state === reached ? comment : '',
-          at,
-        })),
-      );
+    await ctx.db.insert(taskComments).values(
+      passed.map((state) => ({
+        taskId: id,
+        authorId: actor.memberId,
+        state,
+        text: state === reached ? comment : '',
+        at,
+      })),
+    );
     await announceDeed(ctx, actor, move, id);
     return id;
   });

@@ -40,7 +40,7 @@ export function LogDetail({ id }: { id: string }) {
             capsules={<StateCapsule log={log} />}
             date={format.date(log.date)}
           >
-            <Text>{t('total', { hours: log.hours })}</Text>
+            <Text>{dotted(log.author.name, t('total', { hours: log.hours }))}</Text>
           </FeaturedCard>
           <ApproverComment log={log} />
           <Section title={t('entries')} count={log.entries.length}>

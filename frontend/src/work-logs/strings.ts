@@ -93,7 +93,7 @@ export const { useStrings } = defineStrings('work-logs', {
     ko: '종료한 프로젝트는 실적이 유지되며, 업무일지 선택 목록에서만 빠집니다.',
   },
 
-  salesProgress: { en: 'Sales Progress', ko: '영업 진행 현황' },
+  salesProgress: { en: 'Sales Progress', ko: '영업현황' },
   'by.client': { en: 'By client', ko: '거래처별' },
   'by.project': { en: 'By project', ko: '프로젝트별' },
   period: { en: 'Period', ko: '조회 기간' },

@@ -1,6 +1,7 @@
 import { workLogErrors, workLogsApi, type WorkLog } from '@pabal/contract/work-logs';
 import { MAX_DAY_HOURS, tooManyHours, totalHours } from '@pabal/contract/work-logs/hours';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
@@ -54,12 +55,14 @@ export function LogForm({ date, log, slot, choices }: Props) {
 
   // Enter in a field saves, and never submits.
   const form = { ...draftForm, submit: () => finish(false) };
-  const { control } = form;
+  const { control, trigger } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'entries' });
   const [entries, baseVersion, submits] = useWatch({ control, name: ['entries', 'baseVersion', 'submits'] });
-  const { isSubmitting } = useFormState({ control });
+  const { isSubmitting, isSubmitted } = useFormState({ control });
   const hours = totalHours(entries);
   const isOverfull = hours > MAX_DAY_HOURS;
+  // Typing rechecks only its own field, which would leave the total's error standing.
+  useEffect(() => void (isSubmitted && trigger('entries')), [isOverfull, isSubmitted, trigger]);
 
   return (
     <>
