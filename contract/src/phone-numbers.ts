@@ -5,17 +5,20 @@ import { cleanText } from './core/fields';
 const PUNCTUATION = /^'|[\s().\p{Pd}\p{Cf}]/gu;
 const SEPARATORS = /[,;/\t\r\n]/;
 
-// The library takes both of these for somebody else's number.
+// The library takes each of these for somebody else's number.
 const MOBILE_WITH_A_DIGIT_MISSING = /^\+8210\d{7}$/;
+const LAST_GROUP_CUT_SHORT = /\D\d{1,3}$/;
 const WITHOUT_AREA_CODE = /^[2-9]\d{0,7}$/;
 
 /** A typed or pasted number in E.164, or undefined when it is not one. Without a country code it is Korean. */
 export function toE164(typed: string): string | undefined {
-  const dialled = typed.normalize('NFKC').trim().replace(PUNCTUATION, '');
+  const written = typed.normalize('NFKC').trim();
+  const dialled = written.replace(PUNCTUATION, '');
   if (!/^\+?\d{7,20}$/.test(dialled) || WITHOUT_AREA_CODE.test(dialled)) return undefined;
 
   const parsed = parsePhoneNumberFromString(dialled, 'KR');
-  return parsed?.isValid() && !MOBILE_WITH_A_DIGIT_MISSING.test(parsed.number) ? parsed.number : undefined;
+  if (!parsed?.isValid() || MOBILE_WITH_A_DIGIT_MISSING.test(parsed.number)) return undefined;
+  return parsed.country === 'KR' && LAST_GROUP_CUT_SHORT.test(written) ? undefined : parsed.number;
 }
 
 /** An E.164 number as people write it: `010-2345-6789` in Korea, and with its country code elsewhere. */
