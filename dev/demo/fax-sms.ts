@@ -5,7 +5,7 @@ import { faxFromOutside } from '../stand-ins/fax-machine';
 import type { Demo } from './demo';
 import { paperPdf } from './papers';
 
-const SUPPLIER_FAX = '031-234-5679';
+const SUPPLIER_FAX = '032-555-0201';
 
 export async function seedFaxSms({ ctx, goBack, trader }: Demo) {
   if (!ctx.links.carriers.fax || !ctx.links.carriers.sms) return;
@@ -16,14 +16,14 @@ export async function seedFaxSms({ ctx, goBack, trader }: Demo) {
   const arrival = await paperPdf(
     '화물 도착 안내',
     ['귀사의 수입 화물 3팔레트가 부산항에 도착했습니다.', '통관 서류를 보내 주시면 바로 신고하겠습니다.'],
-    '동해로지스',
+    '나래물류',
   );
-  await faxFromOutside(ctx, trader.org.code, '051-456-7891', arrival);
+  await faxFromOutside(ctx, trader.org.code, '051-555-0202', arrival);
 
   goBack(4, '10:30');
   await send(trader.admin, {
     channel: 'sms',
-    numbers: '010-2345-6701, 010-2345-6702, 010-2345-6703, 01023456703, 010-2345-0000, 010-2345-670',
+    numbers: '010-2010-0101, 010-2010-0102, 010-2010-0103, 01020100103, 010-2010-0000, 010-2010-010',
     body: '[누리무역] 이번 주 금요일은 재고 조사로 출고가 없습니다. 목요일까지 주문해 주세요.',
   });
 

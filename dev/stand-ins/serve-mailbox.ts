@@ -9,7 +9,7 @@ import { mailboxPage } from './mailbox-page';
 const inboundFaxForm = `
 <form method="post" action="/inbound-fax">
   <label>Fax to <select name="orgCode" required></select></label>
-  <label>from <input name="from" value="031-234-5679" size="14"></label>
+  <label>from <input name="from" value="032-555-0201" size="14"></label>
   <button>Deliver an inbound fax</button>
 </form>
 <script type="module">
