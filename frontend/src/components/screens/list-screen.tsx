@@ -83,6 +83,7 @@ export function ListScreen<Item extends { id: string }>(props: ScreenProps<Item>
       <FlatList
         ref={rows}
         testID="list"
+        tabIndex={0}
         data={list.items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
