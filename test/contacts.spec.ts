@@ -1,7 +1,10 @@
 import { xlsxFile } from '@pabal/dev/demo/office-files';
 import { button, expect, pickFiles, shown, test } from './support/fixtures';
 
-test('contacts come in from a spreadsheet, join a group, and are edited and deleted', async ({ pabal, open }) => {
+test('contacts come in from a spreadsheet, join a group, and are edited and deleted', async ({
+  pabal,
+  open,
+}) => {
   const { admin } = await pabal.company();
   const buffer = await xlsxFile([
     ['업체명', '휴대폰'],
@@ -9,7 +12,11 @@ test('contacts come in from a spreadsheet, join a group, and are edited and dele
     ['한울상사', 1034567890],
   ]);
   const page = await open(admin, '/contacts/import', { width: 'pc' });
-  await pickFiles(page, button(page, 'Choose a file'), { name: 'roster.xlsx', mimeType: 'application/zip', buffer });
+  await pickFiles(page, button(page, 'Choose a file'), {
+    name: 'roster.xlsx',
+    mimeType: 'application/zip',
+    buffer,
+  });
   await expect(button(page, 'Remove roster.xlsx')).toBeVisible();
   await button(page, 'Preview').click();
   await button(page, 'Import 2 contacts').click();

@@ -14,7 +14,10 @@ async function reviewAndSend(page, ...expected) {
   await expect(button(page, 'See who has opened it')).toBeVisible();
 }
 
-test('acceptance 8: a document sent to two organizations and opened by one shows (1/2)', async ({ pabal, open }) => {
+test('acceptance 8: a document sent to two organizations and opened by one shows (1/2)', async ({
+  pabal,
+  open,
+}) => {
   const [host, first, second] = await Promise.all([1, 2, 3].map(() => pabal.company()));
   const document = await archiveLetter(host.admin);
   const page = await open(host.admin, `/transfers/new?documentId=${document.id}&version=1`);
@@ -36,7 +39,10 @@ test('acceptance 8: a document sent to two organizations and opened by one shows
   await expect(group(page, 'Not confirmed')).toContainText(second.name);
 });
 
-test('a clerk sends to a pasted roster, mends an address, corrects the letter and chases it', async ({ pabal, open }) => {
+test('a clerk sends to a pasted roster, mends an address, corrects the letter and chases it', async ({
+  pabal,
+  open,
+}) => {
   const [{ admin: clerk }, member] = [await pabal.company(), await pabal.company()];
   const [good, wrong] = [`${unique()}@gaon.example`, `${unique()}@daon.invalid`];
   const mended = wrong.replace('.invalid', '.example');
@@ -46,7 +52,9 @@ test('a clerk sends to a pasted roster, mends an address, corrects the letter an
   await button(page, 'Import a roster').click();
   await page
     .getByLabel('Or paste from a spreadsheet')
-    .fill(`회사명\t이메일\t조직 코드\n가온전자\t${good}\n다온모터스\t${wrong}\n새봄정밀\t\t${member.code}\n마루건설\tmaru`);
+    .fill(
+      `회사명\t이메일\t조직 코드\n가온전자\t${good}\n다온모터스\t${wrong}\n새봄정밀\t\t${member.code}\n마루건설\tmaru`,
+    );
   await page.getByLabel('Put them in a group (optional)').fill('Members');
   await button(page, 'Preview').click();
   await expect(shown(page, 'Row 5 · 마루건설')).toBeVisible();
@@ -76,7 +84,9 @@ test('a clerk sends to a pasted roster, mends an address, corrects the letter an
   await reviewAndSend(page, 'Version 2', mended);
 
   await mailed(pabal, mended, /sent a correction/);
-  const guest = await open(undefined, await mailed(pabal, mended, /\/open\/transfer\/[\w-]+/), { width: 'phone' });
+  const guest = await open(undefined, await mailed(pabal, mended, /\/open\/transfer\/[\w-]+/), {
+    width: 'phone',
+  });
   await button(guest, 'Send me a code').click();
   await guest.getByLabel('Six-digit code').fill(await mailed(pabal, mended, /^\d{6}(?= is your Pabal code)/));
   await expect(button(guest, /^letter\.txt/)).toBeVisible();
@@ -89,11 +99,17 @@ test('a clerk sends to a pasted roster, mends an address, corrects the letter an
   await mailed(pabal, good, /^Reminder/);
 
   await button(page, 'Export').click();
-  const [report] = await Promise.all([page.waitForEvent('download'), button(page, 'Receipt report (PDF)').click()]);
+  const [report] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Receipt report (PDF)').click(),
+  ]);
   expect(report.suggestedFilename()).toBe(`${document.docNumber} Receipt report.pdf`);
 });
 
-test('a recipient replies with a document, and the sender recalls it from another', async ({ pabal, open }) => {
+test('a recipient replies with a document, and the sender recalls it from another', async ({
+  pabal,
+  open,
+}) => {
   const [host, partner, other] = await Promise.all([1, 2, 3].map(() => pabal.company()));
   const transfer = await sendLetter(host.admin, [partner, other]);
   await archiveLetter(partner.admin, { title: '위임장' });

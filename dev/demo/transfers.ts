@@ -12,7 +12,13 @@ import { paperPdf } from './papers';
 const typeUp = async ({ ctx }: Demo, author: Staff, title: string, paragraphs: string[]) =>
   storeAsUpload(ctx, author, `${title}.pdf`, await paperPdf(title, paragraphs, author.orgName));
 
-const archiveLetter = async (demo: Demo, author: Staff, docNumber: string, title: string, paragraphs: string[]) =>
+const archiveLetter = async (
+  demo: Demo,
+  author: Staff,
+  docNumber: string,
+  title: string,
+  paragraphs: string[],
+) =>
   registerDocument(demo.ctx, author, {
     docNumber,
     title,
@@ -45,7 +51,13 @@ async function generalMeeting(demo: Demo) {
   ];
 
   goBack(6, '09:40');
-  const documentId = await archiveLetter(demo, association.admin, '한빛협 제112호', title, notice('협회 3층 회의실'));
+  const documentId = await archiveLetter(
+    demo,
+    association.admin,
+    '한빛협 제112호',
+    title,
+    notice('협회 3층 회의실'),
+  );
   const letter = { documentId, to: await groupsNamed(demo, association.admin, '회원사'), openBy: day(5) };
   const first = await sendTransfer(ctx, association.admin, {
     ...letter,

@@ -49,7 +49,12 @@ export async function sendersSideOf(ctx: Context, { fromOrgId, senderId, documen
     .where(
       and(
         isActiveIn(fromOrgId),
-        or(isHandler, eq(members.role, 'manager'), eq(members.id, senderId), eq(members.id, document.authorId)),
+        or(
+          isHandler,
+          eq(members.role, 'manager'),
+          eq(members.id, senderId),
+          eq(members.id, document.authorId),
+        ),
         readerIds.includes(fromOrgId) ? undefined : isAnyOf(members.id, readerIds),
       ),
     );

@@ -10,7 +10,8 @@ import { remindBeforeOpenBy } from './jobs';
 
 const pabal = await pabalForFile();
 const { admin: sender } = await pabal.company();
-const remindersTo = ({ email }) => pabal.mailTo(email).filter(({ subject }) => subject.startsWith('Reminder')).length;
+const remindersTo = ({ email }) =>
+  pabal.mailTo(email).filter(({ subject }) => subject.startsWith('Reminder')).length;
 const remind = ({ id }) => sender.call(transfersApi.remind, { id });
 
 test('of three addresses the refused one is named, and a retry mails only that one', async () => {
@@ -39,10 +40,15 @@ test('a recall lowers the total, stays on record, and stops the mail and every w
   await pabal.runJobs();
 
   expect(await readAs(sender, transfer)).toMatchObject({ received: 1, total: 1, recalled: 1 });
-  expect(await recipientsOf(sender, transfer, 'recalled')).toMatchObject([{ name: partner.name, recalledByName: sender.name }]);
+  expect(await recipientsOf(sender, transfer, 'recalled')).toMatchObject([
+    { name: partner.name, recalledByName: sender.name },
+  ]);
   expect(pabal.mailTo(partner.admin.email)).toEqual([]);
   expect(await boxOf(partner.admin, 'inbox')).toEqual([]);
-  await expect(openAs(partner.admin, transfer)).rejects.toMatchObject({ status: 404, code: 'transfer_recalled' });
+  await expect(openAs(partner.admin, transfer)).rejects.toMatchObject({
+    status: 404,
+    code: 'transfer_recalled',
+  });
   expect((await partner.admin.request(filesApi.download, { id: transfer.fileId })).status).toBe(404);
 });
 
@@ -51,7 +57,10 @@ test('when a recall and an open race, exactly one wins', async () => {
   for (let round = 0; round < 10; round++) {
     const transfer = await sendLetter(sender, [partner]);
     const [{ id }] = await recipientsOf(sender, transfer);
-    const results = await Promise.allSettled([openAs(partner.admin, transfer), sender.call(transfersApi.recall, { id })]);
+    const results = await Promise.allSettled([
+      openAs(partner.admin, transfer),
+      sender.call(transfersApi.recall, { id }),
+    ]);
     const [opened, recalled] = results.map(({ status }) => Number(status === 'fulfilled'));
 
     expect(opened + recalled).toBe(1);
@@ -65,7 +74,10 @@ test('a reminder reaches only those who have not opened it when it goes out, onc
   const transfer = await sendLetter(sender, people);
   await openAs(people[0], transfer);
   const results = await Promise.allSettled([remind(transfer), remind(transfer)]);
-  expect(results.map(({ value, reason }) => value?.count ?? reason.code).sort()).toEqual([2, 'reminded_today']);
+  expect(results.map(({ value, reason }) => value?.count ?? reason.code).sort()).toEqual([
+    2,
+    'reminded_today',
+  ]);
 
   await openAs(people[1], transfer);
   await pabal.runJobs();
@@ -78,9 +90,13 @@ test('the automatic reminder goes out once, on the morning before the open-by da
   const [waiting, corrected, chased] = await Promise.all([1, 2, 3].map(() => pabal.outsider()));
   const openBy = '2027-01-15';
   pabal.clock.set('2027-01-11T08:30+09:00');
-  await expect(sendLetter(sender, [waiting], { openBy: '2027-01-10' })).rejects.toMatchObject({ code: 'open_by_passed' });
+  await expect(sendLetter(sender, [waiting], { openBy: '2027-01-10' })).rejects.toMatchObject({
+    code: 'open_by_passed',
+  });
   await sendLetter(sender, [waiting], { openBy });
-  await sendLetter(sender, [corrected], { supersedesId: (await sendLetter(sender, [corrected], { openBy })).id });
+  await sendLetter(sender, [corrected], {
+    supersedesId: (await sendLetter(sender, [corrected], { openBy })).id,
+  });
   const chasedByHand = await sendLetter(sender, [chased], { openBy });
 
   pabal.clock.set('2027-01-14T08:59+09:00');
@@ -99,7 +115,9 @@ test('the automatic reminder goes out once, on the morning before the open-by da
 test('an address cannot be corrected to one that already has it', async () => {
   const transfer = await sendLetter(sender, ['first@test.example', 'second@test.example']);
   const [{ id }] = await recipientsOf(sender, transfer);
-  await expect(sender.call(transfersApi.readdress, { id, to: { email: 'second@test.example' } })).rejects.toMatchObject({
+  await expect(
+    sender.call(transfersApi.readdress, { id, to: { email: 'second@test.example' } }),
+  ).rejects.toMatchObject({
     code: 'already_recipient',
   });
   expect(await readAs(sender, transfer)).toMatchObject({ total: 2, recalled: 0 });
@@ -120,7 +138,16 @@ test("the exports give every recipient's time, and the report the number and has
   expect(csv).toContain('"확인","정우진","2027-01-11 08:35:00"');
 
   const pdf = await sender.upload('report.pdf', await fetchExport(transfersApi.exportReport));
-  const { text } = await extractText(pabal.ctx, (await openFile(pabal.ctx, sender.actor, pdf, 'details')).file);
-  for (const fact of [transfer.docNumber, transfer.files[0].sha256, '새봄정밀', '2027-01-11 08:35:00', '미열람'])
+  const { text } = await extractText(
+    pabal.ctx,
+    (await openFile(pabal.ctx, sender.actor, pdf, 'details')).file,
+  );
+  for (const fact of [
+    transfer.docNumber,
+    transfer.files[0].sha256,
+    '새봄정밀',
+    '2027-01-11 08:35:00',
+    '미열람',
+  ])
     expect(text).toContain(fact);
 });

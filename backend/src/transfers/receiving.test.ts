@@ -1,6 +1,7 @@
 import { documentsApi } from '@pabal/contract/documents';
 import { filesApi } from '@pabal/contract/files';
 import { notificationsApi } from '@pabal/contract/notifications';
+import { previewsApi } from '@pabal/contract/previews';
 import { transfersApi } from '@pabal/contract/transfers';
 import { expect, test } from 'vitest';
 import { pabalForFile } from '../../test/harness';
@@ -15,16 +16,24 @@ const archiveOf = async (person, q = '') => (await person.call(documentsApi.sear
 
 test('admins and handlers are told in the app and by mail, and the others are told who they are', async () => {
   const partner = await pabal.company({ admin: { name: '김관리' } });
-  const [handler, employee] = [await partner.hire({ name: '최담당', handlesDocuments: true }), await partner.hire()];
+  const [handler, employee] = [
+    await partner.hire({ name: '최담당', handlesDocuments: true }),
+    await partner.hire(),
+  ];
   const transfer = await sendLetter(host.admin, [partner], { note: 'private note' });
   await pabal.runJobs();
 
   for (const person of [partner.admin, handler]) {
-    expect((await person.call(notificationsApi.list, {})).items).toMatchObject([{ link: `/transfers/${transfer.id}` }]);
+    expect((await person.call(notificationsApi.list, {})).items).toMatchObject([
+      { link: `/transfers/${transfer.id}` },
+    ]);
     expect(pabal.mailTo(person.email)).toMatchObject([{ text: expect.not.stringContaining('private note') }]);
   }
   expect(pabal.mailTo(employee.email)).toEqual([]);
-  expect(await employee.call(transfersApi.list, {})).toMatchObject({ items: [], handlers: ['김관리', '최담당'] });
+  expect(await employee.call(transfersApi.list, {})).toMatchObject({
+    items: [],
+    handlers: ['김관리', '최담당'],
+  });
   await expect(openAs(employee, transfer)).rejects.toMatchObject({ status: 404 });
 });
 
@@ -34,12 +43,16 @@ test('listing, searching, prefetching and the sender set no receipt, and show no
   const file = { id: transfer.fileId };
 
   for (const q of ['총회개최', 'ㅈㄱㅊㅎ', transfer.docNumber, '금형 안내'])
-    expect(await boxOf(partner.admin, 'inbox', { q, unopened: true })).toMatchObject([{ id: transfer.id, readAt: null }]);
+    expect(await boxOf(partner.admin, 'inbox', { q, unopened: true })).toMatchObject([
+      { id: transfer.id, readAt: null },
+    ]);
   for (const q of ['private', '%']) expect(await boxOf(partner.admin, 'inbox', { q })).toEqual([]);
   expect(await archiveOf(partner.admin)).toEqual([]);
   expect(JSON.stringify(await readAs(partner.admin, transfer))).not.toMatch(/private note|file/);
   await partner.admin.request(filesApi.download, file, { method: 'HEAD' });
-  await expect(openFile(pabal.ctx, partner.admin.actor, file, 'thumbnail')).rejects.toMatchObject({ spec: { status: 404 } });
+  await expect(openFile(pabal.ctx, partner.admin.actor, file, 'thumbnail')).rejects.toMatchObject({
+    spec: { status: 404 },
+  });
 
   expect((await host.admin.request(filesApi.download, file)).status).toBe(200);
   await expect(openAs(host.admin, transfer)).rejects.toMatchObject({ status: 404 });
@@ -47,18 +60,27 @@ test('listing, searching, prefetching and the sender set no receipt, and show no
 });
 
 test.for([
-  ['one byte of the file', (person, id) => person.request(filesApi.download, { id }, { headers: { Range: 'bytes=0-0' } })],
+  [
+    'one byte of the file',
+    (person, id) => person.request(filesApi.download, { id }, { headers: { Range: 'bytes=0-0' } }),
+  ],
   ['a copy of the file', (person, id) => archiveLetter(person, { fileId: id })],
+  ['its text', (person, id) => person.call(previewsApi.text, { id })],
+  ['it as a PDF', (person, id) => person.request(previewsApi.pdf, { id })],
 ])('taking %s sets the receipt', async ([, take]) => {
   const partner = await pabal.company();
   const transfer = await sendLetter(host.admin, [partner]);
   await take(partner.admin, transfer.fileId);
-  expect(await recipientsOf(host.admin, transfer, 'confirmed')).toMatchObject([{ readByName: partner.admin.name }]);
+  expect(await recipientsOf(host.admin, transfer, 'confirmed')).toMatchObject([
+    { readByName: partner.admin.name },
+  ]);
 });
 
 test('twenty people opening at once make one receipt and one archived document', async () => {
   const partner = await pabal.company();
-  const handlers = await Promise.all(Array.from({ length: 20 }, () => partner.hire({ handlesDocuments: true })));
+  const handlers = await Promise.all(
+    Array.from({ length: 20 }, () => partner.hire({ handlesDocuments: true })),
+  );
   const transfer = await sendLetter(host.admin, [partner]);
   const answers = await Promise.all(handlers.map((handler) => openAs(handler, transfer)));
   pabal.clock.advance({ hours: 1 });
@@ -78,7 +100,9 @@ test("an opened document is searchable in the recipient's archive, by handlers u
   await openAs(partner.admin, transfer);
   const { archived } = await readAs(partner.admin, transfer);
 
-  expect(await archiveOf(partner.admin, '한빛-27-014')).toMatchObject([{ id: archived.documentId, docNumber: archived.intakeNumber }]);
+  expect(await archiveOf(partner.admin, '한빛-27-014')).toMatchObject([
+    { id: archived.documentId, docNumber: archived.intakeNumber },
+  ]);
   expect(await archiveOf(employee)).toEqual([]);
   await partner.admin.call(documentsApi.setReaders, { id: archived.documentId, readers: { company: true } });
   expect(await archiveOf(employee, '정기총회')).toHaveLength(1);

@@ -12,7 +12,9 @@ function numberPages(pdf: PDFKit.PDFDocument, label: string) {
   for (let index = 0; index < count; index++) {
     pdf.switchToPage(index);
     // Without `lineBreak: false`, text in the margin would start another page.
-    pdf.text(`${label} · ${index + 1} / ${count}`, pdf.page.margins.left, pdf.page.height - 40, { lineBreak: false });
+    pdf.text(`${label} · ${index + 1} / ${count}`, pdf.page.margins.left, pdf.page.height - 40, {
+      lineBreak: false,
+    });
   }
 }
 

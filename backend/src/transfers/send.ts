@@ -93,8 +93,8 @@ export function sendTransfer(ctx: Context, actor: Staff, input: NewTransfer) {
         .insert(transfers)
         .values({
           ...pick(input, 'documentId', 'note', 'openBy', 'supersedesId', 'replyToId'),
-...pick(document, 'version', 'title', 'docNumber', 'type', 'date'),
-sentAt,
+          ...pick(document, 'version', 'title', 'docNumber', 'type', 'date'),
+          sentAt,
           fromOrgId: actor.orgId,
           fromOrgName: actor.orgName,
           senderId: actor.memberId,

@@ -42,7 +42,9 @@ test('every way of naming a recipient is merged, and the sender is left out', as
 test('a stranger is reached by code only, and is a correspondent on both sides afterwards', async () => {
   const [host, partner] = await companies(2);
   await expect(sendLetter(host.admin, [{ orgId: partner.id }])).rejects.toMatchObject({ status: 404 });
-  await expect(sendLetter(host.admin, [{ orgCode: partner.bizNumber }])).rejects.toMatchObject({ code: 'unknown_org_code' });
+  await expect(sendLetter(host.admin, [{ orgCode: partner.bizNumber }])).rejects.toMatchObject({
+    code: 'unknown_org_code',
+  });
 
   await sendLetter(host.admin, [partner]);
   expect((await partner.admin.call(transfersApi.correspondents)).orgs).toMatchObject([{ id: host.id }]);
@@ -67,19 +69,35 @@ test('editors and handlers who may read a document send it and see its transfers
 test('a recipient gets the pinned version, and nothing of tags, edits or other recipients', async () => {
   const [host, partner, other] = await companies(3);
   const attachment = await host.admin.upload('proxy.txt', 'proxy form');
-  const document = await archiveLetter(host.admin, { content: 'first', tags: ['대외비'], attachmentIds: [attachment.id] });
+  const document = await archiveLetter(host.admin, {
+    content: 'first',
+    tags: ['대외비'],
+    attachmentIds: [attachment.id],
+  });
   const transfer = await sendLetter(host.admin, [partner, other], { documentId: document.id });
   const second = await host.admin.upload('letter.txt', 'second');
-  await host.admin.call(documentsApi.addVersion, { id: document.id, baseVersion: 1, title: '내부 수정', fileId: second.id });
+  await host.admin.call(documentsApi.addVersion, {
+    id: document.id,
+    baseVersion: 1,
+    title: '내부 수정',
+    fileId: second.id,
+  });
 
   await openAs(partner.admin, transfer);
   const received = await readAs(partner.admin, transfer);
   expect(received.files.map(({ name }) => name)).toEqual(['letter.txt', 'proxy.txt']);
-  expect(await (await partner.admin.request(filesApi.download, { id: received.fileId })).text()).toBe('first');
+  expect(await (await partner.admin.request(filesApi.download, { id: received.fileId })).text()).toBe(
+    'first',
+  );
   expect((await partner.admin.request(filesApi.download, { id: second.id })).status).toBe(404);
 
-  const seen = JSON.stringify([received, await boxOf(partner.admin, 'inbox'), await partner.admin.call(documentsApi.search, {})]);
-  for (const secret of ['대외비', '내부 수정', document.id, other.id, other.name, '"total"']) expect(seen).not.toContain(secret);
+  const seen = JSON.stringify([
+    received,
+    await boxOf(partner.admin, 'inbox'),
+    await partner.admin.call(documentsApi.search, {}),
+  ]);
+  for (const secret of ['대외비', '내부 수정', document.id, other.id, other.name, '"total"'])
+    expect(seen).not.toContain(secret);
   for (const change of [sql`update transfers set title = ''`, sql`delete from transfer_recipients`])
     await expect(pabal.ctx.db.execute(change)).rejects.toMatchObject({ cause: { code: '23001' } });
 });
@@ -100,19 +118,27 @@ test('a transfer takes one correction, which only its own recipients can follow'
   const [host, kept, dropped] = await companies(3);
   const first = await sendLetter(host.admin, [kept, dropped]);
   await openAs(kept.admin, first);
-  const correct = () => sendLetter(host.admin, [kept], { documentId: first.documentId, supersedesId: first.id });
+  const correct = () =>
+    sendLetter(host.admin, [kept], { documentId: first.documentId, supersedesId: first.id });
   const results = await Promise.allSettled([correct(), correct()]);
   expect(results.map(({ reason }) => reason?.code).sort()).toEqual(['transfer_superseded', undefined]);
 
-  expect(await boxOf(host.admin, 'not-received')).toMatchObject([{ isCorrection: true, received: 0, total: 1 }]);
-  expect(await readAs(kept.admin, first)).toMatchObject({ isSuperseded: true, related: [{ relation: 'correctedBy' }] });
+  expect(await boxOf(host.admin, 'not-received')).toMatchObject([
+    { isCorrection: true, received: 0, total: 1 },
+  ]);
+  expect(await readAs(kept.admin, first)).toMatchObject({
+    isSuperseded: true,
+    related: [{ relation: 'correctedBy' }],
+  });
   expect(await readAs(dropped.admin, first)).toMatchObject({ isSuperseded: true, related: [] });
 });
 
 test('a reply goes to the sender alone, linked to the first', async () => {
   const [host, partner, other] = await companies(3);
   const first = await sendLetter(host.admin, [partner, other]);
-  await expect(sendLetter(partner.admin, [other], { replyToId: first.id })).rejects.toMatchObject({ code: 'reply_elsewhere' });
+  await expect(sendLetter(partner.admin, [other], { replyToId: first.id })).rejects.toMatchObject({
+    code: 'reply_elsewhere',
+  });
   const reply = await sendLetter(partner.admin, [{ orgId: host.id }], { replyToId: first.id });
 
   expect(reply.related).toMatchObject([{ id: first.id, relation: 'answers' }]);
@@ -124,7 +150,8 @@ test('a send reaches 1,000 recipients, and an organization 3,000 outside address
   const [host, partner] = await companies(2);
   const addresses = Array.from({ length: 1001 }, (_, index) => `bulk${index}@test.example`);
   await expect(sendLetter(host.admin, addresses)).rejects.toMatchObject({ code: 'too_many_recipients' });
-  for (let round = 0; round < 3; round++) expect((await sendLetter(host.admin, addresses.slice(1))).total).toBe(1000);
+  for (let round = 0; round < 3; round++)
+    expect((await sendLetter(host.admin, addresses.slice(1))).total).toBe(1000);
 
   await expect(sendLetter(host.admin, [addresses[0]])).rejects.toMatchObject({ status: 429 });
   expect((await sendLetter(host.admin, [partner])).total).toBe(1);

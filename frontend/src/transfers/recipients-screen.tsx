@@ -39,7 +39,9 @@ function Recipients({ transfer }: { transfer: Transfer }) {
     <>
       <ChaseButtons transfer={transfer} />
       {(areMany || q !== '') && <SearchBox label={t('search')} value={q} onChange={setQ} />}
-      {tabs.length > 0 && <Tabs options={[{ value: 'all', label: common('all') }, ...tabs]} value={view} onChange={setView} />}
+      {tabs.length > 0 && (
+        <Tabs options={[{ value: 'all', label: common('all') }, ...tabs]} value={view} onChange={setView} />
+      )}
       {chosenList()}
     </>
   );

@@ -32,7 +32,9 @@ export function RelatedTransfers({ related }: Pick<Transfer, 'related'>) {
           onPress={() => select(id)}
         />
       ))}
-      {shown < related.length && <Button kind="quiet" label={common('showMore')} onPress={() => setShown(shown + AT_A_TIME)} />}
+      {shown < related.length && (
+        <Button kind="quiet" label={common('showMore')} onPress={() => setShown(shown + AT_A_TIME)} />
+      )}
     </Section>
   );
 }

@@ -53,12 +53,19 @@ function Progress({ transfer: { id, received = 0, total = 0, refused = 0, action
     <>
       <Tiles
         tiles={[
-          { label: t('confirmed'), figure: received, tone: 'green', icon: 'checkmark-done', onPress: show('confirmed') },
+          {
+            label: t('confirmed'),
+            figure: received,
+            tone: 'green',
+            icon: 'checkmark-done',
+            onPress: show('confirmed'),
+          },
           {
             label: t('notConfirmed'),
             figure: waiting,
             tone: waiting ? 'amber' : 'grey',
-            icon: 'time-outline', onPress: show('not-confirmed'),
+            icon: 'time-outline',
+            onPress: show('not-confirmed'),
           },
         ]}
       />
