@@ -1,5 +1,7 @@
 import { postNotice } from '@pabal/backend/notices/posting';
 import { openNotice } from '@pabal/backend/notices/receipts';
+import { notifications } from '@pabal/backend/notifications/tables';
+import { and, eq, lt } from 'drizzle-orm';
 import { attachPaper } from './attach-paper';
 import type { Demo } from './demo';
 
@@ -91,4 +93,12 @@ export async function seedNotices(demo: Demo) {
     for (const reader of days > 3 ? [manager, employee, clerk] : [clerk])
       await openNotice(demo.ctx, reader, id);
   }
+
+  // A year of old notices would otherwise bury what is new under the bell.
+  demo.goBack(4);
+  const readAt = demo.ctx.clock.now();
+  await demo.ctx.db
+    .update(notifications)
+    .set({ readAt })
+    .where(and(eq(notifications.kind, 'notice'), lt(notifications.createdAt, readAt)));
 }
