@@ -1,21 +1,18 @@
 import { documentsApi } from '@pabal/contract/documents';
 import type { DocumentDetail } from '@pabal/contract/documents/records';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
-import { Button } from '@/src/components/button';
-import { Section } from '@/src/components/card';
-import { Facts } from '@/src/components/facts';
-import { askText } from '@/src/components/overlays/ask-text';
-import { Row } from '@/src/components/row';
+import { Tabs } from '@/src/components/inputs/chips';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { Banner } from '@/src/components/states';
-import { useRefresh } from '@/src/hooks/use-action';
+import { FileViewer } from '@/src/files/viewer/file-viewer';
+import { useIsWide } from '@/src/hooks/use-is-wide';
+import { useUrlChoice } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
-import { dotted, useFormat } from '@/src/i18n/format';
-import { ReadersDialog } from './readers-dialog';
+import { useFormat } from '@/src/i18n/format';
+import { DocumentRecord } from './document-record';
 import { useStrings } from './strings';
+import { VersionFiles } from './version-files';
 import { VersionHistory } from './version-history';
 import { VersionSummary } from './version-summary';
 
@@ -23,80 +20,25 @@ interface Props {
   document: DocumentDetail;
 }
 
-function Registration({ document }: Props) {
+/** The chosen pane stays while a PC goes down the list, so results can be read one after another. */
+function Panes({ document }: Props) {
   const t = useStrings();
-  const format = useFormat();
-  const [isChoosingReaders, setIsChoosingReaders] = useState(false);
-  const { readers, received, author, createdAt, actions } = document;
-  const chosenReaders = [
-    t(received ? 'handlersAndAdmins' : 'authorAndAdmins'),
-    ...[...readers.departments, ...readers.members].map(({ name }) => name),
-  ];
-
-  return (
-    <Section
-      title={t('registration')}
-      action={
-        actions.includes('setReaders') && {
-          label: t('changeReaders'),
-          icon: 'people-outline',
-          onPress: () => setIsChoosingReaders(true),
-        }
-      }
-    >
-      <Facts
-        facts={[
-          [t(received ? 'intakeNumber' : 'number'), document.docNumber],
-          [t('senderNumber'), received?.senderNumber],
-          [t('registeredBy'), dotted(author.name, format.dateTime(createdAt))],
-          [t('readers'), readers.company ? t('company') : chosenReaders.join(', ')],
-          [t('retention'), t(document.retention)],
-        ]}
-      />
-      {isChoosingReaders && <ReadersDialog document={document} onClose={() => setIsChoosingReaders(false)} />}
-    </Section>
-  );
-}
-
-function TransferLinks({ document: { id, received, wasSent } }: Props) {
-  const t = useStrings();
+  const panes = useIsWide() ? (['overview', 'preview', 'history'] as const) : (['overview', 'history'] as const);
+  const [pane, setPane] = useUrlChoice('pane', panes);
+  const options = panes.map((value) => ({ value, label: t(value, { versions: document.latestVersion }) }));
   return (
     <>
-      {received && (
-        <Row
-          icon="mail-open-outline"
-          title={t('receivedFrom', { name: received.senderName })}
-          second={t('receivedHint')}
-          onPress={() => router.push(`/transfers/${received.transferId}`)}
-        />
+      <Tabs options={options} value={pane} onChange={setPane} />
+      {pane === 'overview' && (
+        <>
+          <VersionFiles document={document} />
+          <DocumentRecord document={document} />
+        </>
       )}
-      {wasSent && (
-        <Row
-          icon="paper-plane-outline"
-          tone="blue"
-          title={t('sentTitle')}
-          second={t('sentHint')}
-          onPress={() => router.push(`/transfers?box=outbox&documentId=${id}`)}
-        />
-      )}
+      {pane === 'preview' && <FileViewer file={document.file} />}
+      {pane === 'history' && <VersionHistory document={document} />}
     </>
   );
-}
-
-function VoidButton({ document: { id } }: Props) {
-  const t = useStrings();
-  const refresh = useRefresh();
-  const ask = () =>
-    askText({
-      danger: true,
-      icon: 'ban-outline',
-      title: t('markVoid'),
-      text: t('voidText'),
-      label: t('reason'),
-      action: t('markVoid'),
-      save: (reason) => call(documentsApi.markVoid, { id, reason }).then(refresh),
-    });
-  return <Button kind="outline" tone="red" icon="ban-outline" label={t('markVoid')} onPress={ask} />;
 }
 
 function Detail({ document }: Props) {
@@ -128,10 +70,7 @@ function Detail({ document }: Props) {
           },
         ]}
       />
-      <Registration document={document} />
-      <TransferLinks document={document} />
-      <VersionHistory document={document} />
-      {actions.includes('void') && <VoidButton document={document} />}
+      <Panes document={document} />
     </>
   );
 }

@@ -151,7 +151,9 @@ export const { useStrings, translate } = defineStrings('documents', {
     ko: '수정하는 동안 {{name}} 님이 새 버전(v{{version}})을 저장했습니다. 입력한 내용은 그대로 있으니 확인 후 다시 저장하세요.',
   },
 
-  history: { en: 'Version history', ko: '버전 이력' },
+  overview: { en: 'Overview', ko: '문서 정보' },
+  preview: { en: 'Preview', ko: '미리보기' },
+  history: { en: 'Version history ({{versions}})', ko: '버전 이력 ({{versions}})' },
   version: { en: 'Version {{version}}', ko: '버전 {{version}}' },
   current: { en: 'Current', ko: '현재' },
   firstVersion: { en: 'First registered', ko: '최초 등록' },
@@ -160,7 +162,7 @@ export const { useStrings, translate } = defineStrings('documents', {
   openVersion: { en: 'Open this version', ko: '이 버전 열기' },
   earlierVersion: {
     en: 'This is an earlier version. The current one is version {{version}}.',
-    ko: '이전 버전입니다. 현재 버전은 {{version}}입니다.',
+    ko: '이전 버전을 보고 있습니다. 현재 버전은 v{{version}}입니다.',
   },
   restore: { en: 'Restore', ko: '복원' },
   restoreTitle: { en: 'Restore version {{version}}?', ko: '버전 {{version}}의 내용으로 복원할까요?' },

@@ -8,7 +8,7 @@ import { useCommon } from '@/src/i18n/common';
 import { useStrings } from './strings';
 import { useTagSuggestions } from './use-tag-suggestions';
 
-const MOST_SUGGESTED = 6;
+const MOST_SUGGESTED = 5;
 
 const tagsIn = (parts: string[]) => parts.map((part) => part.replace(/^[\s#]+/, '').trim()).filter(Boolean);
 

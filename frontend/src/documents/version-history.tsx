@@ -1,12 +1,12 @@
 import { documentsApi } from '@pabal/contract/documents';
 import type { DocumentDetail, DocumentVersion } from '@pabal/contract/documents/records';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import Collapsible from 'react-native-collapsible';
 import { useList } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
-import { Card, Section } from '@/src/components/card';
+import { Card } from '@/src/components/card';
 import { Chip } from '@/src/components/inputs/chips';
 import { Column, Inline } from '@/src/components/layout';
 import { InlineList } from '@/src/components/screens/list-screen';
@@ -60,14 +60,27 @@ function VersionDetails({ document, entry: { version, changes, sha256 } }: Props
   );
 }
 
+function Folded({ children }: { children: ReactNode }) {
+  const t = useStrings();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Inline>
+        <Chip aria-expanded={isOpen} label={t('details')} trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'} onPress={() => setIsOpen(!isOpen)} />
+      </Inline>
+      <Collapsible collapsed={!isOpen} renderChildrenCollapsed={false} duration={150}>
+        {children}
+      </Collapsible>
+    </>
+  );
+}
+
 function VersionStep({ document, entry }: Props) {
   const t = useStrings();
   const format = useFormat();
   const { version, restoredFrom, note, author, createdAt } = entry;
   const isCurrent = version === document.latestVersion;
-  const [isOpen, setIsOpen] = useState(isCurrent);
-  // Closed content would still take focus, so it goes once it has folded away.
-  const [wasOpen, setWasOpen] = useState(isOpen);
+  const details = <VersionDetails document={document} entry={entry} />;
 
   return (
     <Column role="group" aria-label={t('version', { version })}>
@@ -84,17 +97,7 @@ function VersionStep({ document, entry }: Props) {
         date={dotted(author.name, format.dateTime(createdAt))}
         isLast={version === 1}
       >
-        <Inline>
-          <Chip
-            aria-expanded={isOpen}
-            label={t('details')}
-            trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
-            onPress={() => setIsOpen(!isOpen)}
-          />
-        </Inline>
-        <Collapsible collapsed={!isOpen} onAnimationEnd={() => setWasOpen(isOpen)}>
-          {(isOpen || wasOpen) && <VersionDetails document={document} entry={entry} />}
-        </Collapsible>
+        {isCurrent ? details : <Folded>{details}</Folded>}
       </TimelineStep>
     </Column>
   );
@@ -104,15 +107,13 @@ export function VersionHistory({ document }: { document: DocumentDetail }) {
   const t = useStrings();
   const list = useList(documentsApi.versions, { id: document.id });
   return (
-    <Section title={t('history')} count={document.latestVersion}>
       <Card>
         <InlineList
           joined
           list={{ ...list, items: list.items?.map((entry) => ({ ...entry, id: String(entry.version) })) }}
-          empty={{ icon: 'time-outline', title: t('history') }}
+          empty={{ icon: 'time-outline', title: t('history', { versions: 0 }) }}
           renderItem={(entry) => <VersionStep document={document} entry={entry} />}
         />
       </Card>
-    </Section>
   );
 }

@@ -4,9 +4,11 @@ import { useApi } from '@/src/api/queries';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { goBack } from '@/src/components/screens/screen-head';
 import { Banner } from '@/src/components/states';
+import { FileViewer } from '@/src/files/viewer/file-viewer';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useStrings } from './strings';
 import { useRestore } from './use-restore';
+import { VersionFiles } from './version-files';
 import { VersionSummary } from './version-summary';
 
 function Version({ document }: { document: DocumentDetail }) {
@@ -19,6 +21,8 @@ function Version({ document }: { document: DocumentDetail }) {
         <Banner icon="time-outline" text={t('earlierVersion', { version: latestVersion })} />
       )}
       <VersionSummary document={document} actions={[restore]} />
+<VersionFiles document={document} />
+<FileViewer file={document.file} />
     </>
   );
 }

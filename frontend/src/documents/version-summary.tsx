@@ -1,37 +1,23 @@
-import type { ArchivedFile, DocumentDetail } from '@pabal/contract/documents/records';
+import type { DocumentDetail } from '@pabal/contract/documents/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, type Actions } from '@/src/components/button';
-import { FeaturedCard, Section } from '@/src/components/card';
+import { FeaturedCard } from '@/src/components/card';
 import { Chip, ChipGroup } from '@/src/components/inputs/chips';
-import { Column, Inline } from '@/src/components/layout';
+import { Inline } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
-import { FileRow, openViewer } from '@/src/files/attachment-list';
+import { openViewer } from '@/src/files/attachment-list';
 import { useFormat } from '@/src/i18n/format';
 import { DocumentCapsules } from './document-capsules';
 import { PrintDialog } from './print-dialog';
 import { useStrings } from './strings';
 
-function ArchivedFileRow({ file }: { file: ArchivedFile }) {
-  const t = useStrings();
-  return (
-    <Column gap="xs">
-      <FileRow file={file} />
-      {file.textState !== 'ready' && (
-        <Text variant="second" tone={file.textState === 'pending' ? 'blue' : 'amber'}>
-          {t(file.textState)}
-        </Text>
-      )}
-    </Column>
-  );
-}
-
-/** One version's title, files and buttons, whether it is the current one or not. */
+/** One version's title and buttons, whether it is the current one or not. */
 export function VersionSummary({ document, actions }: { document: DocumentDetail; actions: Actions }) {
   const t = useStrings();
   const format = useFormat();
   const [isPrinting, setIsPrinting] = useState(false);
-  const { file, attachments, tags } = document;
+  const { file, tags } = document;
 
   return (
     <>
@@ -57,7 +43,7 @@ export function VersionSummary({ document, actions }: { document: DocumentDetail
         )}
         <Button icon="book-outline" label={t('read')} onPress={() => openViewer(file)} />
       </FeaturedCard>
-      <Inline gap="xs">
+      <Inline>
         <Button
           grow
           small
@@ -70,16 +56,6 @@ export function VersionSummary({ document, actions }: { document: DocumentDetail
           (action) => action && <Button key={action.label} grow small kind="outline" {...action} />,
         )}
       </Inline>
-      <Section title={t('file')}>
-        <ArchivedFileRow file={file} />
-      </Section>
-      {attachments.length > 0 && (
-        <Section title={t('attachments')} count={attachments.length}>
-          {attachments.map((attachment) => (
-            <ArchivedFileRow key={attachment.id} file={attachment} />
-          ))}
-        </Section>
-      )}
       {isPrinting && <PrintDialog document={document} onClose={() => setIsPrinting(false)} />}
     </>
   );
