@@ -7,7 +7,10 @@ const textFile = (name, text) => ({ name, mimeType: 'text/plain', buffer: Buffer
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 for (const width of ['phone', 'pc']) {
-  test(`an HWP is registered, then found by two syllables of a clause and read: ${width}`, async ({ pabal, open }) => {
+  test(`an HWP is registered, then found by two syllables of a clause and read: ${width}`, async ({
+    pabal,
+    open,
+  }) => {
     const { admin } = await pabal.company();
     await archive(admin, { title: 'Lease', tags: ['supplier'] });
     const page = await open(admin, '/documents', { width });
@@ -20,7 +23,8 @@ for (const width of ['phone', 'pc']) {
     await button(page, 'Add the tag supplier').click();
     await field(page, 'Tags').fill('moulds, half typed');
     await button(page, 'Register').click();
-    for (const tag of ['supplier', 'moulds', 'half typed']) await expect(button(page, `Show documents tagged ${tag}`)).toBeVisible();
+    for (const tag of ['supplier', 'moulds', 'half typed'])
+      await expect(button(page, `Show documents tagged ${tag}`)).toBeVisible();
 
     await page.goto('/documents');
     await page.getByRole('searchbox').fill('체상');
@@ -36,7 +40,10 @@ for (const width of ['phone', 'pc']) {
   });
 }
 
-test('a stale edit keeps its input, shows what the other person changed, and keeps that too', async ({ pabal, open }) => {
+test('a stale edit keeps its input, shows what the other person changed, and keeps that too', async ({
+  pabal,
+  open,
+}) => {
   const company = await pabal.company();
   const manager = await company.hire({ role: 'manager', name: 'Junho' });
   const { id } = await archive(company.admin, { title: 'Price list', content: 'pay within 30 days' });
@@ -76,7 +83,10 @@ test('an earlier version is opened from the history, exported and restored', asy
 
   await button(page, 'Print or PDF').click();
   await page.getByRole('switch', { name: 'Add a record sheet' }).click();
-  const [download] = await Promise.all([page.waitForEvent('download', { timeout: 30_000 }), button(page, 'Save as PDF').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: 30_000 }),
+    button(page, 'Save as PDF').click(),
+  ]);
   expect(download.suggestedFilename()).toBe('A-1 First wording v1.pdf');
 
   await button(page, 'Restore').click();
@@ -85,14 +95,21 @@ test('an earlier version is opened from the history, exported and restored', asy
   await expect(button(page, /First wording/)).toBeVisible();
 });
 
-test('dropped files are each registered under their names, except one that is already archived', async ({ pabal, open }) => {
+test('dropped files are each registered under their names, except one that is already archived', async ({
+  pabal,
+  open,
+}) => {
   const { admin } = await pabal.company();
   await archive(admin, { title: 'Old minutes', content: 'known bytes' });
   const page = await open(admin, '/documents', { width: 'pc' });
 
   const dataTransfer = await page.evaluateHandle(() => {
     const transfer = new DataTransfer();
-    for (const [name, text] of [['1월 회의록.txt', 'one'], ['v1.2 회의록.txt', 'two'], ['copy.txt', 'known bytes']])
+    for (const [name, text] of [
+      ['1월 회의록.txt', 'one'],
+      ['v1.2 회의록.txt', 'two'],
+      ['copy.txt', 'known bytes'],
+    ])
       transfer.items.add(new File([text], name));
     return transfer;
   });
@@ -106,7 +123,10 @@ test('dropped files are each registered under their names, except one that is al
   expect(await searchAll(admin, { type: 'Minutes' })).toHaveLength(2);
 });
 
-test("restricting takes a document off a colleague's screen, and a void one stays on record", async ({ pabal, open }) => {
+test("restricting takes a document off a colleague's screen, and a void one stays on record", async ({
+  pabal,
+  open,
+}) => {
   const company = await pabal.company();
   const { id } = await archive(company.admin, { title: '급여대장' });
   const colleague = await open(await company.hire(), `/documents/${id}`, { width: 'pc' });

@@ -9,11 +9,33 @@ import type { Demo } from './demo';
 const CONTRACT = '부품 공급계약서';
 
 const contract: Paper = [725, 'hwp', '계약서', CONTRACT, ['새봄정밀'], ...supplyContract()];
-const payroll: Paper = [17, 'xlsx', '일반', '급여대장', ['인건비'], '성명|기본급|식대', '박준호|4800000|200000', '이하은|3300000|200000'];
-const mistake: Paper = [16, 'xlsx', '발주서', '플랜지 정기 발주서', ['새봄정밀'], '품명|수량', '알루미늄 플랜지|80000'];
+const payroll: Paper = [
+  17,
+  'xlsx',
+  '일반',
+  '급여대장',
+  ['인건비'],
+  '성명|기본급|식대',
+  '박준호|4800000|200000',
+  '이하은|3300000|200000',
+];
+const mistake: Paper = [
+  16,
+  'xlsx',
+  '발주서',
+  '플랜지 정기 발주서',
+  ['새봄정밀'],
+  '품명|수량',
+  '알루미늄 플랜지|80000',
+];
 
-const write = async ({ ctx }: Demo, author: Staff, format: keyof typeof writers, title: string, lines: string[]) =>
-  storeAsUpload(ctx, author, `${title}.${format}`, await writers[format](title, lines));
+const write = async (
+  { ctx }: Demo,
+  author: Staff,
+  format: keyof typeof writers,
+  title: string,
+  lines: string[],
+) => storeAsUpload(ctx, author, `${title}.${format}`, await writers[format](title, lines));
 
 async function reviseContract(demo: Demo, id: string) {
   const { manager, admin } = demo.trader;
@@ -49,7 +71,11 @@ export async function seedDocuments(demo: Demo) {
     ...salesPapers.map((paper, index) => ({ paper, by: index % 2 ? employee : manager })),
     { paper: contract, by: employee, afterwards: (id) => reviseContract(demo, id) },
     { paper: payroll, by: clerk, afterwards: (id) => setReaders(ctx, clerk, { id, readers: officeOnly }) },
-    { paper: mistake, by: employee, afterwards: (id) => markVoid(ctx, admin, { id, reason: '수량을 잘못 적어 새로 발행함' }) },
+    {
+      paper: mistake,
+      by: employee,
+      afterwards: (id) => markVoid(ctx, admin, { id, reason: '수량을 잘못 적어 새로 발행함' }),
+    },
   ];
 
   // Oldest first, so that the numbers follow the dates.

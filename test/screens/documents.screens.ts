@@ -2,7 +2,8 @@ import { searchDocuments } from '@pabal/backend/documents/search/service';
 
 export async function screens({ pabal, demo }) {
   const { admin, employee } = demo.trader;
-  const find = async (input) => (await searchDocuments(pabal.ctx, admin, { limit: 1, void: false, ...input })).items[0];
+  const find = async (input) =>
+    (await searchDocuments(pabal.ctx, admin, { limit: 1, void: false, ...input })).items[0];
   const contract = await find({ q: '부품 공급계약서' });
   const payroll = await find({ q: '급여대장' });
   const path = `/documents/${contract.id}`;

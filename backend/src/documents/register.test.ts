@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { allEndpoints } from '@pabal/contract/all';
 import { documentsApi } from '@pabal/contract/documents';
+import { driveApi } from '@pabal/contract/drive';
 import { filesApi } from '@pabal/contract/files';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { archive, titlesFound } from '../../test/archive';
+import { sharedFolderOf } from '../../test/drive';
 import { pabalForFile } from '../../test/harness';
+import { emptyTrash } from '../drive/jobs';
+import { sweepStorage } from '../files/jobs';
 import { readDocument } from './read';
 import { fileReceivedDocument } from './register';
 
@@ -143,4 +147,32 @@ test('nothing deletes a document: no endpoint offers it and the database refuses
     });
   }
   expect(await (await admin.request(filesApi.download, { id: fileId })).text()).toBe('kept');
+});
+
+test('a file from a shared folder starts private, and one from the file room open to the company', async () => {
+  const { admin } = await pabal.company();
+  const shared = await (await sharedFolderOf(admin)).put(admin, 'bid.txt');
+  const common = await admin.upload('form.txt', 'form', {
+    folderId: (await admin.call(driveApi.fileRoom)).id,
+  });
+
+  expect(await admin.call(documentsApi.checkFile, { fileId: shared.id })).toMatchObject({ isPrivate: true });
+  expect(await archive(admin, { fileId: shared.id })).toMatchObject({ isRestricted: true });
+  expect(await archive(admin, { fileId: common.id })).toMatchObject({ isRestricted: false });
+});
+
+test('replacing, deleting and sweeping away the drive file that a document came from changes nothing', async () => {
+  const { admin } = await pabal.company();
+  const folder = await sharedFolderOf(admin);
+  const source = await folder.put(admin, 'quote.txt', 'as archived');
+  const { fileId } = await archive(admin, { fileId: source.id });
+
+  await folder.put(admin, 'quote.txt', 'changed later');
+  await admin.call(driveApi.deleteFile, { id: source.id });
+  for (const days of [31, 8]) {
+    pabal.clock.advance({ days });
+    await pabal.runJobs(emptyTrash, sweepStorage);
+  }
+  expect((await admin.request(filesApi.download, { id: source.id })).status).toBe(404);
+  expect(await (await admin.request(filesApi.download, { id: fileId })).text()).toBe('as archived');
 });

@@ -23,7 +23,9 @@ interface Props {
 /** The chosen pane stays while a PC goes down the list, so results can be read one after another. */
 function Panes({ document }: Props) {
   const t = useStrings();
-  const panes = useIsWide() ? (['overview', 'preview', 'history'] as const) : (['overview', 'history'] as const);
+  const panes = useIsWide()
+    ? (['overview', 'preview', 'history'] as const)
+    : (['overview', 'history'] as const);
   const [pane, setPane] = useUrlChoice('pane', panes);
   const options = panes.map((value) => ({ value, label: t(value, { versions: document.latestVersion }) }));
   return (
@@ -45,7 +47,7 @@ function Detail({ document }: Props) {
   const t = useStrings();
   const common = useCommon();
   const format = useFormat();
-  const { id, version, voided, actions } = document;
+  const { id, voided, actions } = document;
   return (
     <>
       {voided && (
@@ -57,18 +59,13 @@ function Detail({ document }: Props) {
       )}
       <VersionSummary
         document={document}
-        actions={[
+        action={
           actions.includes('edit') && {
             label: common('edit'),
             icon: 'create-outline',
             onPress: () => router.push(`/documents/${id}/edit`),
-          },
-          actions.includes('send') && {
-            label: t('send'),
-            icon: 'paper-plane-outline',
-            onPress: () => router.push(`/transfers/new?documentId=${id}&version=${version}`),
-          },
-        ]}
+          }
+        }
       />
       <Panes document={document} />
     </>

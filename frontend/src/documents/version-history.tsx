@@ -66,7 +66,12 @@ function Folded({ children }: { children: ReactNode }) {
   return (
     <>
       <Inline>
-        <Chip aria-expanded={isOpen} label={t('details')} trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'} onPress={() => setIsOpen(!isOpen)} />
+        <Chip
+          aria-expanded={isOpen}
+          label={t('details')}
+          trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setIsOpen(!isOpen)}
+        />
       </Inline>
       <Collapsible collapsed={!isOpen} renderChildrenCollapsed={false} duration={150}>
         {children}
@@ -107,13 +112,13 @@ export function VersionHistory({ document }: { document: DocumentDetail }) {
   const t = useStrings();
   const list = useList(documentsApi.versions, { id: document.id });
   return (
-      <Card>
-        <InlineList
-          joined
-          list={{ ...list, items: list.items?.map((entry) => ({ ...entry, id: String(entry.version) })) }}
-          empty={{ icon: 'time-outline', title: t('history', { versions: 0 }) }}
-          renderItem={(entry) => <VersionStep document={document} entry={entry} />}
-        />
-      </Card>
+    <Card>
+      <InlineList
+        joined
+        list={{ ...list, items: list.items?.map((entry) => ({ ...entry, id: String(entry.version) })) }}
+        empty={{ icon: 'time-outline', title: t('history', { versions: 0 }) }}
+        renderItem={(entry) => <VersionStep document={document} entry={entry} />}
+      />
+    </Card>
   );
 }

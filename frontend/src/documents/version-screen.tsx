@@ -20,9 +20,9 @@ function Version({ document }: { document: DocumentDetail }) {
       {version < latestVersion && (
         <Banner icon="time-outline" text={t('earlierVersion', { version: latestVersion })} />
       )}
-      <VersionSummary document={document} actions={[restore]} />
-<VersionFiles document={document} />
-<FileViewer file={document.file} />
+      <VersionSummary document={document} action={restore} />
+      <VersionFiles document={document} />
+      <FileViewer file={document.file} />
     </>
   );
 }

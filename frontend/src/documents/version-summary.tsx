@@ -1,7 +1,7 @@
 import type { DocumentDetail } from '@pabal/contract/documents/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button, type Actions } from '@/src/components/button';
+import { Button, type Action } from '@/src/components/button';
 import { FeaturedCard } from '@/src/components/card';
 import { Chip, ChipGroup } from '@/src/components/inputs/chips';
 import { Inline } from '@/src/components/layout';
@@ -13,11 +13,11 @@ import { PrintDialog } from './print-dialog';
 import { useStrings } from './strings';
 
 /** One version's title and buttons, whether it is the current one or not. */
-export function VersionSummary({ document, actions }: { document: DocumentDetail; actions: Actions }) {
+export function VersionSummary({ document, action }: { document: DocumentDetail; action: Action | false }) {
   const t = useStrings();
   const format = useFormat();
   const [isPrinting, setIsPrinting] = useState(false);
-  const { file, tags } = document;
+  const { id, version, file, tags, actions } = document;
 
   return (
     <>
@@ -52,7 +52,8 @@ export function VersionSummary({ document, actions }: { document: DocumentDetail
           label={t('printOrExport')}
           onPress={() => setIsPrinting(true)}
         />
-        {actions.map(
+        {action && <Button grow small kind="outline" {...action} />}
+        {actions.includes('send') && <Button grow small kind="outline" icon="paper-plane-outline" label={t('send')} onPress={() => router.push(`/transfers/new?documentId=${id}&version=${version}`)} />}
           (action) => action && <Button key={action.label} grow small kind="outline" {...action} />,
         )}
       </Inline>

@@ -18,7 +18,7 @@ const BATCH = 200;
 interface Manner {
   /** Whether to read bytes that have been read before. */
   readsAgain?: (blobId: string) => boolean;
-  /** Marks a file as failed when its storage fails, instead of throwing for another try. */
+  /** When storage fails, keeps any earlier reading or marks the file as failed, instead of throwing. */
   givesUp: boolean;
 }
 
@@ -30,14 +30,18 @@ function readFile(ctx: Context, file: ReadableFile, { readsAgain, givesUp }: Man
     await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${blobId}, 0))`);
     if (!readsAgain?.(blobId) && (await ctx.db.$count(blobReadings, ofBlob)) > 0) return;
 
-    const { state, text } = await extractText(ctx, file).catch((err: unknown) => {
+    const read = await extractText(ctx, file).catch((err: unknown) => {
       if (!givesUp) throw err;
       ctx.log.error({ err, blobId }, 'an archived file could not be fetched for reading');
-      return { state: 'failed' as const, text: '' };
     });
+    if (!read) {
+      await ctx.db.insert(blobReadings).values({ blobId, outcome: 'failed' }).onConflictDoNothing();
+      return;
+    }
+
     await ctx.db.delete(blobReadings).where(ofBlob);
-    await ctx.db.insert(blobReadings).values({ blobId, outcome: state });
-    for (const batch of chunk(splitIntoPassages(text), BATCH))
+    await ctx.db.insert(blobReadings).values({ blobId, outcome: read.state });
+    for (const batch of chunk(splitIntoPassages(read.text), BATCH))
       await ctx.db.insert(passages).values(batch.map((passage) => ({ ...passage, blobId })));
   });
 }

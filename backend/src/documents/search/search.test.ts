@@ -105,21 +105,32 @@ test('a document is pending until its files are read, and bytes that many docume
   expect(await titlesFound(admin, { q: 'circular' })).toHaveLength(6);
 });
 
+async function whileStorageIsDown(work) {
+  const reads = vi.spyOn(pabal.ctx.storage, 'read').mockRejectedValue(new Error('storage is down'));
+  const log = vi.spyOn(pabal.ctx.log, 'error').mockReturnValue();
+  await work().finally(() => [reads, log].forEach((spy) => spy.mockRestore()));
+}
+
 test('a storage fault is retried, then shown as failed, and a rebuild reads the file after all', async () => {
   const admin = await newAdmin();
   const { id: documentId } = await archive(admin, { title: 'Unlucky', content: 'recovered' });
-  const reads = vi.spyOn(pabal.ctx.storage, 'read').mockRejectedValue(new Error('storage is down'));
-  const log = vi.spyOn(pabal.ctx.log, 'error').mockReturnValue();
-  await expect(indexContents.run(pabal.ctx, { documentId }, { isLast: false })).rejects.toThrow(
-    'storage is down',
-  );
-  await indexContents.run(pabal.ctx, { documentId }, { isLast: true });
-  for (const spy of [reads, log]) spy.mockRestore();
+  const tryToRead = (isLast) =>
+    whileStorageIsDown(() => indexContents.run(pabal.ctx, { documentId }, { isLast }));
+  await expect(tryToRead(false)).rejects.toThrow('storage is down');
+  await tryToRead(true);
   expect(await searchAll(admin)).toMatchObject([{ textState: 'failed' }]);
 
   await pabal.ctx.db.execute(sql`truncate details_index, contents_index`);
   expect(await rebuildIndex(pabal.ctx)).toMatchObject({ failedCount: 0 });
   expect(await searchAll(admin, { q: 'unlucky recovered' })).toMatchObject([{ textState: 'ready' }]);
+}, 60_000);
+
+test('a rebuild while storage is down loses no text', async () => {
+  const admin = await newAdmin();
+  await archive(admin, { title: 'Safe', content: 'already read' });
+  await pabal.runJobs();
+  await whileStorageIsDown(() => rebuildIndex(pabal.ctx));
+  expect(await titlesFound(admin, { q: 'already read' })).toEqual(['Safe']);
 }, 60_000);
 
 test('a cursor that the server did not make is refused', async () => {
