@@ -134,7 +134,7 @@ test("restricting takes a document off a colleague's screen, and a void one stay
   const page = await open(company.admin, `/documents/${id}`, { width: 'phone', language: 'ko' });
 
   await button(page, '열람 범위 변경').click();
-  await page.getByRole('radio', { name: '부서·직원 지정' }).click();
+  await page.getByRole('radio', { name: '부서·구성원 지정' }).click();
   await button(page, '저장').click();
   await expect(shown(colleague, '급여대장')).toHaveCount(0);
 

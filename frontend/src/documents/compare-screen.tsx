@@ -8,7 +8,7 @@ import { Screen } from '@/src/components/screens/screen';
 import { Banner, EmptyState, Loaded } from '@/src/components/states';
 import { Text } from '@/src/components/text';
 import { useUrlState } from '@/src/hooks/use-url-state';
-import { MarkedText } from './field-changes';
+import { MarkedText } from './marked-text';
 import { numberAndTitle } from './naming';
 import { useStrings } from './strings';
 

@@ -53,8 +53,15 @@ export function VersionSummary({ document, action }: { document: DocumentDetail;
           onPress={() => setIsPrinting(true)}
         />
         {action && <Button grow small kind="outline" {...action} />}
-        {actions.includes('send') && <Button grow small kind="outline" icon="paper-plane-outline" label={t('send')} onPress={() => router.push(`/transfers/new?documentId=${id}&version=${version}`)} />}
-          (action) => action && <Button key={action.label} grow small kind="outline" {...action} />,
+        {actions.includes('send') && (
+          <Button
+            grow
+            small
+            kind="outline"
+            icon="paper-plane-outline"
+            label={t('send')}
+            onPress={() => router.push(`/transfers/new?documentId=${id}&version=${version}`)}
+          />
         )}
       </Inline>
       {isPrinting && <PrintDialog document={document} onClose={() => setIsPrinting(false)} />}
