@@ -1,6 +1,6 @@
 import { docxFile, drawnPng, hwpFile } from '@pabal/dev/demo/office-files';
 import { drawPdf } from '@pabal/backend/core/pdf';
-import { button, expect, shown, test } from './support/fixtures';
+import { button, expect, pickFiles, shown, test } from './support/fixtures';
 
 const pageImage = (page, number) => page.getByRole('img', { name: `Page ${number}`, exact: true });
 
@@ -42,7 +42,10 @@ test('a Korean PDF without embedded fonts shows its Hangul', async ({ pabal, ope
   await expect(shown(page, '계약서', { exact: true })).toBeVisible();
 });
 
-test('a long PDF draws only the pages in reach, and keeps its place through a zoom @both-widths', async ({ pabal, open }) => {
+test('a long PDF draws only the pages in reach, and keeps its place through a zoom @both-widths', async ({
+  pabal,
+  open,
+}) => {
   const manual = drawPdf((pdf) => {
     for (let number = 2; number <= 200; number++) pdf.addPage().text(`${number}쪽`);
   });
@@ -58,7 +61,9 @@ test('a long PDF draws only the pages in reach, and keeps its place through a zo
 
   const { width } = await pageImage(page, 150).boundingBox();
   await button(page, 'Zoom in').click();
-  await expect.poll(async () => (await pageImage(page, 150).boundingBox())?.width).toBeCloseTo(width * 1.5, 0);
+  await expect
+    .poll(async () => (await pageImage(page, 150).boundingBox())?.width)
+    .toBeCloseTo(width * 1.5, 0);
   await expect(button(page, '150 / 200')).toBeVisible();
 
   await button(page, 'Text').click();
@@ -67,7 +72,9 @@ test('a long PDF draws only the pages in reach, and keeps its place through a zo
 });
 
 test('the pages of an HWP keep loading after the access token has expired', async ({ pabal, open }) => {
-  const page = await openUpload({ pabal, open }, '규정.hwp', hwpFile(Array(400).fill('조항')), { width: 'phone' });
+  const page = await openUpload({ pabal, open }, '규정.hwp', hwpFile(Array(400).fill('조항')), {
+    width: 'phone',
+  });
   await expect(pageImage(page, 1)).toBeVisible();
 
   pabal.clock.advance({ minutes: 20 });
@@ -80,7 +87,8 @@ test('two fingers zoom a picture', async ({ pabal, open }) => {
   await expect(pageImage(page, 1)).toBeVisible();
 
   const browser = await page.context().newCDPSession(page);
-  const touch = (type, ...xs) => browser.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x) => ({ x, y: 400 })) });
+  const touch = (type, ...xs) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x) => ({ x, y: 400 })) });
   await touch('touchStart', 150, 250);
   await touch('touchMove', 100, 300);
   await touch('touchEnd');
@@ -92,10 +100,16 @@ test('a Word file shows its text, and prints without the app around it', async (
   await expect(shown(page, '납기를 앞당긴다')).toBeVisible();
 
   await page.addInitScript(() => {
-    window.print = () => (top.printed = { title: document.title, sheets: [...document.images].map((sheet) => sheet.naturalWidth > 1500) });
+    window.print = () =>
+      (top.printed = {
+        title: document.title,
+        sheets: [...document.images].map((sheet) => sheet.naturalWidth > 1500),
+      });
   });
   await button(page, 'Print').click();
-  await expect.poll(() => page.evaluate(() => window.printed)).toEqual({ title: '회의록.docx.pdf', sheets: [true] });
+  await expect
+    .poll(() => page.evaluate(() => window.printed))
+    .toEqual({ title: '회의록.docx.pdf', sheets: [true] });
 });
 
 test('a PDF with a password says why it is not shown, and still downloads', async ({ pabal, open }) => {
@@ -103,6 +117,32 @@ test('a PDF with a password says why it is not shown, and still downloads', asyn
   const page = await openUpload({ pabal, open }, 'payroll.pdf', locked, { width: 'phone' });
   await expect(shown(page, 'This file is locked with a password')).toBeVisible();
 
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').last().click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Download').last().click(),
+  ]);
   expect(download.suggestedFilename()).toBe('payroll.pdf');
+});
+
+test('several shots become one PDF, and neither a bad shot nor Escape loses the others', async ({
+  pabal,
+  open,
+}) => {
+  const page = await open((await pabal.company()).admin, '/documents/new', { width: 'phone' });
+  const shot = (name, buffer) => ({ name, mimeType: 'image/png', buffer });
+  await pickFiles(page, button(page, 'Scan pages into one PDF'), shot('1.png', await drawnPng(4)));
+  await pickFiles(page, button(page, 'Add a page'), [
+    shot('2.png', Buffer.from('blurred')),
+    shot('3.png', await drawnPng(8)),
+  ]);
+  await page.getByLabel('File name').fill('검수 확인서');
+
+  await page.keyboard.press('Escape');
+  await button(page.getByRole('dialog', { name: 'Discard this scan?' }), 'Cancel').click();
+  await button(page, 'Make PDF').click();
+  await expect(shown(page, '2.png cannot be read as a picture')).toBeVisible();
+
+  await button(page, 'Remove Page 2').click();
+  await button(page, 'Make PDF').click();
+  await expect(shown(page, '검수 확인서.pdf')).toBeVisible();
 });

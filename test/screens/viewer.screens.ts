@@ -3,7 +3,10 @@ import { drawnPng, hwpFile, xlsxFile } from '@pabal/dev/demo/office-files';
 import { paperPdf } from '@pabal/dev/demo/papers';
 
 const title = '물품 공급 계약서';
-const clauses = ['제1조 (목적) 이 계약은 금형 부품의 공급 조건을 정한다.', '제2조 (대금) 납품 후 30일 안에 지급한다.'];
+const clauses = [
+  '제1조 (목적) 이 계약은 금형 부품의 공급 조건을 정한다.',
+  '제2조 (대금) 납품 후 30일 안에 지급한다.',
+];
 const quote = [
   ['품명', '규격', '수량', '단가'],
   ['플랜지', 'SUS304 150A', 120, 48000],

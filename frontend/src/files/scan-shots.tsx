@@ -27,6 +27,7 @@ export function ScanShots({ shots, disabled, onChange }: Props) {
           <Row
             key={shot.uri}
             title={t('page', { page })}
+            second={shot.name}
             leading={<Image source={shot.uri} accessibilityLabel="" cachePolicy="none" style={styles.shot} />}
             after={
               <>

@@ -59,7 +59,9 @@ test('an HWP is shown a page at a time', async () => {
   const file = await uploaded('a.hwp', threePageHwp());
   expect(await previewOf(file)).toMatchObject({ kind: 'pages', pageCount: 3 });
   expect(await pictureAt(previewsApi.preview, { ...file, page: 3 })).toMatchObject({ format: 'jpeg' });
-  await expect(admin.call(previewsApi.preview, { ...file, page: 4 })).rejects.toMatchObject({ code: 'no_such_page' });
+  await expect(admin.call(previewsApi.preview, { ...file, page: 4 })).rejects.toMatchObject({
+    code: 'no_such_page',
+  });
 });
 
 test.for([
@@ -78,8 +80,14 @@ test.for([
   ['unsupported', 'a.dwg', () => 'AC1032'],
 ])('a file that is %s says so, and cannot be printed', async ([reason, name, make]) => {
   const file = await uploaded(name, make());
-  expect(await admin.call(previewsApi.details, file)).toMatchObject({ preview: { kind: 'none', reason }, actions: ['archive'] });
-  await expect(admin.call(previewsApi.pdf, file)).rejects.toMatchObject({ status: 422, code: `file_${reason}` });
+  expect(await admin.call(previewsApi.details, file)).toMatchObject({
+    preview: { kind: 'none', reason },
+    actions: ['archive'],
+  });
+  await expect(admin.call(previewsApi.pdf, file)).rejects.toMatchObject({
+    status: 422,
+    code: `file_${reason}`,
+  });
 });
 
 test('someone without a company is not offered the archive', async () => {
@@ -102,7 +110,8 @@ test('details, thumbnails and HEAD record nothing', async () => {
 
 test('pages and text are parts of one viewing, and printing is a download', async () => {
   const { file, reads } = await watched(await uploaded('a.hwp', threePageHwp()));
-  for (const endpoint of [previewsApi.preview, previewsApi.text, previewsApi.pdf]) await bytesOf(admin.request(endpoint, file));
+  for (const endpoint of [previewsApi.preview, previewsApi.text, previewsApi.pdf])
+    await bytesOf(admin.request(endpoint, file));
   expect(reads).toEqual([
     { use: 'preview', isPart: true },
     { use: 'preview', isPart: true },
@@ -113,7 +122,8 @@ test('pages and text are parts of one viewing, and printing is a download', asyn
 test('a thumbnail is made once, and so is the finding that there is none', async () => {
   const good = await uploaded('a.png', drawnPng());
   const bad = await uploaded('b.jpg', (await sidewaysPhoto()).subarray(0, 20));
-  const statuses = () => Promise.all([good, bad].map(async (file) => (await admin.request(previewsApi.thumbnail, file)).status));
+  const statuses = () =>
+    Promise.all([good, bad].map(async (file) => (await admin.request(previewsApi.thumbnail, file)).status));
   expect(await statuses()).toEqual([200, 422]);
   for (const text of 'abc') await previewOf(await uploaded('takes a reader.txt', text));
 
@@ -144,7 +154,11 @@ test('PDFs join in order, even one that restricts editing, but not one with a pa
 test('shots become one PDF, each upright on its own page, and a retry makes no second one', async () => {
   const shots = [await uploaded('1.jpg', sidewaysPhoto()), await uploaded('2.png', drawnPng())];
   const scan = () =>
-    admin.call(previewsApi.scan, { fileIds: shots.map(({ id }) => id), name: '영수증' }, { 'Idempotency-Key': 'scan' });
+    admin.call(
+      previewsApi.scan,
+      { fileIds: shots.map(({ id }) => id), name: '영수증' },
+      { 'Idempotency-Key': 'scan' },
+    );
 
   const { id, name, mime } = await scan();
   expect([name, mime]).toEqual(['영수증.pdf', 'application/pdf']);
@@ -154,7 +168,9 @@ test('shots become one PDF, each upright on its own page, and a retry makes no s
 
 test("a scan takes only the caller's own uploaded pictures", async () => {
   const scanOf = ({ id }) => admin.call(previewsApi.scan, { fileIds: [id], name: 'a' });
-  await expect(scanOf(await uploaded('memo.txt', 'memo'))).rejects.toThrow('memo.txt cannot be read as a picture');
+  await expect(scanOf(await uploaded('memo.txt', 'memo'))).rejects.toThrow(
+    'memo.txt cannot be read as a picture',
+  );
   const { file } = await watched(await uploaded('a.png', drawnPng()));
   await expect(scanOf(file)).rejects.toMatchObject({ status: 404 });
 });

@@ -41,7 +41,9 @@ test.for(['utf8', 'utf16', 'cp949'])('a CSV in %s is read', async (encoding) => 
 });
 
 test('text comes out in NFC, without what PostgreSQL cannot store', async () => {
-  expect(await textOf('a.txt', `${'견적서를 송부합니다'.normalize('NFD')}\0\x07`)).toBe('견적서를 송부합니다');
+  expect(await textOf('a.txt', `${'견적서를 송부합니다'.normalize('NFD')}\0\x07`)).toBe(
+    '견적서를 송부합니다',
+  );
 });
 
 test('a word split over runs is whole, a text box counts once, and deleted text not at all', async () => {
@@ -86,14 +88,22 @@ test.for([
   expect(formatNumber(value, format, false)).toBe(shown);
 });
 
-test.for([0, 90, 180])('a PDF line drawn out of order and overprinted reads right at %d degrees', async (angle) => {
-  const file = drawPdf((pdf) => {
-    pdf.rotate(angle, { origin: [300, 300] }).fontSize(20);
-    for (const [word, x] of [['이내', 300], ['계약', 100], ['계약', 100.4], ['15일', 200]])
-      pdf.text(word, x, 300, { lineBreak: false });
-  });
-  expect(await textOf('a.pdf', file)).toBe('계약 15일 이내');
-});
+test.for([0, 90, 180])(
+  'a PDF line drawn out of order and overprinted reads right at %d degrees',
+  async (angle) => {
+    const file = drawPdf((pdf) => {
+      pdf.rotate(angle, { origin: [300, 300] }).fontSize(20);
+      for (const [word, x] of [
+        ['이내', 300],
+        ['계약', 100],
+        ['계약', 100.4],
+        ['15일', 200],
+      ])
+        pdf.text(word, x, 300, { lineBreak: false });
+    });
+    expect(await textOf('a.pdf', file)).toBe('계약 15일 이내');
+  },
+);
 
 function lockedOfficeFile() {
   const container = CFB.utils.cfb_new();

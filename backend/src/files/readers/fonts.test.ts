@@ -18,7 +18,9 @@ test('Hangul and Hanja are drawn on a server that has no fonts', async () => {
   // Each is one flat stroke, where a missing letter would be a box.
   for (const letter of ['ㅡ', '一']) {
     const { value: page } = await askReader(ctx, await stored('a.hwp', hwpFile([letter])), 'page', 0);
-    const { info } = await sharp(page.content).trim({ threshold: 100, lineArt: true }).toBuffer({ resolveWithObject: true });
+    const { info } = await sharp(page.content)
+      .trim({ threshold: 100, lineArt: true })
+      .toBuffer({ resolveWithObject: true });
     expect(info.width).toBeGreaterThan(4 * info.height);
   }
 });

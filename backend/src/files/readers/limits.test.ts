@@ -86,7 +86,9 @@ test('a file on screen is fetched once for all its pages, while other files are 
 
 test('files read at the same time each get their own text', async () => {
   const texts = Array.from({ length: 20 }, (_, index) => `${index}번 문서`);
-  const read = await Promise.all(texts.map(async (text) => extractText(ctx, await stored('a.docx', docxFile([text])))));
+  const read = await Promise.all(
+    texts.map(async (text) => extractText(ctx, await stored('a.docx', docxFile([text])))),
+  );
   expect(read.map(({ text }) => text)).toEqual(texts);
 });
 

@@ -7,7 +7,7 @@ export const limits = {
   /** To read all its text, or to make a PDF of it. */
   wholeFileMs: 120_000,
   /** Of a reader's whole process, so buffers, WebAssembly and native libraries count. */
-  memoryBytes: 768 * MEGABYTE,
+  memoryBytes: 1024 * MEGABYTE,
   unpackedBytes: 256 * MEGABYTE,
   zipEntries: 20_000,
   pixels: 120_000_000,

@@ -64,7 +64,10 @@ async function decodeTiff(content: Buffer): Promise<DrawnPages> {
 async function decode(content: Buffer, mime: string): Promise<DrawnPages> {
   if (mime.startsWith('image/hei')) return decodeHeic(content);
   if (mime === 'image/tiff') return decodeTiff(content);
-  return { aspectRatios: [aspectRatioOf((await load(content).metadata()).autoOrient)], draw: () => load(content) };
+  return {
+    aspectRatios: [aspectRatioOf((await load(content).metadata()).autoOrient)],
+    draw: () => load(content),
+  };
 }
 
 export const openPicture = (content: Buffer, mime: string): OpenDocument => ({

@@ -18,7 +18,10 @@ export function pixelHeights(tiff: Buffer, pageCount: number) {
   return Array.from({ length: pageCount }, () => {
     if (short(2) !== CLASSIC_TIFF) return 1;
     const directory = long(linkAt);
-    const entries = Array.from({ length: short(directory) }, (_, index) => directory + 2 + index * ENTRY_BYTES);
+    const entries = Array.from(
+      { length: short(directory) },
+      (_, index) => directory + 2 + index * ENTRY_BYTES,
+    );
     linkAt = directory + 2 + entries.length * ENTRY_BYTES;
 
     function fraction(tag: number) {
