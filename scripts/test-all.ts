@@ -10,6 +10,7 @@ const steps = [
   'npm run types',
   'npm run imports',
   'npm run build',
+  'npm run unused',
   'npm run build:phones -w frontend',
   `npm run test:server -- --reporter=default --reporter=json --outputFile="${report}"`,
   `npm run test:app -- --json --outputFile="${report}"`,

@@ -1,4 +1,6 @@
 import type { Context } from '@pabal/backend/core/context';
+import { notifications } from '@pabal/backend/notifications/tables';
+import { lt } from 'drizzle-orm';
 import { seedApprovals } from './approvals';
 import { seedCommunities } from './communities';
 import { seedContacts } from './contacts';
@@ -31,5 +33,10 @@ const seeds = [
 export async function seedDemo(ctx: Context) {
   const demo = await beginDemo(ctx);
   for (const seed of seeds) await seed(demo);
+  // People would have seen the older ones by now.
+  await ctx.db
+    .update(notifications)
+    .set({ readAt: notifications.createdAt })
+    .where(lt(notifications.createdAt, new Date(demo.day(-2))));
   return demo;
 }

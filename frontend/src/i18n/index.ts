@@ -37,7 +37,7 @@ export async function restoreLanguage() {
   if (isLanguage(chosen)) await i18n.changeLanguage(chosen);
 }
 
-export type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
+type Translate<Key> = (key: Key, values?: Record<string, string | number>) => string;
 
 /** Registers a feature's texts. `enOne` is the English for a `count` of one. */
 export function defineStrings<Key extends string>(
