@@ -5,6 +5,20 @@ const file = (projectRoot, name) => require('node:path').relative(projectRoot, r
 const camera = 'Pabal uses the camera to photograph documents that you upload.';
 const photos = 'Pabal opens your photos so that you can choose some to upload.';
 
+const serverUrl = process.env.PABAL_SERVER_URL;
+// Both systems hand only https links to an app.
+const linkHost = serverUrl?.startsWith('https:') ? new URL(serverUrl).hostname : undefined;
+const mailedPaths = ['/invite/', '/open/', '/transfers/', '/communities/'];
+
+const unusedPermissions = [
+  'DOWNLOAD_WITHOUT_NOTIFICATION',
+  'READ_EXTERNAL_STORAGE',
+  'RECEIVE_BOOT_COMPLETED',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WAKE_LOCK',
+];
+
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
 module.exports = ({ projectRoot }) => ({
   name: 'Pabal',
@@ -18,6 +32,7 @@ module.exports = ({ projectRoot }) => ({
   ios: {
     bundleIdentifier: 'kr.pabal.app',
     supportsTablet: true,
+    associatedDomains: linkHost && [`applinks:${linkHost}`],
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -27,9 +42,15 @@ module.exports = ({ projectRoot }) => ({
     package: 'kr.pabal.app',
     allowBackup: false,
     adaptiveIcon: { foregroundImage: file(projectRoot, 'assets/adaptive-icon.png'), backgroundColor: page },
-    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'DOWNLOAD_WITHOUT_NOTIFICATION'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
+    intentFilters: linkHost && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: mailedPaths.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+      },
+    ],
   },
   web: { output: 'single', favicon: file(projectRoot, 'assets/favicon.png') },
   plugins: [
@@ -47,5 +68,5 @@ module.exports = ({ projectRoot }) => ({
     ['expo-notifications', { icon: file(projectRoot, 'assets/notification-icon.png'), color: '#00FF88' }],
   ],
   // The web app is served by its server, so only phones and development need this.
-  extra: { serverUrl: process.env.PABAL_SERVER_URL },
+  extra: { serverUrl },
 });

@@ -13,6 +13,15 @@ import { translate } from './strings';
 // File systems allow 255 bytes, and a Hangul letter takes three.
 const MAX_NAME_LETTERS = 80;
 
+// Android's expo-file-system throws on a path with one of `[]|^`, and iOS's PDF view decodes `%` twice.
+const nameOnDevice = (name: string) =>
+  [...name]
+    .slice(-MAX_NAME_LETTERS)
+    .join('')
+    .replaceAll('[', '(')
+    .replaceAll(']', ')')
+    .replace(/[|^%]/g, '_');
+
 const downloads = (...path: string[]) => new Directory(Paths.cache, 'downloads', ...path);
 
 onSignOut(() => downloads().exists && downloads().delete());
@@ -28,7 +37,7 @@ export async function openableUri<E extends Endpoint>(
   cacheKey = newId(),
 ) {
   const folder = downloads(signIn.get()?.member.id ?? '', cacheKey);
-  const file = new File(folder, [...name].slice(-MAX_NAME_LETTERS).join(''));
+  const file = new File(folder, nameOnDevice(name));
   try {
     await checkDownload(endpoint, input);
   } catch (error) {

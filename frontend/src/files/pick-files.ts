@@ -4,6 +4,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { showMenu } from '@/src/components/overlays/prompts';
@@ -31,24 +32,38 @@ function describePictures({ assets }: ImagePickerResult, name?: string) {
   );
 }
 
+const pickPhotos = async (multiple: boolean) =>
+  describePictures(
+    await launchImageLibraryAsync({
+      quality: 1,
+      allowsMultipleSelection: multiple,
+      // An iPhone would otherwise hand over HEIC, which is never compressed and which few PCs open.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    }),
+  );
+
+async function shootIfAllowed() {
+  if (!(await requestCameraPermissionsAsync()).granted) return undefined;
+  try {
+    return await launchCameraAsync({ quality: 1 });
+  } catch (error) {
+    // Up to Android 9, the camera asks for storage too as it opens.
+    if ((error as { code?: string }).code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
+  }
+}
+
 /** One shot. When the camera is denied, the file picker opens instead. */
 export async function takePhoto(): Promise<LocalFile[]> {
-  if ((await requestCameraPermissionsAsync()).granted) {
-    return describePictures(
-      await launchCameraAsync({ quality: 1 }),
-      `${dayjs().format('YYYYMMDD_HHmmss')}.jpg`,
-    );
-  }
+  const shot = await shootIfAllowed();
+  if (shot) return describePictures(shot, `${dayjs().format('YYYYMMDD_HHmmss')}.jpg`);
   toast(translate('cameraDenied'), { tone: 'amber' });
   return pickDocuments(true);
 }
 
 export async function pickFiles(multiple: boolean): Promise<LocalFile[]> {
-  const pickPhotos = async () =>
-    describePictures(await launchImageLibraryAsync({ quality: 1, allowsMultipleSelection: multiple }));
   const picked = await showMenu(translate('addFiles'), [
     { label: translate('camera'), icon: 'camera-outline', onPress: takePhoto },
-    { label: translate('photos'), icon: 'images-outline', onPress: pickPhotos },
+    { label: translate('photos'), icon: 'images-outline', onPress: () => pickPhotos(multiple) },
     { label: translate('files'), icon: 'document-outline', onPress: () => pickDocuments(multiple) },
   ]);
   return ((picked ?? []) as LocalFile[]).slice(0, multiple ? undefined : 1);
