@@ -69,12 +69,7 @@ export async function readFolder(ctx: Context, actor: Actor, { id }: { id: strin
 
 /** An organization's file room is made when it is first used. The app shows its top folder's name translated. */
 function ensureFileRoom(ctx: Context, actor: Staff) {
-  const find = (ctx: Context) =>
-    ctx.db
-      .select({ id: roots.id })
-      .from(roots)
-      .where(and(eq(roots.orgId, actor.orgId), eq(roots.area, 'fileroom')));
-
+  const isOurs = and(eq(roots.orgId, actor.orgId), eq(roots.area, 'fileroom'));
   return transaction(ctx, async (ctx) => {
     const [made] = await ctx.db
       .insert(roots)
@@ -82,7 +77,7 @@ function ensureFileRoom(ctx: Context, actor: Staff) {
       .onConflictDoNothing()
       .returning({ id: roots.id });
     if (made) await addTopFolder(ctx, actor, made.id, actor.language === 'ko' ? '자료실' : 'File room');
-    return made ?? one(await find(ctx));
+    return made ?? one(await ctx.db.select({ id: roots.id }).from(roots).where(isOurs));
   });
 }
 

@@ -12,7 +12,8 @@ import { openAsHost } from './access';
 import { pleaseDownloadLetter } from './letters';
 import { aboutItem, record, type Entry } from './log';
 import { isMeantFor, shareState } from './policy';
-import { findParties, partnerName } from './share-views';
+import { findParties } from './parties';
+import { partnerName } from './share-views';
 import { items, reads, shares } from './tables';
 import { writeToPartner } from './tell';
 

@@ -18,7 +18,7 @@ import { isSharedFolder, openAsHost } from './access';
 import { inviteLetter } from './letters';
 import { record, type Entry } from './log';
 import { shareState } from './policy';
-import type { Parties } from './share-views';
+import type { Parties } from './parties';
 import { changingShare } from './shares';
 import { shares } from './tables';
 import { tellPartner } from './tell';

@@ -6,7 +6,7 @@ import { dropFiles } from '../files/service';
 import { files } from '../files/tables';
 import { endingLetter, spellDay } from './letters';
 import { endsSoon } from './policy';
-import { findParties, type Parties } from './share-views';
+import { findParties, type Parties } from './parties';
 import { items, shares } from './tables';
 import { tellHost, writeToPartner } from './tell';
 import { purgeLine } from './trash';

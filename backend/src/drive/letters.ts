@@ -3,7 +3,8 @@ import { timeZoneLabel } from '@pabal/contract/drive/shares';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import type { Letter } from '../core/mail/letter';
-import { linkOf, type Parties } from './share-views';
+import { type Parties } from './parties';
+import { linkOf } from './share-views';
 
 export type Addressed = Pick<
   Parties,

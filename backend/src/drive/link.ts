@@ -1,5 +1,5 @@
 import type { FindLink } from '../auth/links';
-import { partiesTo } from './share-views';
+import { partiesTo } from './parties';
 
 export const findShareLink: FindLink = async (ctx, id) => {
   const { partnerEmail, hostName, partnerMemberId } = await partiesTo(ctx, id);

@@ -1,4 +1,5 @@
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
+import { pageInput } from '@pabal/contract/core/fields';
 import type { driveApi } from '@pabal/contract/drive';
 import { and, arrayContains, eq, ilike, isNull, sql, type SQL } from 'drizzle-orm';
 import memoize from 'lodash/memoize.js';
@@ -17,6 +18,8 @@ import { items, reads, shares } from './tables';
 
 type ListInput = ParsedInputOf<typeof driveApi.items>;
 
+const USUAL_LIMIT = pageInput.parse({}).limit;
+
 const sorts = {
   name: { key: 'nameKey', direction: 'asc' },
   newest: { key: 'updatedAt', direction: 'desc' },
@@ -25,11 +28,32 @@ const sorts = {
 } as const;
 
 /** Null when the host is looking. */
-const viewersShare = sql`${sql.placeholder('shareId')}::uuid`;
+const viewersShare = sql.placeholder('shareId');
 
 const downloads = sql`${reads} where ${reads.fileId} = ${items.id} and ${reads.action} = 'download'`;
 
-const selectItems = (db: Db, where: SQL | undefined, location = sql<string | null>`null`) =>
+/** The host learns how many partners have a file, and a partner only what they have themselves. */
+const holdings = {
+  host: {
+    meantFor: sql<number>`(select count(*)::int from ${shares} where ${isMeantFor})`,
+    heldBy: sql<number>`(
+      select count(*)::int from ${downloads} and ${reads.version} = ${files.version}
+        and (select ${isMeantFor} from ${shares} where ${shares.id} = ${reads.shareId}))`,
+    downloadedVersion: sql<number | null>`null`,
+  },
+  partner: {
+    meantFor: sql<number>`0`,
+    heldBy: sql<number>`0`,
+    downloadedVersion: sql<number | null>`(
+      select max(${reads.version}) from ${downloads} and ${reads.shareId} = ${viewersShare})`,
+  },
+};
+
+type Side = keyof typeof holdings;
+
+const sideOf = ({ share }: Access): Side => (share ? 'partner' : 'host');
+
+const selectItems = (db: Db, side: Side, where: SQL, location = sql<string | null>`null`) =>
   db
     .select({
       id: items.id,
@@ -51,20 +75,14 @@ const selectItems = (db: Db, where: SQL | undefined, location = sql<string | nul
       sha256: blobs.sha256,
       privateTo,
       location,
-      meantFor: sql<number>`(
-        select count(*)::int from ${shares} where ${viewersShare} is null and ${isMeantFor})`,
-      heldBy: sql<number>`(
-        select count(*)::int from ${downloads} and ${viewersShare} is null and ${reads.version} = ${files.version}
-          and (select ${isMeantFor} from ${shares} where ${shares.id} = ${reads.shareId}))`,
-      downloadedVersion: sql<number | null>`(
-        select max(${reads.version}) from ${downloads} and ${reads.shareId} = ${viewersShare})`,
+      ...holdings[side],
     })
     .from(items)
     .innerJoin(members, eq(members.id, items.updatedBy))
     .leftJoin(orgs, eq(orgs.id, members.orgId))
     .leftJoin(files, eq(files.id, items.fileId))
     .leftJoin(blobs, eq(blobs.id, files.blobId))
-    .where(and(where, isNull(items.trashedAt), inAudienceOf(viewersShare)));
+    .where(where);
 
 type Row = Awaited<ReturnType<typeof selectItems>>[number];
 
@@ -96,8 +114,8 @@ function present(actor: Actor, access: Access, row: Row) {
 const pageFor = (input: ListInput) =>
   keyset(input, sorts[input.sort].direction, [items[sorts[input.sort].key], items.id]);
 
-function pageQuery(db: Db, input: ListInput) {
-  const { q, folderId } = input;
+function pageQuery(db: Db, side: Side, input: ListInput) {
+  const { q, folderId, kind } = input;
   const page = pageFor(input);
   const inFolder = q
     ? and(arrayContains(items.lineage, [folderId]), ilike(items.name, containing(q)))
@@ -105,22 +123,34 @@ function pageQuery(db: Db, input: ListInput) {
   const location = sql<string | null>`(
     select parent.name from ${items} parent where parent.id = ${items.parentId} and parent.id <> ${folderId})`;
 
-  return selectItems(db, and(inFolder, eq(items.kind, input.kind), page.where), q ? location : undefined)
-    .orderBy(...page.orderBy)
-    .limit(page.limit);
+  const isListed = and(
+    inFolder,
+    sql`${items.kind} = ${kind}`.inlineParams(),
+    isNull(items.trashedAt),
+    inAudienceOf(viewersShare),
+    page.where,
+  );
+  // With its limit as a parameter, PostgreSQL would plan the whole statement anew each time.
+  const isOnPage = sql`${items.id} = any(array(
+    select ${items.id} from ${items} where ${isListed}
+    order by ${sql.join(page.orderBy, sql`, `)} limit ${sql`${page.limit}`.inlineParams()}))`;
+  return selectItems(db, side, isOnPage, q ? location : undefined).orderBy(...page.orderBy);
 }
 
-const statementName = ({ kind, sort }: ListInput) => `drive_${kind}s_by_${sort}`;
+const statementName = (side: Side, { kind, sort }: ListInput) => `drive_${side}_${kind}s_by_${sort}`;
 
-const firstPage = memoize(
-  (input: ListInput) => prepared((db) => pageQuery(db, input).prepare(statementName(input))),
-  (input) => `${statementName(input)} ${input.limit}`,
+const usualFirstPage = memoize(
+  (side: Side, input: ListInput) =>
+    prepared((db) => pageQuery(db, side, input).prepare(statementName(side, input))),
+  statementName,
 );
 
 export async function listItems(ctx: Context, actor: Actor, input: ListInput) {
-  const { folderId, q, cursor, sort } = input;
+  const { folderId, q, cursor, limit, sort } = input;
   const access = await openItem(ctx, actor, folderId, 'folder');
-  const query = q || cursor ? pageQuery(ctx.db, input) : firstPage(input)(ctx.db);
+  const side = sideOf(access);
+  const isUsual = !q && !cursor && limit === USUAL_LIMIT;
+  const query = isUsual ? usualFirstPage(side, input)(ctx.db) : pageQuery(ctx.db, side, input);
   const rows = await query.execute({ folderId, shareId: access.share?.id ?? null });
   return pageFor(input).toPage(
     rows.map((row) => present(actor, access, row)),
@@ -130,6 +160,8 @@ export async function listItems(ctx: Context, actor: Actor, input: ListInput) {
 
 export async function readItem(ctx: Context, actor: Actor, id: string) {
   const access = await openItem(ctx, actor, id);
-  const rows = await selectItems(ctx.db, eq(items.id, id)).execute({ shareId: access.share?.id ?? null });
+  const rows = await selectItems(ctx.db, sideOf(access), eq(items.id, id)).execute({
+    shareId: access.share?.id ?? null,
+  });
   return present(actor, access, one(rows));
 }

@@ -81,7 +81,8 @@ export async function record(
   );
   const isRefused = entries.some(({ action }) => action === 'refused');
   const to = isRefused ? listeners : [...listeners, actor.memberId];
-  await publish(ctx, { event: 'folder.updated', id: rootId, to });
+  const changesNothing = entries.some(({ action }) => ['download', 'preview', 'refused'].includes(action));
+  await publish(ctx, { event: changesNothing ? 'activity.logged' : 'folder.updated', id: rootId, to });
 }
 
 /** Tells every screen that shows a root of a change that has no row in the log. */

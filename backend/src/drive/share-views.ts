@@ -1,6 +1,5 @@
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import { errors } from '@pabal/contract/core/errors';
-import type { Language } from '@pabal/contract/core/language';
 import type { driveApi } from '@pabal/contract/drive';
 import { isOpenState } from '@pabal/contract/drive/shares';
 import { linkPath } from '@pabal/contract/links';
@@ -13,7 +12,7 @@ import { keyset } from '../core/db/keyset';
 import { found, refuseUnless } from '../core/refusal';
 import { mails } from '../core/tables';
 import { personOf } from '../orgs/people';
-import { departments, members, orgs, users } from '../orgs/tables';
+import { members, orgs } from '../orgs/tables';
 import { findAccess, openAsHost, topFolder } from './access';
 import { addressedTo, anyActor, hasNewsFor, hostedBy, lastFileAt, shareState } from './policy';
 import { items, roots, shares } from './tables';
@@ -35,7 +34,7 @@ export const hasUploaded = sql<boolean>`exists (
   select from ${items}
   where ${items.authorShareId} = ${shares.id} and ${items.kind} = 'file' and ${items.trashedAt} is null)`;
 
-const termsAt = (now: Date | SQLWrapper) => ({
+export const termsAt = (now: Date | SQLWrapper) => ({
   id: shares.id,
   folderId: shares.folderId,
   folderName: topFolder.name,
@@ -139,33 +138,3 @@ export async function listShares(ctx: Context, actor: Actor, input: ListInput) {
   );
   return page.toPage(await viewShares(ctx, actor, where, page), (row) => [row.createdAt, row.id]);
 }
-
-/** Shares with the people to tell about them, on both sides. It checks no access. */
-export const findParties = (ctx: Context, where: SQL | undefined) =>
-  ctx.db
-    .select({
-      ...termsAt(ctx.clock.now()),
-      partnerIds: sql<string[]>`array(
-        select ${members.id} from ${users} join ${members} on ${members.userId} = ${users.id}
-        where ${addressedTo({ email: users.email, memberId: members.id })} and ${members.status} = 'active')`,
-      /** The folder's owner, and whoever sent the invite if the folder is still open to them. */
-      hostIds: sql<string[]>`array(
-        select ${members.id} from ${members} left join ${departments} on ${departments.id} = ${members.deptId}
-        where ${members.id} in (${roots.ownerId}, ${shares.invitedBy}) and ${members.status} = 'active'
-          and ${hostedBy({ memberId: members.id, orgId: members.orgId, role: members.role, deptIds: departments.lineage })})`,
-      /** Someone with no account yet reads the language of whoever invited them. */
-      language: sql<Language>`coalesce(
-        (select ${users.language} from ${users} where ${users.email} = ${shares.partnerEmail}),
-        (select ${users.language} from ${members} join ${users} on ${users.id} = ${members.userId}
-         where ${members.id} = ${shares.invitedBy}))`,
-    })
-    .from(shares)
-    .innerJoin(roots, eq(roots.id, shares.folderId))
-    .innerJoin(topFolder, eq(topFolder.id, roots.id))
-    .innerJoin(orgs, eq(orgs.id, roots.orgId))
-    .where(where);
-
-export type Parties = Awaited<ReturnType<typeof findParties>>[number];
-
-export const partiesTo = async (ctx: Context, shareId: string) =>
-  found(await findParties(ctx, eq(shares.id, shareId)));

@@ -12,7 +12,8 @@ import { newDeadlineLetter } from './letters';
 import { changingDrive } from './locks';
 import { record, type Entry } from './log';
 import { isOpenAt } from './policy';
-import { findParties, partiesTo, readShare, type Parties } from './share-views';
+import { findParties, partiesTo, type Parties } from './parties';
+import { readShare } from './share-views';
 import { shares } from './tables';
 import { tellHost, tellPartner, writeToPartner } from './tell';
 

@@ -9,7 +9,7 @@ import { publish } from '../core/realtime/publish';
 import { notify } from '../notifications/notify';
 import type { Access } from './access';
 import { shareState } from './policy';
-import { partiesTo, type Parties } from './share-views';
+import { partiesTo, type Parties } from './parties';
 import { shares } from './tables';
 
 /** Makes the partner's screens read their share again, with a notification if there is a text. */

@@ -111,7 +111,7 @@ export const activityApi = {
     caller: 'member',
     input: filters.extend(pageInput.shape),
     output: pageOf(activity),
-    refreshOn: ['folder.updated', 'share.updated'],
+    refreshOn: ['folder.updated', 'share.updated', 'activity.logged'],
   }),
   activityPeople: endpoint({
     method: 'GET',

@@ -79,7 +79,7 @@ export const foldersApi = {
     caller: 'staff',
     input: pageInput.extend({ q: text(100).optional(), trashed: flag.default(false) }),
     output: pageOf(sharedFolder),
-    refreshOn: ['folder.updated', 'share.updated'],
+    refreshOn: ['folder.updated', 'share.updated', 'activity.logged'],
   }),
   fileRoom: endpoint({
     method: 'GET',

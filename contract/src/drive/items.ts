@@ -72,7 +72,7 @@ export const itemsApi = {
       q: text(100).optional(),
     }),
     output: pageOf(item),
-    refreshOn: ['folder.updated', 'share.updated'],
+    refreshOn: ['folder.updated', 'share.updated', 'activity.logged'],
   }),
   changeFile: endpoint({
     method: 'PATCH',
@@ -158,7 +158,7 @@ export const itemsApi = {
       holders: z.array(holder),
       actions: z.array(z.enum(['remind'])),
     }),
-    refreshOn: ['folder.updated', 'share.updated'],
+    refreshOn: ['folder.updated', 'share.updated', 'activity.logged'],
   }),
   remind: endpoint({
     method: 'POST',

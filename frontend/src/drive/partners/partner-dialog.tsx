@@ -115,7 +115,7 @@ export function PartnerDialog({ share, onClose }: Props) {
           <TermsForm key={`${share.expiresAt} ${share.canUpload}`} share={share} onClose={onClose} />
         </>
       )}
-      <Inline wrap gap="xs">
+      <Inline wrap>
         {actions.map(
           (action) => action && <Button key={action.label} small kind="outline" tone="grey" {...action} />,
         )}
