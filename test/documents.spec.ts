@@ -81,7 +81,7 @@ test('an earlier version is opened from the history, exported and restored', asy
   await button(page, 'Open this version').click();
   await expect(shown(page, 'This is an earlier version')).toBeVisible();
 
-  await button(page, 'Print or PDF').click();
+  await button(page, 'Print/PDF').click();
   await page.getByRole('switch', { name: 'Add a record sheet' }).click();
   const [download] = await Promise.all([
     page.waitForEvent('download', { timeout: 30_000 }),

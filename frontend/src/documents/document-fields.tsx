@@ -63,6 +63,7 @@ export function DocumentFields({ form, documentId, known, children }: Props) {
     if (!file) return;
     setScans([file]);
     fill('fileId', file.id);
+    suggestTitle(file);
   }
 
   return (

@@ -69,6 +69,7 @@ function EditForm({ document }: { document: DocumentDetail }) {
     },
     onError(error): boolean {
       if (!hasCode(error, errors.stale)) return false;
+      toast(error.message, { tone: 'amber' });
       void attempt(carryOverToLatest);
       return true;
     },

@@ -87,7 +87,7 @@ export const { useStrings, translate } = defineStrings('documents', {
   },
 
   read: { en: 'Read', ko: '문서 보기' },
-  printOrExport: { en: 'Print or PDF', ko: '인쇄·PDF' },
+  printOrExport: { en: 'Print/PDF', ko: '인쇄·PDF' },
   send: { en: 'Send', ko: '발송' },
   receivedFrom: { en: 'Received from {{name}}', ko: '{{name}}에서 받은 문서' },
   receivedHint: { en: 'See the note, or reply', ko: '전달 내용을 확인하거나 회신합니다' },
