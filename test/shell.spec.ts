@@ -4,7 +4,10 @@ import { button, expect, shown, test } from './support/fixtures';
 
 const tab = (page, name) => page.getByRole('navigation', { name: 'Main menu' }).getByRole('link', { name });
 
-test('tabs replace each other, and Back, Forward and reload keep the place @both-widths', async ({ pabal, open }) => {
+test('tabs replace each other, and Back, Forward and reload keep the place @both-widths', async ({
+  pabal,
+  open,
+}) => {
   const page = await open((await pabal.company()).admin);
   for (const name of ['Messages', 'Work', 'More', 'Documents']) await tab(page, name).click();
   await expect(page.getByRole('main')).toHaveCount(1);
@@ -19,7 +22,10 @@ test('tabs replace each other, and Back, Forward and reload keep the place @both
   await expect(page.getByRole('searchbox')).toHaveValue('계약');
 });
 
-test('a changed form asks before Back or a tab leaves it, and Escape returns the focus', async ({ pabal, open }) => {
+test('a changed form asks before Back or a tab leaves it, and Escape returns the focus', async ({
+  pabal,
+  open,
+}) => {
   const page = await open((await pabal.company()).admin, '/drive');
   await button(page, 'New shared folder').click();
   await page.getByLabel('Folder name').fill('견적');
@@ -39,7 +45,10 @@ test('a changed form asks before Back or a tab leaves it, and Escape returns the
   await expect(page).toHaveTitle('Messages · Pabal');
 });
 
-test('Enter submits, but not while Hangul is being composed, and Space works a switch', async ({ pabal, open }) => {
+test('Enter submits, but not while Hangul is being composed, and Space works a switch', async ({
+  pabal,
+  open,
+}) => {
   const page = await open((await pabal.company()).admin, '/drive/new');
   await page.getByRole('switch').first().press('Space');
   await expect(page.getByRole('switch').first()).toBeChecked();
@@ -47,7 +56,11 @@ test('Enter submits, but not while Hangul is being composed, and Space works a s
   const keyboard = await page.context().newCDPSession(page);
   await page.getByLabel('Folder name').fill('도');
   await keyboard.send('Input.imeSetComposition', { text: '며', selectionStart: 1, selectionEnd: 1 });
-  await keyboard.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key: 'Enter', windowsVirtualKeyCode: 229 });
+  await keyboard.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
   await keyboard.send('Input.insertText', { text: '면' });
   await page.keyboard.press('Enter');
   await expect(page).toHaveTitle('도면 · Pabal');
@@ -70,7 +83,10 @@ test('a failing server looks like a failure, and Retry recovers', async ({ pabal
   await expect(shown(page, 'No notices yet')).toBeVisible();
 });
 
-test('Home counts what arrives while it is open, and its lines open their records', async ({ pabal, open }) => {
+test('Home counts what arrives while it is open, and its lines open their records', async ({
+  pabal,
+  open,
+}) => {
   const { member, colleague } = await busyMember(pabal);
   const page = await open(member);
   await expect(button(page, 'Unread messages 0')).toBeVisible();
@@ -84,7 +100,10 @@ test('Home counts what arrives while it is open, and its lines open their record
   }
 });
 
-test("an admin hands a leaver's work over, and the leaver's open app leaves the company", async ({ pabal, open }) => {
+test("an admin hands a leaver's work over, and the leaver's open app leaves the company", async ({
+  pabal,
+  open,
+}) => {
   const { company, member } = await busyMember(pabal);
   const successor = await company.hire();
   const leaver = await open(member, '/', { width: 'phone' });
@@ -92,7 +111,9 @@ test("an admin hands a leaver's work over, and the leaver's open app leaves the 
 
   const page = await open(company.admin, `/members/${member.id}`);
   await button(page, /^Remove/).click();
-  await expect(page.getByRole('group', { name: 'Moves to the successor' })).toContainText('Waiting approval steps1');
+  await expect(page.getByRole('group', { name: 'Moves to the successor' })).toContainText(
+    'Waiting approval steps1',
+  );
   await button(page, 'Successor').click();
   await page.getByRole('radio', { name: successor.name }).click();
   await button(page, 'Hand over and remove').click();

@@ -13,7 +13,7 @@ async function proveAddress(page, pabal, email) {
   await field(page, 'Six-digit code').fill(await codeSentTo(pabal, email));
 }
 
-test('a founder signs up, signs out, and returns by company sign-in @both-widths', async ({
+test('acceptance 1: a founder signs up to an empty Home, and returns by company sign-in', async ({
   pabal,
   open,
 }) => {
@@ -32,6 +32,9 @@ test('a founder signs up, signs out, and returns by company sign-in @both-widths
   await field(page, 'Six-digit code').pressSequentially(code === '000000' ? '000001' : '000000');
   await expect(shown(page, 'This code is wrong')).toBeVisible();
   await field(page, 'Six-digit code').fill(code);
+  await expect(shown(page, 'No notices yet')).toBeVisible();
+  await expect(shown(page, /^\d+$/)).toHaveText(['0', '0', '0', '0', '0', '0']);
+
   await page.getByRole('link', { name: 'More', exact: true }).click();
   await expect(shown(page, `Daon Tools · ${email}`)).toBeVisible();
   await button(page, 'Copy').click();

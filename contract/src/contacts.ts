@@ -1,4 +1,12 @@
 import * as z from 'zod';
+import {
+  addressBook,
+  contact,
+  contactGroup,
+  contactWithActions,
+  storedDetails,
+  typedOrgCode,
+} from './contacts/records';
 import { endpoint } from './core/endpoint';
 import { refusal } from './core/errors';
 import { byId, email, id, nothing, pageInput, pageOf, requiredText, rule, text } from './core/fields';
@@ -45,9 +53,6 @@ export const contactErrors = {
     ko: '제목 행을 찾지 못했습니다. 회사명 또는 담당자와 함께 이메일, 휴대폰, 팩스, 조직 코드 중 하나가 있어야 합니다',
   }),
 };
-
-/** An organization's code as people type it. */
-export const typedOrgCode = text(20).overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase());
 
 const phoneOrEmpty = text(40)
   .refine(
@@ -104,25 +109,6 @@ export type RosterColumn = z.output<typeof rosterColumn>;
 
 export const contactInput = contactDetails.safeExtend({ groupIds: z.array(id).max(MAX_GROUPS).default([]) });
 
-const storedDetails = z.object({
-  company: z.string(),
-  person: z.string(),
-  email: z.string(),
-  mobile: z.string(),
-  fax: z.string(),
-  orgCode: z.string(),
-});
-
-/** `name` is the company, or else the person. A detail that is not known is empty. Numbers are in E.164. */
-const contact = storedDetails.extend({ id, name: z.string(), groupIds: z.array(id) });
-export type Contact = z.output<typeof contact>;
-
-const actions = z.array(z.enum(['edit', 'delete']));
-const contactWithActions = contact.extend({ actions });
-
-const contactGroup = z.object({ id, name: z.string(), size: z.number(), actions });
-export type ContactGroup = z.output<typeof contactGroup>;
-
 const rosterInput = z
   .object({
     /** Cells copied from a spreadsheet. It is not trimmed, because a leading tab is an empty cell. */
@@ -165,14 +151,7 @@ export const contactsApi = {
     input: pageInput.extend({ q: text(100).optional(), groupId: id.optional() }),
     output: pageOf(contact),
   }),
-  all: endpoint({
-    method: 'GET',
-    path: '/address-book',
-    summary: 'Every contact, for pickers',
-    caller: 'staff',
-    input: nothing,
-    output: z.object({ contacts: z.array(contact), groups: z.array(contactGroup) }),
-  }),
+  all: addressBook,
   read: endpoint({
     method: 'GET',
     path: '/contacts/:id',

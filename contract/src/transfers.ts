@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { typedOrgCode } from './contacts';
+import { typedOrgCode } from './contacts/records';
 import { bytes, endpoint } from './core/endpoint';
 import { byId, day, email, flag, id, nothing, ordinal, pageInput, pageOf, text } from './core/fields';
 import { languages } from './core/language';

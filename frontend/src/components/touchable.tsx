@@ -1,10 +1,37 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   hoverStyle?: StyleProp<ViewStyle>;
   onPress?: () => unknown;
+}
+
+// On the web, Pressable answers Space only on buttons, and leaves Enter on a link to an anchor that is not there.
+const missedKeys: Partial<Record<string, string>> = {
+  link: 'Enter',
+  checkbox: ' ',
+  radio: ' ',
+  switch: ' ',
+  tab: ' ',
+};
+
+function keyboardProps({ role = 'button', disabled, onPress }: TouchableProps) {
+  if (Platform.OS !== 'web' || disabled) return {};
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== missedKeys[role]) return;
+      event.preventDefault();
+      onPress?.();
+    },
+  };
 }
 
 /** Everything that can be tapped: it has a role, and shows hover, press and disabled states. */
@@ -22,6 +49,7 @@ export function Touchable({ style, hoverStyle = styles.hovered, onPress, ...rest
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
+      {...keyboardProps({ ...rest, onPress })}
       {...rest}
     />
   );

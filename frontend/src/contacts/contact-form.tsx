@@ -1,4 +1,5 @@
-import { contactInput, contactsApi, type Contact } from '@pabal/contract/contacts';
+import { contactInput, contactsApi } from '@pabal/contract/contacts';
+import type { Contact } from '@pabal/contract/contacts/records';
 import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
 import { call } from '@/src/api/client';
 import { useApi, useList } from '@/src/api/queries';

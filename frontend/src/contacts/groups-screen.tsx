@@ -1,4 +1,5 @@
-import { contactsApi, type ContactGroup } from '@pabal/contract/contacts';
+import { contactsApi } from '@pabal/contract/contacts';
+import type { ContactGroup } from '@pabal/contract/contacts/records';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { call } from '@/src/api/client';

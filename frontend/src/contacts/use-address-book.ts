@@ -1,4 +1,4 @@
-import { contactsApi } from '@pabal/contract/contacts';
+import { addressBook } from '@pabal/contract/contacts/records';
 import { useMemo } from 'react';
 import { useApi } from '@/src/api/queries';
 import { useStrings } from './strings';
@@ -6,7 +6,7 @@ import { useStrings } from './strings';
 /** Contacts and groups as picker options. Each contact's option also carries the contact itself. */
 export function useAddressBook() {
   const t = useStrings();
-  const { data } = useApi(contactsApi.all, {});
+  const { data } = useApi(addressBook, {});
 
   return useMemo(
     () => ({

@@ -1,1 +1,3 @@
-export { GroupsScreen as default } from '@/src/contacts/groups-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('GroupsScreen');

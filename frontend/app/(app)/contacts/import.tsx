@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/src/contacts/import-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { ContactsScreen as default } from '@/src/contacts/contacts-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('ContactsScreen');

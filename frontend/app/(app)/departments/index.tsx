@@ -1,1 +1,3 @@
-export { DepartmentsScreen as default } from '@/src/orgs/departments-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('DepartmentsScreen');

@@ -1,1 +1,3 @@
-export { BulkFormScreen as default } from '@/src/fax-sms/bulk-form-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('BulkFormScreen');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/src/fax-sms/inbox-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('InboxScreen');

@@ -1,1 +1,3 @@
-export { FaxFormScreen as default } from '@/src/fax-sms/fax-form-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('FaxFormScreen');

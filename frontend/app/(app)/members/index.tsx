@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '@/src/orgs/members-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('MembersScreen');

@@ -1,1 +1,3 @@
-export { InviteMemberScreen as default } from '@/src/orgs/member-forms';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('InviteMemberScreen');

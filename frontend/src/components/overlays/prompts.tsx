@@ -28,6 +28,8 @@ export function prompt<Answer>(render: (answer: (value: Answer) => void) => Reac
   });
 }
 
+export const clearPrompts = () => waiting.set([]);
+
 export function Prompts() {
   const [first] = useObservable(waiting);
   return first && <Fragment key={first.id}>{first.view}</Fragment>;

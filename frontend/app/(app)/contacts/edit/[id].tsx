@@ -1,1 +1,3 @@
-export { EditContactScreen as default } from '@/src/contacts/contact-form';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('EditContactScreen');

@@ -1,1 +1,3 @@
-export { SentScreen as default } from '@/src/fax-sms/sent-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('SentScreen');

@@ -1,1 +1,3 @@
-export { EditMemberScreen as default } from '@/src/orgs/member-forms';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('EditMemberScreen');

@@ -1,1 +1,3 @@
-export { RemoveMemberScreen as default } from '@/src/handover/remove-member-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('RemoveMemberScreen');
