@@ -1,15 +1,14 @@
 import { items, shares } from '@pabal/backend/drive/tables';
-import { eq } from 'drizzle-orm';
 
 export async function screens({ pabal, demo: { trader, supplier, outsider } }) {
   const { db } = pabal.ctx;
-  const idOf = async (name) => (await db.select().from(items).where(eq(items.name, name)))[0].id;
-  const bid = `/drive/${await idOf('플랜지 금형 입찰')}`;
-  const forms = `/file-room/${await idOf('업무 서식')}`;
-  const [invite] = await db
-    .select()
-    .from(shares)
-    .where(eq(shares.folderId, await idOf('회원사 실태 조사')));
+  const stored = await db.select().from(items);
+  const idOf = (name) => stored.find((item) => item.name === name).id;
+  const bid = `/drive/${idOf('플랜지 금형 입찰')}`;
+  const forms = `/file-room/${idOf('업무 서식')}`;
+  const invite = (await db.select().from(shares)).find(
+    (share) => share.folderId === idOf('회원사 실태 조사'),
+  );
 
   return [
     { name: 'ours', as: trader.admin, path: '/drive' },
@@ -17,8 +16,8 @@ export async function screens({ pabal, demo: { trader, supplier, outsider } }) {
     { name: 'company', as: trader.admin, path: '/drive?box=company' },
     { name: 'new', as: trader.employee, path: '/drive/new' },
     { name: 'bid', as: trader.manager, path: bid },
-    { name: 'subfolder', as: trader.manager, path: `/drive/${await idOf('참고 도면')}` },
-    { name: 'time-request', as: trader.admin, path: `/drive/${await idOf('부가세 신고 자료')}` },
+    { name: 'subfolder', as: trader.manager, path: `/drive/${idOf('참고 도면')}` },
+    { name: 'time-request', as: trader.admin, path: `/drive/${idOf('부가세 신고 자료')}` },
     ...['invite', 'activity', 'trash', 'settings'].map((name) => ({
       name,
       as: trader.admin,

@@ -43,7 +43,7 @@ export const share = z.object({
 });
 export type Share = z.output<typeof share>;
 
-export const inviteTerms = z.object({
+const inviteTerms = z.object({
   folderId: id,
   canUpload: z.boolean().default(false),
   expiresOn: day.nullish(),
