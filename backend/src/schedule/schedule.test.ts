@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { communityOf } from '../../test/community';
 import { pabalForFile } from '../../test/harness';
 import { notifications } from '../notifications/tables';
+import { countEventsToHandOver, handOverEvents } from './handover';
 import { listTodaysOccurrences } from './reading';
 
 const pabal = await pabalForFile();
@@ -174,4 +175,29 @@ test('a community’s meeting is seen by its members for as long as they, and it
   await community.remove(firm);
   expect(await titles(host.admin)).toEqual(['Own']);
   expect(await titles(firm.admin)).toEqual(['Advice']);
+});
+
+test('an event that has repeated for centuries is still listed', async () => {
+  const { admin } = await pabal.company();
+  for (const recurrence of ['weekly', 'monthly'])
+    await plan(admin, { start: '1927-01-05T10:00:00+09:00', end: '1927-01-05T11:00:00+09:00', recurrence });
+
+  expect(await days(admin, { from: '2199-01-01', to: '2199-01-07' })).toEqual(['2199-01-02', '2199-01-05']);
+});
+
+test('a leaver’s coming shared events go to the successor, and their private ones stop repeating', async () => {
+  const { admin, hire } = await pabal.company();
+  const [leaver, successor] = [await hire(), await hire()];
+  const weekly = await plan(leaver, { title: 'weekly', shared: true, recurrence: 'weekly' });
+  const past = await plan(leaver, { title: 'past', shared: true });
+  await plan(leaver, { title: 'private', recurrence: 'weekly', attendeeIds: [admin.id] });
+
+  pabal.clock.set('2027-01-18T08:30+09:00');
+  expect(await countEventsToHandOver(pabal.ctx, admin.actor, leaver.id)).toBe(1);
+  await handOverEvents(pabal.ctx, admin.actor, { memberId: leaver.id, successorId: successor.id });
+  pabal.clock.reset();
+
+  await successor.call(scheduleApi.delete, { id: weekly.id });
+  expect(await list(successor)).toMatchObject([{ id: past.id, ownerId: leaver.id }]);
+  expect(await titles(admin)).toEqual(['past', 'private', 'private']);
 });
