@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { isLongSms } from '@pabal/contract/fax-sms/sms-length';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, lt } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
 import { defineJob } from '../core/jobs';
@@ -11,6 +11,8 @@ import { announceProgress, recordOutcome } from './outcomes';
 import { sendJobs, sendResults } from './tables';
 
 const CARRIER_PATIENCE_MS = 30_000;
+// A carrier goes on trying a phone that is switched off, and reports only then.
+const REPORT_PATIENCE_MS = 4 * 24 * 3_600_000;
 const UNCONFIRMED = { status: 'failed', error: 'unconfirmed' } as const;
 
 type Delivery = Awaited<ReturnType<typeof readDelivery>>;
@@ -84,5 +86,18 @@ export const sendToRecipient = defineJob<{ resultId: string }>({
       if (isLast) await recordOutcome(ctx, resultId, UNCONFIRMED);
       throw error;
     }
+  },
+});
+
+export const giveUpOnReports = defineJob({
+  name: 'give-up-on-delivery-reports',
+  cron: '43 * * * *',
+  async run(ctx) {
+    const cutOff = new Date(ctx.clock.now().getTime() - REPORT_PATIENCE_MS);
+    const unreported = await ctx.db
+      .select({ id: sendResults.id })
+      .from(sendResults)
+      .where(and(eq(sendResults.status, 'pending'), lt(sendResults.claimedAt, cutOff)));
+    for (const { id } of unreported) await recordOutcome(ctx, id, UNCONFIRMED);
   },
 });

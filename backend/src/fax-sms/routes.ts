@@ -4,7 +4,7 @@ import type { Context } from '../core/context';
 import { createOnce } from '../core/http/idempotency';
 import { route, type Feature, type Http } from '../core/http/route';
 import { listInboundFaxes, readInboundFax } from './inbound';
-import { sendToRecipient } from './jobs';
+import { giveUpOnReports, sendToRecipient } from './jobs';
 import { readLines } from './lines';
 import { prepareSendJob, queueSendJob, type SendRequest } from './queue';
 import { listSendJobs, readSendJob } from './send-jobs';
@@ -33,5 +33,5 @@ export const faxSmsFeature: Feature = {
     route(faxSmsApi.inbox, listInboundFaxes),
     route(faxSmsApi.inboundFax, readInboundFax),
   ],
-  jobs: [sendToRecipient],
+  jobs: [sendToRecipient, giveUpOnReports],
 };

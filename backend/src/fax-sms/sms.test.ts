@@ -6,7 +6,7 @@ import iconv from 'iconv-lite';
 import { afterEach, expect, test } from 'vitest';
 import { testCarrier } from '../../test/carrier';
 import { pabalForFile } from '../../test/harness';
-import { sendToRecipient } from './jobs';
+import { giveUpOnReports, sendToRecipient } from './jobs';
 import { unsupportedCharacters } from './sms-characters';
 
 const sms = testCarrier();
@@ -131,6 +131,23 @@ test('nothing is delivered until the carrier reports it, and a repeated report c
     failed: 1,
     results: [{ status: 'delivered' }, { error: 'no_answer' }],
   });
+});
+
+test('a message that the carrier has not reported on after four days is unconfirmed, and its job ends', async () => {
+  sms.send.mockResolvedValueOnce({ status: 'pending', providerId: 'never-reported' });
+  const job = await send(mobiles(2));
+  await pabal.runJobs();
+
+  pabal.clock.advance({ days: 3 });
+  await pabal.runJobs(giveUpOnReports);
+  expect(await read(job)).toMatchObject({ state: 'sending', sent: 1, failed: 0 });
+
+  pabal.clock.advance({ days: 1, minutes: 1 });
+  await pabal.runJobs(giveUpOnReports);
+  const { results, ...ended } = await read(job);
+  expect(ended).toMatchObject({ state: 'done', sent: 1, failed: 1 });
+  expect(results.map(({ error }) => error)).toContain('unconfirmed');
+  expect(sms.sent()).toHaveLength(2);
 });
 
 test('a restart in mid-job sends to nobody twice', async () => {

@@ -58,6 +58,9 @@ export const sendResults = pgTable(
     index()
       .on(table.providerId)
       .where(sql`${table.providerId} is not null`),
+    index()
+      .on(table.claimedAt)
+      .where(sql`${table.status} = 'pending' and ${table.claimedAt} is not null`),
   ],
 );
 
