@@ -1,10 +1,8 @@
 import type { Language } from '@pabal/contract/core/language';
 import { OUTSIDE_MAILS_PER_DAY, transferErrors } from '@pabal/contract/transfers/rules';
-import { sql } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
-import { idArray } from '../core/db/columns';
 import { queueMails } from '../core/mail/queue';
 import { rateLimit } from '../core/rate-limit';
 import { publish } from '../core/realtime/publish';
@@ -12,7 +10,7 @@ import { notify } from '../notifications/notify';
 import { memberIdsOf, sendersSideOf, withPeople, type Recipient } from './audience';
 import { headlineOf, letterAbout } from './letters';
 import type { Occasion } from './mail-check';
-import { transferRecipients, type TransferRow } from './tables';
+import type { TransferRow } from './tables';
 
 const outsideMail = rateLimit({
   name: 'transfer-mail',
@@ -30,7 +28,7 @@ export interface Asker {
 
 export const askedBy = (actor: Actor): Asker => ({ language: actor.language, askerId: actor.memberId });
 
-/** Asks recipients to open a transfer, in the app and by mail, and keeps track of those mails. */
+/** Asks recipients to open a transfer, in the app and by mail. Returns each with the ids of their mails. */
 export async function announce(
   ctx: Context,
   transfer: TransferRow,
@@ -42,29 +40,19 @@ export async function announce(
   if (outsideCount > 0 && askerId) await outsideMail.spend(ctx, transfer.fromOrgId, outsideCount);
 
   const reached = await withPeople(ctx, recipients);
-  const mailings = reached.flatMap((recipient) => {
-    const { email, people } = recipient;
+  const mailings = reached.map(({ people, ...recipient }) => {
+    const { email } = recipient;
     const readers = email ? [{ email, language: people[0]?.language ?? language }] : people;
     const letter = letterAbout(ctx, transfer, recipient, occasion);
-    return readers.map(({ email, language }) => ({
-      id: recipient.id,
-      letter: { ...letter, to: email, language },
-    }));
+    return { recipient, letters: readers.map(({ email, language }) => ({ ...letter, to: email, language })) };
   });
 
   const change = { event: 'transfer.updated', id: transfer.id } as const;
   const mailIds = await queueMails(
     ctx,
-    mailings.map(({ letter }) => letter),
+    mailings.flatMap(({ letters }) => letters),
     { onRefused: { ...change, to: compact([transfer.senderId, askerId]) } },
   );
-  await ctx.db.execute(sql`
-    update ${transferRecipients} set mail_ids = sent.mail_ids
-    from (
-      select recipient_id, array_agg(mail_id) as mail_ids
-      from unnest(${idArray(mailings.map(({ id }) => id))}, ${idArray(mailIds)}) mailing (recipient_id, mail_id)
-      group by recipient_id) sent
-    where id = sent.recipient_id`);
 
   const to = memberIdsOf(reached);
   const text = headlineOf(transfer, occasion);
@@ -78,4 +66,9 @@ export async function announce(
     link: `/transfers/${transfer.id}`,
   });
   await publish(ctx, { ...change, to: [...(await sendersSideOf(ctx, transfer)), ...to] });
+
+  return mailings.map(({ recipient, letters }) => ({
+    ...recipient,
+    mailIds: mailIds.splice(0, letters.length),
+  }));
 }

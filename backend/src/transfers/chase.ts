@@ -1,10 +1,11 @@
 import { transferErrors } from '@pabal/contract/transfers/rules';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { transaction } from '../core/db/database';
 import { refuseUnless } from '../core/refusal';
 import { announce, askedBy, type Asker } from './announce';
+import type { Recipient } from './audience';
 import { lockSent, wasRemindedToday } from './policy';
 import { canBeReminded, isRefused } from './recipients';
 import { transferRecipients, transfers, type TransferRow } from './tables';
@@ -14,6 +15,12 @@ const recipientsOf = (ctx: Context, transfer: TransferRow, which?: SQL) =>
     .select()
     .from(transferRecipients)
     .where(and(eq(transferRecipients.transferId, transfer.id), which));
+
+const trackMails = (ctx: Context, mailed: (Recipient & { mailIds: string[] })[]) =>
+  ctx.db.execute(sql`
+    update ${transferRecipients} set mail_ids = mailed."mailIds"
+    from json_to_recordset(${JSON.stringify(mailed)}) mailed (id uuid, "mailIds" uuid[])
+    where ${transferRecipients.id} = mailed.id`);
 
 async function lockCurrent(ctx: Context, actor: Staff, id: string) {
   const transfer = await lockSent(ctx, actor, id);
@@ -26,7 +33,7 @@ export async function sendReminders(ctx: Context, transfer: TransferRow, asker: 
   const recipients = await recipientsOf(ctx, transfer, canBeReminded);
   if (recipients.length === 0) return 0;
   await ctx.db.update(transfers).set({ remindedAt: ctx.clock.now() }).where(eq(transfers.id, transfer.id));
-  await announce(ctx, transfer, recipients, 'transferReminder', asker);
+  await trackMails(ctx, await announce(ctx, transfer, recipients, 'transferReminder', asker));
   return recipients.length;
 }
 
@@ -44,7 +51,7 @@ export function resendRefused(ctx: Context, actor: Staff, { id }: { id: string }
   return transaction(ctx, async (ctx) => {
     const transfer = await lockCurrent(ctx, actor, id);
     const recipients = await recipientsOf(ctx, transfer, isRefused);
-    await announce(ctx, transfer, recipients, 'transferNotice', askedBy(actor));
+    await trackMails(ctx, await announce(ctx, transfer, recipients, 'transferNotice', askedBy(actor)));
     return { count: recipients.length };
   });
 }

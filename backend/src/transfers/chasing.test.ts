@@ -32,6 +32,16 @@ test('of three addresses the refused one is named, and a retry mails only that o
   expect((await readAs(sender, transfer)).refused).toBe(0);
 });
 
+test('an organization counts as refused only when the mail to each of its handlers is', async () => {
+  const [reached, unreached] = [await pabal.company(), await pabal.company()];
+  await reached.hire({ handlesDocuments: true });
+  const handler = await unreached.hire({ handlesDocuments: true });
+  for (const { email } of [reached.admin, unreached.admin, handler]) pabal.mailbox.refused.add(email);
+  const transfer = await sendLetter(sender, [reached, unreached, `${unique()}@test.example`]);
+  await pabal.runJobs();
+  expect(await recipientsOf(sender, transfer, 'refused')).toMatchObject([{ name: unreached.name }]);
+});
+
 test('a recall lowers the total, stays on record, and stops the mail and every way in', async () => {
   const [partner, other] = [await pabal.company(), await pabal.company()];
   const transfer = await sendLetter(sender, [partner, other]);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { dayOf } from '@pabal/contract/core/days';
 import { fold, initialsOf } from '@pabal/contract/documents/matching';
 import type { NewTransfer } from '@pabal/contract/transfers';
@@ -15,7 +16,7 @@ import { filesOf } from '../documents/version-store';
 import { linkFile } from '../files/service';
 import { resolveAddresses, type Addressee } from './addressees';
 import { announce, askedBy } from './announce';
-import { publishChange, type Recipient } from './audience';
+import { publishChange } from './audience';
 import { rememberCorrespondents } from './correspondents';
 import { isLive, lockSent, requireLive, rowsAddressedTo } from './policy';
 import { transferRecipients, transfers, type TransferRow } from './tables';
@@ -65,17 +66,18 @@ async function supersede(ctx: Context, actor: Staff, id: string) {
 
 /** Adds recipients to a transfer that is new or locked, and tells them. */
 export async function deliver(ctx: Context, actor: Staff, transfer: TransferRow, addressees: Addressee[]) {
-  const { rows: recipients } = await ctx.db.execute<Recipient>(sql`
-    insert into ${transferRecipients} (transfer_id, sent_at, name, org_id, email)
-    select ${transfer.id}, ${ctx.clock.now()}, *
-    from json_to_recordset(${JSON.stringify(addressees)}) addressee (name text, "orgId" uuid, email text)
-    returning id, name, org_id as "orgId", email, member_id as "memberId"`);
+  const unsaved = addressees.map((addressee) => ({ ...addressee, id: randomUUID(), memberId: null }));
+  // The mail is queued first, so that each row is written once, with its mail ids.
+  const recipients = await announce(ctx, transfer, unsaved, 'transferNotice', askedBy(actor));
+  await ctx.db.execute(sql`
+    insert into ${transferRecipients} (transfer_id, sent_at, id, name, org_id, email, mail_ids)
+    select ${transfer.id}, ${ctx.clock.now()}, * from json_to_recordset(${JSON.stringify(recipients)})
+      recipient (id uuid, name text, "orgId" uuid, email text, "mailIds" uuid[])`);
   await ctx.db
     .update(transfers)
     .set({ total: sql`${transfers.total} + ${recipients.length}` })
     .where(eq(transfers.id, transfer.id));
   await rememberCorrespondents(ctx, actor.orgId, compact(addressees.map(({ orgId }) => orgId)));
-  await announce(ctx, transfer, recipients, 'transferNotice', askedBy(actor));
   return recipients;
 }
 
