@@ -23,8 +23,8 @@ const address = z.union([
   z.object({ groupId: id }),
   /** Every other organization in it. */
   z.object({ communityId: id }),
-  /** Everyone to whom an earlier transfer went, except where it was recalled. */
-  z.object({ recipientsOf: id }),
+  /** Everyone to whom an earlier transfer went, but for those recalled and those whose ids are in `except`. */
+  z.object({ recipientsOf: id, except: z.array(id).max(MAX_RECIPIENTS).optional() }),
 ]);
 export type Address = z.output<typeof address>;
 

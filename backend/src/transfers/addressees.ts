@@ -1,7 +1,7 @@
 import { errors } from '@pabal/contract/core/errors';
 import type { Address } from '@pabal/contract/transfers';
 import { MAX_RECIPIENTS, transferErrors } from '@pabal/contract/transfers/rules';
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { and, eq, ne, not, or, sql } from 'drizzle-orm';
 import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { requireCommunity } from '../communities/policy';
@@ -69,10 +69,11 @@ const byEarlierTransfer: Source = async (ctx, actor, to) => {
   const ids = valuesOf(to, 'recipientsOf');
   if (ids.length === 0) return [];
   for (const id of ids) await findSent(ctx, actor, id);
+  const exceptIds = to.flatMap((address) => ('except' in address && address.except) || []);
   return ctx.db
     .selectDistinct({ name: recipients.name, orgId: recipients.orgId, email: recipients.email })
     .from(recipients)
-    .where(and(isAnyOf(recipients.transferId, ids), isLive));
+    .where(and(isAnyOf(recipients.transferId, ids), isLive, not(isAnyOf(recipients.id, exceptIds))));
 };
 
 /** A contact that uses Pabal gets it in their Inbox, under the name that the code really has. */

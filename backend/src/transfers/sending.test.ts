@@ -6,7 +6,7 @@ import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { communityOf } from '../../test/community';
 import { pabalForFile } from '../../test/harness';
-import { archiveLetter, boxOf, openAs, readAs, sendLetter } from '../../test/transfer';
+import { archiveLetter, boxOf, openAs, readAs, recipientsOf, sendLetter } from '../../test/transfer';
 
 const pabal = await pabalForFile();
 const companies = (count) => Promise.all(Array.from({ length: count }, () => pabal.company()));
@@ -131,6 +131,15 @@ test('a transfer takes one correction, which only its own recipients can follow'
     related: [{ relation: 'correctedBy' }],
   });
   expect(await readAs(dropped.admin, first)).toMatchObject({ isSuperseded: true, related: [] });
+});
+
+test('a correction can go to the earlier recipients without one of them', async () => {
+  const [host, kept, dropped] = await companies(3);
+  const first = await sendLetter(host.admin, [kept, dropped]);
+  const { id } = (await recipientsOf(host.admin, first)).find(({ orgId }) => orgId === dropped.id);
+  expect(
+    await sendLetter(host.admin, [{ recipientsOf: first.id, except: [id] }], { supersedesId: first.id }),
+  ).toMatchObject({ total: 1, toOrgIds: [kept.id] });
 });
 
 test('a reply goes to the sender alone, linked to the first', async () => {

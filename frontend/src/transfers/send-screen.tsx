@@ -2,16 +2,16 @@ import { transfersApi } from '@pabal/contract/transfers';
 import type { Transfer } from '@pabal/contract/transfers/records';
 import { useApi } from '@/src/api/queries';
 import { Card } from '@/src/components/card';
-import { DateField, MultiPickerField, TextField } from '@/src/components/inputs/fields';
-import { keypads } from '@/src/components/inputs/text-box';
+import { DateField, TextField } from '@/src/components/inputs/fields';
 import { FormLoader, FormScreen } from '@/src/components/screens/form-screen';
 import { Banner } from '@/src/components/states';
 import { useToday } from '@/src/hooks/use-today';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { DocumentFields } from './document-fields';
+import { RecipientFields } from './recipient-fields';
 import { useSendStrings } from './send-strings';
 import { useStrings } from './strings';
-import { toPickerValue, useRecipientOptions } from './use-recipient-options';
+import { toPickerValue } from './use-recipient-options';
 import { useSendForm, type SendValues } from './use-send-form';
 
 interface FormProps {
@@ -24,7 +24,6 @@ interface FormProps {
 function SendForm({ title, start, notice, corrected }: FormProps) {
   const t = useSendStrings();
   const form = useSendForm(start);
-  const options = useRecipientOptions(corrected);
   return (
     <FormScreen title={title} back="/transfers" form={form} submitLabel={t('review')}>
       {notice && <Banner tone="blue" text={notice} />}
@@ -33,14 +32,7 @@ function SendForm({ title, start, notice, corrected }: FormProps) {
       </Card>
       {!start.replyToId && (
         <Card>
-          <MultiPickerField
-            form={form}
-            name="picked"
-            label={t('recipients')}
-            hint={t('recipientsHint')}
-            options={options}
-          />
-          <TextField form={form} name="to" label={t('typed')} hint={t('typedHint')} {...keypads.verbatim} />
+          <RecipientFields form={form} corrected={corrected} />
         </Card>
       )}
       <Card>

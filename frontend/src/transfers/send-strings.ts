@@ -29,6 +29,7 @@ export const { useStrings: useSendStrings } = defineStrings('transfer-send', {
   fellowOrg: { en: 'Organization in your community', ko: '커뮤니티 소속 조직' },
   pastOrg: { en: 'Past correspondent', ko: '문서를 주고받은 조직' },
   sameRecipients: { en: 'Earlier recipients ({{count}})', ko: '기존 수신처 {{count}}곳' },
+  except: { en: 'Leave out this time (optional)', ko: '기존 수신처 중 제외할 곳 (선택)' },
   corrects: {
     en: 'This replaces “{{title}}”. Receipts start again from zero.',
     ko: '‘{{title}}’ 발송을 대체하며, 수신 확인을 처음부터 다시 받습니다.',

@@ -12,7 +12,7 @@ import { fromPickerValue } from './use-recipient-options';
 
 // The typed text is named `to`, so that the server's word about the recipients shows under it.
 const sendForm = newTransfer
-  .extend({ picked: z.array(z.string()), to: addressText })
+  .extend({ picked: z.array(z.string()), except: z.array(z.string()), to: addressText })
   .refine(
     ({ picked, to }) => picked.length + parseAddresses(to).length > 0,
     rule(transferErrors.noRecipients, ['to']),
@@ -21,8 +21,11 @@ export type SendValues = z.input<typeof sendForm>;
 
 class Declined extends Error {}
 
-async function confirmAndSend({ picked, to, ...values }: SendValues, idempotencyKey: string) {
-  const input = { ...values, to: [...picked.map(fromPickerValue), ...parseAddresses(to)] };
+async function confirmAndSend({ picked, except, to, ...values }: SendValues, idempotencyKey: string) {
+  const chosen = picked
+    .map(fromPickerValue)
+    .map((address) => ('recipientsOf' in address ? { ...address, except } : address));
+  const input = { ...values, to: [...chosen, ...parseAddresses(to)] };
   const preview = await call(transfersApi.preview, input);
   if (!(await confirmSending(preview))) throw new Declined();
   // The version that was shown goes out, even if a colleague has made another since.
@@ -32,7 +35,7 @@ async function confirmAndSend({ picked, to, ...values }: SendValues, idempotency
 export function useSendForm(start: Partial<SendValues>) {
   const t = useSendStrings();
   return useSchemaForm(sendForm, confirmAndSend, {
-    defaultValues: { picked: [], to: '', note: '', ...start },
+    defaultValues: { picked: [], except: [], to: '', note: '', ...start },
     success: t('sent'),
     onError: (error) => error instanceof Declined,
     onDone: ({ id }) => router.replace(`/transfers/${id}?box=outbox`),
