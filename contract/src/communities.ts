@@ -59,7 +59,11 @@ export const communitiesApi = {
     summary: "People outside the caller's organization who share a community with them, for pickers",
     caller: 'member',
     input: nothing,
-    output: z.object({ members: z.array(person.extend({ communityIds: z.array(id) })) }),
+    output: z.object({
+      members: z.array(person.extend({ communityIds: z.array(id) })),
+      /** There are too many, so the largest organizations are listed in part, their admins and managers first. */
+      isPartial: z.boolean(),
+    }),
     refreshOn: ['community.updated'],
   }),
   ...membershipEndpoints,

@@ -1,14 +1,13 @@
-import { MAX_COMMUNITY_PEOPLE } from '@pabal/contract/communities';
 import type { PageInput } from '@pabal/contract/core/fields';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { allowed, type Actor, type Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
-import { members, orgs } from '../orgs/tables';
+import { orgs } from '../orgs/tables';
 import { announceToCommunity } from './audience';
-import { belongsTo, communityIdsOf, isAnsweredBy, isHostedBy, seatsIn } from './policy';
+import { belongsTo, isAnsweredBy, isHostedBy } from './policy';
 import { communities, memberships } from './tables';
 
 const hasJoined = sql`seat.community_id = ${communities.id} and seat.state = 'active'`;
@@ -74,26 +73,3 @@ export function createCommunity(ctx: Context, actor: Staff, { name }: { name: st
 /** Await it, or use it as a column of a larger query. */
 export const countCommunities = (ctx: Context, actor: Actor) =>
   ctx.db.$count(communities, belongsTo(actor, communities.id));
-
-export const listCommunityPeople = async (ctx: Context, actor: Actor) => ({
-  members: await ctx.db
-    .select({
-      id: members.id,
-      name: members.name,
-      orgName: orgs.name,
-      communityIds: sql<string[]>`array_agg(distinct seats.community_id)`,
-    })
-    .from(members)
-    .innerJoin(sql`${seatsIn(communityIdsOf(actor))} seats`, sql`seats.member_id = ${members.id}`)
-    .leftJoin(orgs, eq(orgs.id, members.orgId))
-    .where(
-      and(
-        eq(members.status, 'active'),
-        ne(members.id, actor.memberId),
-        sql`(${members.orgId} = ${actor.orgId}) is not true`,
-      ),
-    )
-    .groupBy(members.id, orgs.name)
-    .orderBy(orgs.name, members.name)
-    .limit(MAX_COMMUNITY_PEOPLE),
-});

@@ -2,7 +2,7 @@ import { membershipErrors } from '@pabal/contract/communities/memberships';
 import type { communitiesApi } from '@pabal/contract/communities';
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import { linkPath } from '@pabal/contract/links';
-import { eq } from 'drizzle-orm';
+import { requireOrgWithCode } from '../contacts/org-codes';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { transaction } from '../core/db/database';
@@ -12,18 +12,11 @@ import { publish } from '../core/realtime/publish';
 import { fieldRefusal, refuseUnless } from '../core/refusal';
 import { notify } from '../notifications/notify';
 import { languagesOf } from '../orgs/people';
-import { orgs } from '../orgs/tables';
 import { inviteesOf } from './audience';
 import { requireCommunity } from './policy';
 import { memberships } from './tables';
 
 const invitationsPerDay = rateLimit({ name: 'community-invitations', points: 1000, seconds: 24 * 60 * 60 });
-
-async function orgIdWithCode(ctx: Context, code: string) {
-  const [org] = await ctx.db.select({ id: orgs.id }).from(orgs).where(eq(orgs.code, code));
-  if (!org) throw fieldRefusal('orgCode', membershipErrors.unknownCode);
-  return org.id;
-}
 
 async function tellInvitees(
   ctx: Context,
@@ -74,7 +67,7 @@ export function inviteToCommunity(
     refuseUnless(community.hostOrgId === actor.orgId);
     await invitationsPerDay.spend(ctx, actor.orgId);
 
-    const orgId = orgCode ? await orgIdWithCode(ctx, orgCode) : null;
+    const orgId = orgCode ? (await requireOrgWithCode(ctx, orgCode)).id : null;
     const [invitation] = await ctx.db
       .insert(memberships)
       .values({ communityId: id, orgId, email, state: 'invited', createdAt: ctx.clock.now() })

@@ -110,7 +110,7 @@ test('leaving and removal end access at once, and the old invitation does not le
   for (const gone of [employee, outsider]) {
     await refused(gone.call(api.posts, { communityId: id }), 404);
     await refused(gone.call(api.post, { id: post.id }), 404);
-    expect(await gone.call(api.people)).toEqual({ members: [] });
+    expect((await gone.call(api.people)).members).toEqual([]);
   }
   await refused(outsider.call(api.accept, community.membershipOf(outsider)), 404);
   expect((await host.admin.call(api.post, { id: post.id })).author.name).toBe(employee.name);
@@ -147,4 +147,23 @@ test('a member reaches colleagues and fellow members, and nobody who is only inv
   ]);
   const { rows } = await pabal.ctx.db.execute(sql`${orgIdsSharingCommunityWith(guest.id)}`);
   expect(rows).toEqual([{ org_id: host.id }]);
+});
+
+test("past 5,000 people the picker says so, and still offers every organization's admin", async () => {
+  const [host, large, small] = [
+    await pabal.company(),
+    await pabal.company({ name: 'A' }),
+    await pabal.company({ name: 'B' }),
+  ];
+  await communityOf(host, large, small);
+  await pabal.ctx.db.execute(sql`
+    with login as (
+      insert into users (email, language, created_at)
+      select n || '@large.example', 'ko', now() from generate_series(1, 5000) n returning id, email)
+    insert into members (org_id, user_id, name, email, role, status, created_at)
+    select ${large.id}, id, email, email, 'employee', 'active', now() from login`);
+
+  const { members, isPartial } = await host.admin.call(api.people);
+  expect([members.length, isPartial]).toEqual([5000, true]);
+  expect(members.map(({ id }) => id)).toEqual(expect.arrayContaining([large.admin.id, small.admin.id]));
 });

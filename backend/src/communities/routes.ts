@@ -1,7 +1,7 @@
 import { communitiesApi } from '@pabal/contract/communities';
 import { creatingRoute } from '../core/http/idempotency';
 import { route, type Feature } from '../core/http/route';
-import { createCommunity, listCommunities, listCommunityPeople, readCommunity } from './communities';
+import { createCommunity, listCommunities, readCommunity } from './communities';
 import { inviteToCommunity } from './invite';
 import {
   acceptInvitation,
@@ -11,6 +11,7 @@ import {
   readMembership,
   setAdviser,
 } from './memberships';
+import { listCommunityPeople } from './people';
 import { createPost, deletePost, listPosts, readPost, setPostOpen } from './posts';
 import { createReply, listReplies, readReply } from './replies';
 

@@ -6,10 +6,10 @@ import type { Context } from '../core/context';
 import { containing } from '../core/db/columns';
 import { one, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
-import { fieldRefusal, found, refuseUnless } from '../core/refusal';
+import { found, refuseUnless } from '../core/refusal';
 import { lockOrg } from '../orgs/members';
 import { isInGroups, joinGroups, listGroups, requireGroups } from './groups';
-import { orgsByCode } from './org-codes';
+import { requireOrgWithCode } from './org-codes';
 import { isOwnContact, withActions } from './policy';
 import { contactGroupings, contacts } from './tables';
 
@@ -66,9 +66,7 @@ export const readContact = async (ctx: Context, actor: Staff, { id }: { id: stri
   withActions(actor, found(await selectContacts(ctx).where(and(isOwnContact(actor), eq(contacts.id, id)))));
 
 async function checkDetails(ctx: Context, actor: Staff, details: ContactDetails, exceptId?: string) {
-  const { orgCode } = details;
-  if (orgCode && !(await orgsByCode(ctx, [orgCode])).has(orgCode))
-    throw fieldRefusal('orgCode', contactErrors.unknownOrgCode);
+  if (details.orgCode) await requireOrgWithCode(ctx, details.orgCode);
 
   const fields = Object.keys(details) as (keyof ContactDetails)[];
   const isTwin = and(

@@ -1,15 +1,12 @@
 import * as z from 'zod';
+import { typedOrgCode } from '../contacts/records';
 import { endpoint } from '../core/endpoint';
 import { refusal } from '../core/errors';
-import { byId, email, id, nothing, pageInput, pageOf, requiredText, rule, timestamp } from '../core/fields';
+import { byId, email, id, nothing, pageInput, pageOf, rule, timestamp } from '../core/fields';
 
 export const membershipStates = ['invited', 'active'] as const;
 
 export const membershipErrors = {
-  unknownCode: refusal(422, 'unknown_org_code', {
-    en: 'No organization has this code',
-    ko: '이 조직 코드를 쓰는 곳이 없습니다',
-  }),
   alreadyInvited: refusal(409, 'already_in_community', {
     en: 'They are already in this community, or invited to it',
     ko: '이미 가입했거나 초대한 대상입니다',
@@ -40,18 +37,16 @@ export const membershipEndpoints = {
     path: '/communities/:id/memberships',
     summary: 'The host invites an organization by its code, or one person by e-mail',
     caller: 'admin',
-    input: byId
-      .extend({ orgCode: requiredText(20).toUpperCase().optional(), email: email.optional() })
-      .refine(
-        (input) => Boolean(input.orgCode) !== Boolean(input.email),
-        rule(
-          {
-            en: 'Give an organization code or an e-mail address',
-            ko: '조직 코드나 이메일 중 하나를 입력해 주세요',
-          },
-          ['orgCode'],
-        ),
+    input: byId.extend({ orgCode: typedOrgCode.min(1).optional(), email: email.optional() }).refine(
+      (input) => Boolean(input.orgCode) !== Boolean(input.email),
+      rule(
+        {
+          en: 'Give an organization code or an e-mail address',
+          ko: '조직 코드나 이메일 중 하나를 입력해 주세요',
+        },
+        ['orgCode'],
       ),
+    ),
     output: membership,
   }),
   memberships: endpoint({

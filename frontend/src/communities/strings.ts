@@ -15,11 +15,15 @@ export const { useStrings } = defineStrings('communities', {
   createTitle: { en: 'Create a community', ko: '커뮤니티 만들기' },
   createText: {
     en: 'Your organization hosts it and decides who joins.',
-    ko: '우리 회사가 운영하며 회원을 초대합니다.',
+    ko: '우리 조직이 운영하며 회원을 초대합니다.',
   },
   name: { en: 'Community name', ko: '커뮤니티 이름' },
   hostedBy: { en: 'Hosted by {{name}}', ko: '{{name}} 운영' },
   memberCount: { en: '{{count}} members', enOne: '1 member', ko: '회원 {{count}}' },
+  partialList: {
+    en: 'Your communities have over 5,000 people, so large organizations are listed only in part.',
+    ko: '커뮤니티 인원이 5,000명을 넘어, 규모가 큰 조직은 구성원 일부만 표시됩니다.',
+  },
 
   board: { en: 'Board', ko: '게시판' },
   advice: { en: 'Advice', ko: '자문' },
@@ -63,14 +67,14 @@ export const { useStrings } = defineStrings('communities', {
   adviser: { en: 'Adviser', ko: '자문 기관' },
   individual: { en: 'Individual', ko: '개인' },
   appoint: { en: 'Mark as adviser', ko: '자문 기관으로 지정' },
-  appointTitle: { en: 'Make {{name}} an adviser?', ko: '{{name}}, 자문 기관으로 지정할까요?' },
+  appointTitle: { en: 'Make {{name}} an adviser?', ko: '‘{{name}}’ 조직을 자문 기관으로 지정할까요?' },
   appointText: {
     en: 'Its consultants and admins can then read and answer every advice thread, earlier private ones too.',
     ko: '이 조직의 자문위원과 관리자가 지난 비공개 질문을 포함한 모든 자문 글을 읽고 답변할 수 있습니다.',
   },
   dismiss: { en: 'Unmark as adviser', ko: '자문 기관 지정 해제' },
   remove: { en: 'Remove', ko: '내보내기' },
-  removeTitle: { en: 'Remove {{name}}?', ko: '{{name}} 회원을 내보낼까요?' },
+  removeTitle: { en: 'Remove {{name}}?', ko: '‘{{name}}’ 회원을 내보낼까요?' },
   withdraw: { en: 'Withdraw the invitation', ko: '초대 취소' },
   leave: { en: 'Leave the community', ko: '커뮤니티 탈퇴' },
   leaveAction: { en: 'Leave', ko: '탈퇴' },

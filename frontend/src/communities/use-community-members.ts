@@ -1,6 +1,7 @@
 import { communitiesApi } from '@pabal/contract/communities';
 import { useMemo } from 'react';
 import { useApi } from '@/src/api/queries';
+import { useStrings } from './strings';
 
 /** People outside the company who share a community with the member, as picker options. */
 export function useCommunityMembers() {
@@ -16,4 +17,10 @@ export function useCommunityMembers() {
       })),
     [data],
   );
+}
+
+/** A hint for the picker, when it cannot offer all of those people. */
+export function usePartialListHint() {
+  const t = useStrings();
+  return useApi(communitiesApi.people, {}).data?.isPartial ? t('partialList') : undefined;
 }
