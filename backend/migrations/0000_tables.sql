@@ -882,6 +882,7 @@ CREATE INDEX "send_jobs_org_id_created_at_id_index" ON "send_jobs" USING btree (
 CREATE INDEX "send_jobs_sender_id_created_at_id_index" ON "send_jobs" USING btree ("sender_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "send_jobs_file_id_index" ON "send_jobs" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "send_results_provider_id_index" ON "send_results" USING btree ("provider_id") WHERE "send_results"."provider_id" is not null;--> statement-breakpoint
+CREATE INDEX "send_results_claimed_at_index" ON "send_results" USING btree ("claimed_at") WHERE "send_results"."status" = 'pending' and "send_results"."claimed_at" is not null;--> statement-breakpoint
 CREATE INDEX "blobs_sha256_index" ON "blobs" USING btree ("sha256");--> statement-breakpoint
 CREATE INDEX "blobs_released_at_index" ON "blobs" USING btree ("released_at") WHERE "blobs"."released_at" is not null;--> statement-breakpoint
 CREATE INDEX "file_versions_blob_id_index" ON "file_versions" USING btree ("blob_id");--> statement-breakpoint
