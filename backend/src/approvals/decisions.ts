@@ -5,7 +5,7 @@ import type { Context } from '../core/context';
 import { transaction } from '../core/db/database';
 import { refuseUnless } from '../core/refusal';
 import { changeApproval, notifyAbout, passTo } from './line';
-import { isWithdrawable, lockApproval } from './policy';
+import { isWithdrawable, lockApproval, type ApprovalRow } from './policy';
 import { approvalSteps } from './tables';
 
 interface Decision {
@@ -31,17 +31,20 @@ async function decideStep(
   return approval;
 }
 
+async function complete(ctx: Context, approval: ApprovalRow) {
+  await changeApproval(ctx, approval.id, { state: 'approved' });
+  await notifyAbout(ctx, approval, approval.requesterId, {
+    en: `Your request was approved: ${approval.title}`,
+    ko: `결재가 완료되었습니다: ${approval.title}`,
+  });
+}
+
 export function approve(ctx: Context, actor: Staff, decision: Decision) {
   return transaction(ctx, async (ctx) => {
     const approval = await decideStep(ctx, actor, decision, 'approved');
-    const { id, title, requesterId, currentStep, stepCount } = approval;
-    if (currentStep < stepCount) return passTo(ctx, approval, currentStep + 1);
-
-    await changeApproval(ctx, id, { state: 'approved' });
-    await notifyAbout(ctx, approval, requesterId, {
-      en: `Your request was approved: ${title}`,
-      ko: `결재가 완료되었습니다: ${title}`,
-    });
+    const { id, currentStep, stepCount } = approval;
+    await (currentStep < stepCount ? passTo(ctx, approval, currentStep + 1) : complete(ctx, approval));
+    return id;
   });
 }
 
@@ -53,6 +56,7 @@ export function reject(ctx: Context, actor: Staff, decision: Required<Decision>)
       en: `${actor.name} rejected your request: ${approval.title}`,
       ko: `${actor.name} 님이 결재를 반려했습니다: ${approval.title}`,
     });
+    return approval.id;
   });
 }
 
@@ -63,5 +67,6 @@ export function withdraw(ctx: Context, actor: Staff, { id }: { id: string }) {
     refuseUnless(isWithdrawable(approval), approvalErrors.tooLateToWithdraw);
     await ctx.db.update(approvalSteps).set({ turnSince: null }).where(isCurrentStepOf(id));
     await changeApproval(ctx, id, { state: 'withdrawn' });
+    return id;
   });
 }

@@ -70,7 +70,7 @@ test.for(taskStates.flatMap((state) => people.map((who) => [state, ...who])))(
 
       expect({ offered: actions.includes(move), status, state: after.state }, move).toEqual(
         reached
-          ? { offered: true, status: 201, state: reached }
+          ? { offered: true, status: 200, state: reached }
           : { offered: false, status: refusalFor(role, move), state },
       );
       if (reached) id = await orderIn(state);

@@ -1,5 +1,5 @@
 import { tasksApi } from '@pabal/contract/tasks';
-import { creatingRoute } from '../core/http/idempotency';
+import { creatingRoute, retriableRoute } from '../core/http/idempotency';
 import { route, type Feature } from '../core/http/route';
 import { addComment, listComments, readOwnComment } from './comments';
 import { announceOverdueTasks } from './jobs';
@@ -11,7 +11,7 @@ export const tasksFeature: Feature = {
     route(tasksApi.list, listTasks),
     route(tasksApi.read, readTask),
     creatingRoute(tasksApi.create, issueTask, readTask),
-    creatingRoute(tasksApi.move, moveTask, readTask),
+    retriableRoute(tasksApi.move, moveTask, readTask),
     route(tasksApi.listComments, listComments),
     creatingRoute(tasksApi.comment, addComment, readOwnComment),
   ],

@@ -1,5 +1,5 @@
 import { workLogsApi } from '@pabal/contract/work-logs';
-import { creatingRoute } from '../core/http/idempotency';
+import { creatingRoute, retriableRoute } from '../core/http/idempotency';
 import { route, type Feature } from '../core/http/route';
 import { approveLog, rejectLog, submitLog } from './approval';
 import { createProject, listProjects, readProject, updateProject } from './projects';
@@ -13,10 +13,10 @@ export const workLogsFeature: Feature = {
     route(workLogsApi.read, readLog),
     route(workLogsApi.forDay, readLogForDay),
     route(workLogsApi.suggestions, readSuggestions),
-    creatingRoute(workLogsApi.save, saveLog, readLog),
-    creatingRoute(workLogsApi.submit, submitLog, readLog),
-    creatingRoute(workLogsApi.approve, approveLog, readLog),
-    creatingRoute(workLogsApi.reject, rejectLog, readLog),
+    retriableRoute(workLogsApi.save, saveLog, readLog),
+    retriableRoute(workLogsApi.submit, submitLog, readLog),
+    retriableRoute(workLogsApi.approve, approveLog, readLog),
+    retriableRoute(workLogsApi.reject, rejectLog, readLog),
     route(workLogsApi.listProjects, listProjects),
     creatingRoute(workLogsApi.createProject, createProject, readProject),
     route(workLogsApi.updateProject, updateProject),

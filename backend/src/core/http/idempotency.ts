@@ -59,15 +59,22 @@ export async function createOnce(
   }
 }
 
+const onceRoute =
+  (status: 200 | 201) =>
+  <E extends Endpoint>(
+    endpoint: E,
+    act: Handler<E, string>,
+    read: (ctx: Context, actor: ActorOf<E>, input: { id: string }) => Promise<ResultOf<E>>,
+  ) =>
+    route(endpoint, async (ctx, actor, input, http) => {
+      const id = await createOnce(ctx, actor as Actor, http.req, (ctx) => act(ctx, actor, input, http));
+      const record = await read(ctx, actor, { id });
+      if (endpoint.method === 'POST') http.res.status(status);
+      return record as never;
+    });
+
 /** A route that creates a record once, then answers with it as the caller may read it today. */
-export const creatingRoute = <E extends Endpoint>(
-  endpoint: E,
-  create: Handler<E, string>,
-  read: (ctx: Context, actor: ActorOf<E>, input: { id: string }) => Promise<ResultOf<E>>,
-) =>
-  route(endpoint, async (ctx, actor, input, http) => {
-    const id = await createOnce(ctx, actor as Actor, http.req, (ctx) => create(ctx, actor, input, http));
-    const record = await read(ctx, actor, { id });
-    if (endpoint.method === 'POST') http.res.status(201);
-    return record as never;
-  });
+export const creatingRoute = onceRoute(201);
+
+/** The same for a change, so that a retry whose first answer was lost gets the record and not a conflict. */
+export const retriableRoute = onceRoute(200);
