@@ -37,6 +37,16 @@ test('the sender sees who has opened it, and only the first opening counts', asy
   expect(await countUnreadMessages(pabal.ctx, ann.actor)).toBe(0);
 });
 
+test('the sender’s lists name a company only for people from outside', async () => {
+  const [ours, theirs] = [await pabal.company(), await pabal.company()];
+  await communityOf(ours, theirs);
+  const [ann, bob] = [await ours.hire({ name: 'Ann' }), await theirs.hire({ name: 'Bob' })];
+  const { id } = await send(ours.admin, [ann, bob]);
+
+  const { items } = await ours.admin.call(messagesApi.recipients, { id, state: 'not-confirmed' });
+  expect(items.map(({ detail }) => detail)).toEqual([null, bob.actor.orgName]);
+});
+
 test('a recipient learns neither who else got it nor who opened it', async () => {
   const { admin, hire } = await pabal.company();
   const [first, second] = [await hire(), await hire()];

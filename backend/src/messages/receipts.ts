@@ -7,7 +7,7 @@ import { one, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { publish } from '../core/realtime/publish';
 import { found, refuseUnless } from '../core/refusal';
-import { members, orgs } from '../orgs/tables';
+import { departments, members, orgs } from '../orgs/tables';
 import type { OpenItem } from '../receipts/routes';
 import { findMessage } from './policy';
 import { messageReceipts, messages } from './tables';
@@ -41,10 +41,13 @@ export async function listRecipients(
   refuseUnless(found(await findMessage(ctx, actor, input.id)).senderId === actor.memberId);
   const page = keyset(input, 'asc', [members.name, members.id]);
   const isInState = input.state === 'confirmed' ? isNotNull : isNull;
+  const detail = sql<string | null>`
+    case when ${members.orgId} = ${actor.orgId} then ${departments.name} else ${orgs.name} end`;
   const rows = await ctx.db
-    .select({ id: members.id, name: members.name, detail: orgs.name, readAt: messageReceipts.readAt })
+    .select({ id: members.id, name: members.name, detail, readAt: messageReceipts.readAt })
     .from(messageReceipts)
     .innerJoin(members, eq(members.id, messageReceipts.recipientId))
+    .leftJoin(departments, eq(departments.id, members.deptId))
     .leftJoin(orgs, eq(orgs.id, members.orgId))
     .where(and(eq(messageReceipts.messageId, input.id), isInState(messageReceipts.readAt), page.where))
     .orderBy(...page.orderBy)

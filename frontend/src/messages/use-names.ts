@@ -1,15 +1,13 @@
 import type { MessageSummary } from '@pabal/contract/messages';
-import type { Person } from '@pabal/contract/people';
 import { useIdentity } from '@/src/api/session';
-import { useFormat } from '@/src/i18n/format';
+import { usePersonName } from '@/src/orgs/use-person-name';
 import { useStrings } from './strings';
 
-/** Who a message is from and to. Only people from outside are shown with their company. */
+/** Who a message is from and to. */
 export function useNames({ sender, firstRecipient, total }: MessageSummary) {
   const t = useStrings();
-  const format = useFormat();
-  const { member, org } = useIdentity();
-  const nameOf = (person: Person) => (person.orgName === org?.name ? person.name : format.person(person));
+  const nameOf = usePersonName();
+  const { member } = useIdentity();
   const name = firstRecipient ? nameOf(firstRecipient) : member.name;
   return { from: nameOf(sender), to: total > 1 ? t('andOthers', { name, count: total - 1 }) : name };
 }

@@ -12,6 +12,7 @@ import { useAction } from '@/src/hooks/use-action';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { useFormat } from '@/src/i18n/format';
+import { usePersonName } from '@/src/orgs/use-person-name';
 import { EventCapsules } from './event-row';
 import { useStrings } from './strings';
 import { useWhen } from './use-when';
@@ -43,6 +44,7 @@ export function EventScreen() {
   const t = useStrings();
   const common = useCommon();
   const format = useFormat();
+  const nameOf = usePersonName();
   const when = useWhen();
   const [id] = useUrlState('id');
   const [on] = useUrlState('on');
@@ -62,7 +64,7 @@ export function EventScreen() {
           <Facts
             facts={[
               [t('location'), event.location],
-              [t('owner'), format.person(event.owner)],
+              [t('owner'), nameOf(event.owner)],
               [t('attendees'), event.attendees.map(({ name }) => name).join(', ')],
               [t('community'), event.communityName],
               [t('repeatUntil'), event.repeatUntil && format.date(event.repeatUntil)],

@@ -5,6 +5,7 @@ import { Facts } from '@/src/components/facts';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { Text } from '@/src/components/text';
 import { useFormat } from '@/src/i18n/format';
+import { usePersonName } from '@/src/orgs/use-person-name';
 import { MoveButtons } from './move-buttons';
 import { useStrings } from './strings';
 import { TaskCapsules } from './task-capsules';
@@ -13,6 +14,7 @@ import { TaskProgress } from './task-progress';
 export function TaskDetail({ id }: { id: string }) {
   const t = useStrings();
   const format = useFormat();
+  const nameOf = usePersonName();
   return (
     <DetailScreen title={t('task')} back="/tasks" query={useApi(tasksApi.read, { id })}>
       {(task) => (
@@ -27,8 +29,8 @@ export function TaskDetail({ id }: { id: string }) {
           </FeaturedCard>
           <Facts
             facts={[
-              [t('issuer'), format.person(task.issuer)],
-              [t('assignees'), task.assignees.map(format.person).join('\n')],
+              [t('issuer'), nameOf(task.issuer)],
+              [t('assignees'), task.assignees.map(nameOf).join('\n')],
               [t('priority'), t(task.priority)],
             ]}
           />
