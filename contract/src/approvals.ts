@@ -38,7 +38,7 @@ export const approvalErrors = {
   nobodyToTakeOver: (title: string) =>
     refusal(409, 'successor_is_requester', {
       en: `The successor requested “${title}” and cannot approve it. Choose someone else`,
-      ko: `인수자가 기안한 ‘${title}’ 문서는 본인이 결재할 수 없습니다. 다른 인수자를 선택해 주세요`,
+      ko: `후임자가 기안한 ‘${title}’ 문서는 본인이 결재할 수 없습니다. 다른 후임자를 선택해 주세요`,
     }),
 };
 
@@ -98,7 +98,7 @@ const request = z
   })
   .refine(
     ({ draft, approverIds }) => draft || approverIds.length > 0,
-    rule({ en: 'Choose at least one approver', ko: '결재자를 한 명 이상 선택해 주세요' }, ['approverIds']),
+    rule({ en: 'Choose at least one approver', ko: '결재자를 1명 이상 선택해 주세요' }, ['approverIds']),
   );
 
 export const approvalsApi = {

@@ -31,7 +31,7 @@ export async function announceChange(
     notify(ctx, {
       to: to.filter((memberId) => memberId !== actor.memberId),
       kind: 'schedule',
-      text: { en: `${actor.name} ${deed.en}: ${title}`, ko: `${actor.name}님이 ${deed.ko}: ${title}` },
+      text: { en: `${actor.name} ${deed.en}: ${title}`, ko: `${actor.name} 님이 ${deed.ko}: ${title}` },
       subjectId: id,
       link,
     });

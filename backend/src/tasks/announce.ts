@@ -43,7 +43,7 @@ export function announceDeed(ctx: Context, { name, memberId }: Actor, deed: keyo
   return announceTask(
     ctx,
     id,
-    { en: `${name} ${deeds[deed].en}`, ko: `${name}님이 ${deeds[deed].ko}` },
+    { en: `${name} ${deeds[deed].en}`, ko: `${name} 님이 ${deeds[deed].ko}` },
     memberId,
   );
 }

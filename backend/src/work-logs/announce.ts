@@ -7,15 +7,15 @@ import type { workLogs } from './tables';
 export const logNews = {
   submitted: (name: string, date: string) => ({
     en: `${name} submitted the work log for ${date}`,
-    ko: `${name}님이 ${date} 업무일지를 상신했습니다`,
+    ko: `${name} 님이 ${date} 업무일지를 상신했습니다`,
   }),
   approved: (name: string, date: string) => ({
     en: `${name} approved your work log for ${date}`,
-    ko: `${name}님이 ${date} 업무일지를 승인했습니다`,
+    ko: `${name} 님이 ${date} 업무일지를 승인했습니다`,
   }),
   rejected: (name: string, date: string) => ({
     en: `${name} rejected your work log for ${date}`,
-    ko: `${name}님이 ${date} 업무일지를 반려했습니다`,
+    ko: `${name} 님이 ${date} 업무일지를 반려했습니다`,
   }),
   handedOver: (date: string) => ({
     en: `A work log for ${date} was handed over to you to approve`,
