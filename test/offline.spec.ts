@@ -40,6 +40,7 @@ test('acceptance 12: a message sent offline is queued, then delivered and shown 
   await textbox(page, 'Body').fill('Landing at six.');
   await button(page, 'Send').click();
   await expect(button(page, /^From the plane.*Queued/)).toBeVisible();
+  await expect(shown(page, 'cannot be reached')).toBeHidden();
   expect(await inboxOf(ann)).toEqual([]);
 
   await page.context().setOffline(false);
@@ -77,6 +78,21 @@ test('a queued message keeps its attachment over a restart, and goes once althou
   expect(await (await ann.request(filesApi.download, { id: attachments[0].id })).text()).toBe(
     '1,200 won each',
   );
+});
+
+test('a send stays queued through a 401, a 429 and a 500, and then goes once', async ({ pabal, open }) => {
+  const { ann, page } = await atMessages({ pabal, open });
+  for (const status of [401, 429, 500]) {
+    await page.route('**/api/messages', (route) => route.fulfill({ status }));
+    await compose(page, `Met ${status}`);
+    await button(page, 'Send').click();
+    await expect(button(page, new RegExp(`^Met ${status}.*Queued`))).toBeVisible();
+  }
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(shown(page, '(0/1)')).toHaveCount(3);
+  expect(await subjectsIn(ann)).toEqual(['Met 401', 'Met 429', 'Met 500']);
 });
 
 test('a refused send returns to drafts with the reason', async ({ pabal, open }) => {

@@ -164,6 +164,8 @@ test('a queued save comes back rather than overwrite what another device saved',
   await expect(page.getByLabel('Activity')).toHaveValue('Written on the train');
   expect(await savedLog()).toMatchObject({ hours: 7 });
 
+  await button(page, 'Discard mine').click();
+  await button(page.getByRole('dialog'), 'Cancel').click();
   await button(page, 'Keep mine').click();
   await page.getByLabel('Activity').press('Enter');
   await expect.poll(savedLog).toMatchObject({ hours: 2 });

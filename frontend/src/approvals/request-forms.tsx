@@ -37,18 +37,17 @@ function valuesOf({ id, formType, title, body, attachmentIds, steps }: Approval)
   return { ...blank, id, formType, title, body, attachmentIds, approverIds };
 }
 
-const callsFor = ({ id, files, ...input }: RequestValues) => [
+const callFor = ({ id, files, ...input }: RequestValues) =>
   id
     ? queuedCall(approvalsApi.replaceDraft, { ...input, id }, { files })
-    : queuedCall(approvalsApi.create, input, { files }),
-];
+    : queuedCall(approvalsApi.create, input, { files });
 
 function RequestForm({ slot, saved }: { slot: FormSlot; saved?: Approval }) {
   const t = useStrings();
   const { colleagues } = useDirectory();
   const draftForm = useDraftForm<RequestValues, Approval>(slot, approvalsApi.create.input, {
     defaultValues: saved ? valuesOf(saved) : blank,
-    callsFor,
+    callFor,
     onSent({ id, state }) {
       toast(t(state === 'draft' ? 'draftSaved' : 'submitted'));
       router.dismissTo(`/approvals/${id}?box=mine`);

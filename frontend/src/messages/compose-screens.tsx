@@ -53,7 +53,7 @@ function ComposeForm({ slot, defaultValues }: { slot: FormSlot; defaultValues: M
   const known = [...colleagues, ...useCommunityMembers()];
   const form = useDraftForm<MessageValues>(slot, messagesApi.send.input, {
     defaultValues,
-    callsFor: ({ files, answered, ...input }) => [queuedCall(messagesApi.send, input, { files })],
+    callFor: ({ files, answered, ...input }) => queuedCall(messagesApi.send, input, { files }),
     onSent() {
       toast(t('wasSent'));
       showSent();

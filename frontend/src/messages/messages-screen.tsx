@@ -1,5 +1,6 @@
 import { messagesApi } from '@pabal/contract/messages';
 import { router } from 'expo-router';
+import { useIsOnline } from '@/src/api/connection';
 import { useList } from '@/src/api/queries';
 import { Tabs } from '@/src/components/inputs/chips';
 import { ListScreen } from '@/src/components/screens/list-screen';
@@ -28,6 +29,7 @@ const renderDraft = (draft: Draft<MessageValues>) => (
 
 function MessageList() {
   const t = useStrings();
+  const isOnline = useIsOnline();
   const [box, setBox] = useUrlChoice('box', boxes);
   const drafts = useDrafts<MessageValues>(MESSAGE_DRAFT);
   const queued = drafts.filter(isQueued);
@@ -46,10 +48,14 @@ function MessageList() {
     empty: { icon: 'mail-outline', title: t(`${box}.empty`), hint: t(`${box}.hint`), action: add },
   } as const;
 
-  return box === 'drafts' ? (
+  // An error under a message that was just queued would read as if the message had failed.
+  const hasOnlyQueue = box === 'sent' && queued.length > 0 && !isOnline && !messages.items;
+  const onDevice = box === 'drafts' ? drafts : hasOnlyQueue && queued;
+
+  return onDevice ? (
     <ListScreen
       {...screen}
-      list={{ items: drafts, error: null, hasMore: false, loadMore() {}, refetch: readDrafts }}
+      list={{ items: onDevice, error: null, hasMore: false, loadMore() {}, refetch: readDrafts }}
       renderItem={renderDraft}
     />
   ) : (

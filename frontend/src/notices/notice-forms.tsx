@@ -43,7 +43,7 @@ function NewNoticeForm({ slot }: { slot: FormSlot }) {
   const t = useStrings();
   const form = useDraftForm<NoticeValues, Notice>(slot, noticesApi.create.input, {
     defaultValues: { title: '', body: '', pinned: false, files: [] },
-    callsFor: ({ files, ...input }) => [queuedCall(noticesApi.create, input, { files })],
+    callFor: ({ files, ...input }) => queuedCall(noticesApi.create, input, { files }),
     onSent({ id }) {
       toast(t('posted'));
       router.replace(`/notices/${id}`);

@@ -2,14 +2,13 @@ import { useIsOnline } from '@/src/api/connection';
 import { IconButton } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { Chip } from '@/src/components/inputs/chips';
-import { confirm } from '@/src/components/overlays/prompts';
 import { toastError } from '@/src/components/overlays/toasts';
 import { Row } from '@/src/components/row';
 import { Text } from '@/src/components/text';
 import { useCommon } from '@/src/i18n/common';
 import { useFormat } from '@/src/i18n/format';
+import { askToDiscard } from './ask-to-discard';
 import { isQueued, type Draft } from './draft';
-import { discardDraft } from './draft-store';
 import { useStrings } from './strings';
 import { useFlush } from './use-flush';
 
@@ -46,11 +45,6 @@ export function DraftRow({ draft, title, second, onPress }: Props) {
     if (outcome.state === 'waiting' && outcome.error) toastError(outcome.error);
   }
 
-  async function discard() {
-    const question = { title: t('discardTitle'), text: t('discardText'), action: common('delete') };
-    if (await confirm({ ...question, danger: true })) await discardDraft(draft);
-  }
-
   return (
     <Row
       {...looks[state]}
@@ -62,7 +56,12 @@ export function DraftRow({ draft, title, second, onPress }: Props) {
       after={
         <>
           {state === 'queued' && isOnline && <Chip icon="refresh" label={common('retry')} onPress={retry} />}
-          <IconButton plain icon="trash-outline" label={t('discard', { name })} onPress={discard} />
+          <IconButton
+            plain
+            icon="trash-outline"
+            label={t('discard', { name })}
+            onPress={() => askToDiscard(draft)}
+          />
         </>
       }
     >

@@ -5,7 +5,7 @@ import { newId } from '@/src/utils/new-id';
 /** An attachment whose bytes are in the device's lasting storage. */
 export type KeptFile = Pick<LocalFile, 'name' | 'size' | 'mime' | 'original'> & { id: string };
 
-/** One request of a queued draft. It is plain data, so it can be sent after a restart. */
+/** The request of a queued draft. It is plain data, so it can be sent after a restart. */
 export interface QueuedCall {
   endpoint: Pick<Endpoint, 'method' | 'path'>;
   input: { attachmentIds?: string[] };
@@ -30,12 +30,12 @@ export interface DraftSlot {
 export interface Draft<Values = object> extends DraftSlot {
   values: Values & { files?: KeptFile[] };
   savedAt: string;
-  /** What is left to send. While there is any, the draft is queued. */
-  calls: QueuedCall[];
-  /** A call has left the device, so the server may have it although no answer came. */
+  /** Set while the draft is queued. */
+  call?: QueuedCall;
+  /** Its call has left the device, so the server may have it although no answer came. */
   wasTried?: boolean;
   /** Why it came back from the queue. */
   reason?: string;
 }
 
-export const isQueued = (draft: Draft) => draft.calls.length > 0;
+export const isQueued = (draft: Draft) => draft.call !== undefined;

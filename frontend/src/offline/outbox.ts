@@ -13,10 +13,12 @@ export type Outcome = { state: 'sent'; answer: unknown } | { state: 'waiting' | 
 /** The attachment on its way up, and how much of it has gone. */
 export const uploading = observable<{ id: string; progress: number } | undefined>(undefined);
 
-async function upload(file: KeptFile, { idempotencyKey }: QueuedCall, as: string) {
+/** Returns the call with this file moved from its `files` to its `attachmentIds`. */
+async function upload(file: KeptFile, queued: QueuedCall, as: string): Promise<QueuedCall> {
+  const { input, files, idempotencyKey } = queued;
   const content = await keptFiles.read(file.id);
   if (!content) throw new ApiError(410, 'file_gone', translate('fileGone', { name: file.name }));
-  return uploadFile(
+  const { id } = await uploadFile(
     { ...file, ...content },
     {},
     {
@@ -25,28 +27,24 @@ async function upload(file: KeptFile, { idempotencyKey }: QueuedCall, as: string
       onUploadProgress: ({ progress = 0 }) => uploading.set({ id: file.id, progress }),
     },
   ).finally(() => uploading.set(undefined));
+  return {
+    ...queued,
+    files: files.filter((other) => other.id !== file.id),
+    input: { ...input, attachmentIds: [...(input.attachmentIds ?? []), id] },
+  };
 }
 
-/** Uploads one file or makes one call. Returns the calls that are left after it. */
-async function advance(first: QueuedCall, later: QueuedCall[], as: string) {
-  const [file, ...files] = first.files;
-  if (file) {
-    const attachmentIds = [...(first.input.attachmentIds ?? []), (await upload(file, first, as)).id];
-    return { calls: [{ ...first, files, input: { ...first.input, attachmentIds } }, ...later] };
-  }
-
-  const { endpoint, input, idempotencyKey } = first;
-  return { calls: later, answer: await call(endpoint as Endpoint, input, { as, idempotencyKey }) };
-}
-
+/** Stores each upload as it ends, so that a restart goes on from there. */
 async function sendRest(slot: DraftSlot): Promise<Outcome> {
-  const [first, ...later] = draftIn(slot)?.calls ?? [];
-  if (!first) return { state: 'waiting' };
+  const queued = draftIn(slot)?.call;
+  if (!queued) return { state: 'waiting' };
+  const { endpoint, input, idempotencyKey } = queued;
+  const [file] = queued.files;
 
   // During a request, the draft may be edited, deleted, or sent by another tab.
   function unchanged() {
     const draft = draftIn(slot);
-    return draft?.calls[0]?.idempotencyKey === first?.idempotencyKey ? draft : undefined;
+    return draft?.call?.idempotencyKey === idempotencyKey ? draft : undefined;
   }
   async function record(change: Partial<Draft>) {
     const draft = unchanged();
@@ -54,19 +52,19 @@ async function sendRest(slot: DraftSlot): Promise<Outcome> {
   }
 
   try {
-    if (first.files.length === 0) await record({ wasTried: true });
-    const { calls, answer } = await advance(first, later, slot.authorId);
-    if (calls.length === 0) {
-      if (unchanged()) await discardDraft(slot);
-      return { state: 'sent', answer };
+    if (file) {
+      await record({ call: await upload(file, queued, slot.authorId) });
+      return await sendRest(slot);
     }
-    await record({ calls });
+    await record({ wasTried: true });
+    const answer = await call(endpoint as Endpoint, input, { as: slot.authorId, idempotencyKey });
+    if (unchanged()) await discardDraft(slot);
+    return { state: 'sent', answer };
   } catch (error) {
     if (isTransient(error)) return { state: 'waiting', error };
-    await record({ calls: [], wasTried: false, reason: messageOf(error) });
+    await record({ call: undefined, wasTried: false, reason: messageOf(error) });
     return { state: 'refused', error };
   }
-  return sendRest(slot);
 }
 
 const underWay = new Map<string, Promise<Outcome>>();

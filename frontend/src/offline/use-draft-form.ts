@@ -15,8 +15,7 @@ import { announceOutcome } from './use-flush';
 interface Options<Values, Answer> {
   /** What the form starts with when the slot holds no draft. */
   defaultValues: Values;
-  callsFor: (values: Values) => QueuedCall[];
-  /** Gets the last call's answer. */
+  callFor: (values: Values) => QueuedCall;
   onSent: (answer: Answer) => unknown;
   /** Leaves the form once the queue has taken over. */
   onQueued: () => unknown;
@@ -24,13 +23,13 @@ interface Options<Values, Answer> {
 
 const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
 
-function store({ authorId, kind, id }: DraftSlot, values: FieldValues, calls: QueuedCall[]) {
+function store({ authorId, kind, id }: DraftSlot, values: FieldValues, call?: QueuedCall) {
   const slot = { authorId, kind, id };
   return writeDraft({
     ...slot,
     // The form goes on changing its values in place.
     values: JSON.parse(JSON.stringify(values)) as Draft['values'],
-    calls,
+    call,
     savedAt: new Date().toISOString(),
     wasTried: draftIn(slot)?.wasTried,
   });
@@ -42,7 +41,7 @@ function useAutosave<Values extends FieldValues>(
   untouched: Values,
 ) {
   const save = useEffectEvent((values: Values) => {
-    const saving = isSame(values, untouched) ? discardDraft(slot) : store(slot, values, []);
+    const saving = isSame(values, untouched) ? discardDraft(slot) : store(slot, values);
     saving.then(slot.onSaved, () => toast(translate('notSaved'), { tone: 'red' }));
   });
 
@@ -85,7 +84,7 @@ function useSentMeanwhile<Values extends FieldValues>(
 export function useDraftForm<Values extends FieldValues, Answer = unknown>(
   slot: FormSlot,
   schema: z.ZodType<unknown, Values>,
-  { defaultValues, callsFor, onSent, onQueued }: Options<NoInfer<Values>, Answer>,
+  { defaultValues, callFor, onSent, onQueued }: Options<NoInfer<Values>, Answer>,
 ) {
   const navigation = useNavigation();
   const [initial] = useState(() => ({ ...defaultValues, ...draftIn(slot)?.values }));
@@ -94,7 +93,7 @@ export function useDraftForm<Values extends FieldValues, Answer = unknown>(
     const stored = draftIn(slot);
     // What is queued already keeps its idempotency keys.
     if (!(stored && isQueued(stored) && isSame(stored.values, values)))
-      await store(slot, values, callsFor(values));
+      await store(slot, values, callFor(values));
     const outcome: Outcome = online.get() ? await sendQueued(slot) : { state: 'waiting' };
     if (outcome.state === 'refused' && navigation.isFocused()) throw outcome.error;
     return outcome;

@@ -4,8 +4,8 @@ import { Card } from '@/src/components/card';
 import { Inline } from '@/src/components/layout';
 import { Banner } from '@/src/components/states';
 import type { Form } from '@/src/hooks/use-form';
+import { askToDiscard } from '@/src/offline/ask-to-discard';
 import type { DraftSlot } from '@/src/offline/draft';
-import { discardDraft } from '@/src/offline/draft-store';
 import { EntryCards } from '../log-parts';
 import { useStrings } from '../strings';
 import type { LogValues } from './log-values';
@@ -31,7 +31,7 @@ export function ConflictPanel({ form, slot, log }: Props) {
       <Banner icon="git-compare-outline" text={t(mayReplace ? 'conflict' : 'alreadySent')} />
       <EntryCards log={log} />
       <Inline>
-        <Button grow kind="outline" tone="red" label={t('discardMine')} onPress={() => discardDraft(slot)} />
+        <Button grow kind="outline" tone="red" label={t('discardMine')} onPress={() => askToDiscard(slot)} />
         {mayReplace && <Button grow kind="outline" label={t('keepMine')} onPress={keepMine} />}
       </Inline>
     </Card>

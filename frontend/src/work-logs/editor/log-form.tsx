@@ -38,9 +38,8 @@ export function LogForm({ date, log, slot, choices }: Props) {
 
   const draftForm = useDraftForm<LogValues, WorkLog>(slot, logForm, {
     defaultValues: valuesOf(date, log, choices.lastApproverId),
-    callsFor: ({ approverId, submits, ...input }) => [
+    callFor: ({ approverId, submits, ...input }) =>
       queuedCall(workLogsApi.save, { ...input, submitTo: submits ? approverId : undefined }),
-    ],
     onSent({ id, state }) {
       toast(state === 'draft' ? common('saved') : t('submittedToast'));
       router.dismissTo(`/work-logs/${id}`);
