@@ -3,7 +3,7 @@ import { errors } from '@pabal/contract/core/errors';
 import type { AxiosRequestConfig } from 'axios';
 import { currentLanguage } from '@/src/i18n';
 import { ApiError, hasCode, hasStatus } from './api-error';
-import { refreshSession, signIn } from './session';
+import { currentMemberId, refreshSession, signIn } from './session';
 import { send } from './transport';
 
 export interface CallOptions extends Omit<AxiosRequestConfig, 'headers'> {
@@ -24,10 +24,10 @@ const needsRefresh = (error: unknown) =>
 
 /** Calls an endpoint as the signed-in member. A 401 gets one refresh; if that fails, the member is signed out. */
 export async function call<E extends Endpoint>(endpoint: E, input: InputOf<E>, options: CallOptions = {}) {
-  const { as = signIn.get()?.member.id, idempotencyKey, ...config } = options;
+  const { as = currentMemberId(), idempotencyKey, ...config } = options;
 
   function attempt() {
-    if (signIn.get()?.member.id !== as)
+    if (currentMemberId() !== as)
       throw new ApiError(401, 'other_member', errors.signedOut[currentLanguage()]);
     const headers = { ...config.headers, ...bearerHeader(), 'Idempotency-Key': idempotencyKey };
     return send(endpoint, input, { ...config, headers });

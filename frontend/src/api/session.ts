@@ -11,6 +11,11 @@ const RESTORE_PATIENCE_MS = 3000;
 
 export const signIn = observable<SignIn | undefined>(undefined);
 
+export const currentMemberId = () => signIn.get()?.member.id;
+
+/** The organization that the user has just been found to be removed from. */
+export const leftOrg = observable<Identity['org']>(null);
+
 /** Whoever is signed in, if anyone. For screens that are open to everybody. */
 export const useSignIn = (): Identity | undefined => useObservable(signIn);
 
@@ -41,27 +46,34 @@ const sessionAs = (memberId?: string) =>
   send(sessionsApi.refresh, { memberId, refreshToken: signIn.get()?.refreshToken });
 
 /** Someone who was removed from a company goes on as another of their own members, never as another user. */
-async function renewedSession() {
-  const member = signIn.get()?.member;
+async function renewedSession({ member }: Identity) {
   try {
-    return await sessionAs(member?.id);
+    return await sessionAs(member.id);
   } catch (error) {
     const other = hasStatus(error, 401) && (await sessionAs());
-    if (!other || other.member.userId !== member?.userId) throw error;
+    if (!other || other.member.userId !== member.userId) throw error;
     return other;
   }
 }
 
+async function renew(old: SignIn) {
+  // A late answer must not undo a sign-out, a new sign-in or a switch of company.
+  const isCurrent = () => signIn.get() === old;
+  try {
+    const session = await renewedSession(old);
+    if (!isCurrent()) return;
+    await adoptSession(session);
+    if (session.member.id !== old.member.id) leftOrg.set(old.org);
+  } catch (error) {
+    if (hasStatus(error, 401) && isCurrent()) await forgetSignIn();
+    throw error;
+  }
+}
+
 /** Gets a new access token. Callers at the same moment share one request. */
-export function refreshSession() {
-  refreshing ??= renewedSession()
-    .then(adoptSession)
-    .catch(async (error: unknown) => {
-      if (hasStatus(error, 401)) await forgetSignIn();
-      throw error;
-    })
-    .finally(() => (refreshing = undefined));
-  return refreshing;
+export async function refreshSession() {
+  const old = signIn.get();
+  if (old) await (refreshing ??= renew(old).finally(() => (refreshing = undefined)));
 }
 
 export async function switchMember(memberId: string) {
@@ -86,12 +98,21 @@ const cleanups = new Set<() => unknown>([clearMemberStorage]);
 /** For a module that keeps users' data outside `memberKey` storage. */
 export const onSignOut = (cleanup: () => unknown) => void cleanups.add(cleanup);
 
+async function forgetEverything() {
+  await forgetSignIn();
+  await Promise.all([...cleanups].map((cleanup) => cleanup()));
+}
+
+// The server cannot tell a tab whose socket is down, or one that signed in by itself.
+const otherTabs = savedSignIn.useCookie ? new BroadcastChannel('pabal:sign-out') : undefined;
+otherTabs?.addEventListener('message', () => void forgetEverything());
+
 export async function signOut() {
   await refreshing?.catch(() => {});
   await send(sessionsApi.logout, { refreshToken: signIn.get()?.refreshToken }).catch((error: unknown) => {
     // A phone can destroy its token offline. Only the server can clear a browser's cookie.
     if (savedSignIn.useCookie) throw error;
   });
-  await forgetSignIn();
-  await Promise.all([...cleanups].map((cleanup) => cleanup()));
+  otherTabs?.postMessage(null);
+  await forgetEverything();
 }

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { hasStatus } from '@/src/api/api-error';
 import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
-import { signIn, switchMember, useSignIn } from '@/src/api/session';
+import { currentMemberId, switchMember, useSignIn } from '@/src/api/session';
 import { Button } from '@/src/components/button';
 import { Column } from '@/src/components/layout';
 import { attempt } from '@/src/components/overlays/toasts';
@@ -29,7 +29,7 @@ const sections: Record<LinkKind, string> = {
 
 /** The feature's own page binds the item to whichever member arrives there. */
 async function openAs(memberId: string, { kind, id }: MailedLink) {
-  if (signIn.get()?.member.id !== memberId) await switchMember(memberId);
+  if (currentMemberId() !== memberId) await switchMember(memberId);
   router.replace(`/${sections[kind]}/accept/${id}`);
 }
 

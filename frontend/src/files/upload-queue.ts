@@ -1,5 +1,5 @@
 import type { FileRecord } from '@pabal/contract/files';
-import { onSignOut, signIn } from '@/src/api/session';
+import { currentMemberId, onSignOut } from '@/src/api/session';
 import { newId } from '@/src/utils/new-id';
 import { observable } from '@/src/utils/observable';
 import type { LocalFile } from './local-file';
@@ -60,7 +60,7 @@ function sendNext() {
 }
 
 export function queueUploads(files: LocalFile[], order: Order = {}) {
-  const memberId = signIn.get()?.member.id;
+  const memberId = currentMemberId();
   const added = files.map((file): QueuedUpload => ({
     ...order,
     id: newId(),

@@ -1,6 +1,7 @@
 import type { Endpoint, InputOf, OutputOf } from '@pabal/contract/core/endpoint';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { call } from '@/src/api/client';
+import { call, type CallOptions } from '@/src/api/client';
+import { currentMemberId } from '@/src/api/session';
 import { toast, toastError } from '@/src/components/overlays/toasts';
 import { newId } from '@/src/utils/new-id';
 
@@ -22,14 +23,17 @@ export function useAction<E extends Endpoint>(
   { success, onDone }: ActionOptions<OutputOf<E>> = {},
 ) {
   const { mutate, isPending } = useMutation({
-    mutationFn: ({ input, idempotencyKey }: { input: InputOf<E>; idempotencyKey: string }) =>
-      call(endpoint, input, { idempotencyKey }),
+    mutationFn: ({ input, ...options }: { input: InputOf<E> } & CallOptions) =>
+      call(endpoint, input, options),
     onSettled: useRefresh(),
-    onError: (error, attempt): void => toastError(error, () => mutate(attempt)),
+    onError: (error, attempt): void => toastError(error, () => mutate(attempt), attempt.as),
     onSuccess(result) {
       if (success) toast(success);
       return onDone?.(result);
     },
   });
-  return { run: (input: InputOf<E>) => mutate({ input, idempotencyKey: newId() }), isPending };
+  return {
+    run: (input: InputOf<E>) => mutate({ input, idempotencyKey: newId(), as: currentMemberId() }),
+    isPending,
+  };
 }

@@ -13,6 +13,7 @@ import {
 import type * as z from 'zod';
 import { ApiError, hasStatus, isTransient, messageOf } from '@/src/api/api-error';
 import { call } from '@/src/api/client';
+import { currentMemberId } from '@/src/api/session';
 import { toast, toastError } from '@/src/components/overlays/toasts';
 import { useLanguage } from '@/src/i18n';
 import { newId } from '@/src/utils/new-id';
@@ -49,15 +50,18 @@ export function useSchemaForm<Values extends FieldValues, Result>(
   const draftKey = useRef<string>(undefined);
   const isBusy = useRef(false);
 
-  function showError(error: unknown) {
-    if (isTransient(error) && !hasStatus(error, 401, 429)) return toastError(error, submit);
+  function showError(error: unknown, authorId?: string) {
+    if (isTransient(error) && !hasStatus(error, 401, 429)) return toastError(error, submit, authorId);
     form.setError('root', { message: messageOf(error) });
     const fields = Object.entries(error instanceof ApiError ? error.fields : {});
     for (const [name, message] of fields) if (name) form.setError(name as Path<Values>, { message });
   }
 
+  const showHolds = () => holds.forEach((message, name) => form.setError(name, { message }));
+
   async function saveValid(values: Values) {
-    if (holds.size > 0) return holds.forEach((message, name) => form.setError(name, { message }));
+    if (holds.size > 0) return showHolds();
+    const authorId = currentMemberId();
     try {
       const result = await save(values, (draftKey.current ??= newId()));
       draftKey.current = undefined;
@@ -67,7 +71,7 @@ export function useSchemaForm<Values extends FieldValues, Result>(
       if (success) toast(success);
       await onDone?.(result);
     } catch (error) {
-      if (!onError?.(error)) showError(error);
+      if (!onError?.(error)) showError(error, authorId);
     }
   }
 
@@ -75,7 +79,7 @@ export function useSchemaForm<Values extends FieldValues, Result>(
     if (isBusy.current) return;
     isBusy.current = true;
     void form
-      .handleSubmit(saveValid)()
+      .handleSubmit(saveValid, showHolds)()
       .finally(() => (isBusy.current = false));
   }
 

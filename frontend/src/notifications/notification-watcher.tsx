@@ -1,7 +1,7 @@
 import { notificationsApi, type AppNotification } from '@pabal/contract/notifications';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApi } from '@/src/api/queries';
-import { clearToasts, toast } from '@/src/components/overlays/toasts';
+import { toast } from '@/src/components/overlays/toasts';
 import { currentLanguage } from '@/src/i18n';
 import { useMailLanguage } from '@/src/orgs/use-mail-language';
 import { createNewsFilter, LATEST } from './news';
@@ -26,8 +26,5 @@ export function NotificationWatcher() {
   useEffect(() => {
     if (data && isFetchedAfterMount) for (const notification of newsIn(data.items)) announce(notification);
   }, [data, isFetchedAfterMount, newsIn]);
-
-  // One member's news must not stay on screen for the next.
-  useEffect(() => clearToasts, []);
   return null;
 }

@@ -7,6 +7,7 @@ import { useIsOnline } from '@/src/api/connection';
 import { useApi } from '@/src/api/queries';
 import { ServerData } from '@/src/api/server-data';
 import { IdentityContext, useSignIn } from '@/src/api/session';
+import { withNext } from '@/src/auth/next-path';
 import { Icon } from '@/src/components/icon';
 import { Inline, layout } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
@@ -16,6 +17,7 @@ import { useCommon } from '@/src/i18n/common';
 import { NotificationWatcher } from '@/src/notifications/notification-watcher';
 import { OutboxRunner } from '@/src/offline/outbox-runner';
 import { palette, space, tones } from '@/src/theme';
+import { LogChoicesKeeper } from '@/src/work-logs/editor/choices-keeper';
 import { SceneStack } from './scene-stack';
 import { useSections } from './sections';
 import { Sidebar, useFolding } from './sidebar';
@@ -68,7 +70,7 @@ function LiveIdentity({ signedIn, children }: { signedIn: Identity; children: Re
 
 function ToSignIn() {
   const [next] = useState(useUnstableGlobalHref());
-  return <Redirect href={{ pathname: '/sign-in', params: next === '/' ? {} : { next } }} />;
+  return <Redirect href={withNext('/sign-in', next)} />;
 }
 
 /** Everything behind sign-in. */
@@ -84,6 +86,7 @@ export function AppLayout() {
         </Shell>
         <NotificationWatcher />
         <OutboxRunner />
+        {signedIn.org && <LogChoicesKeeper />}
       </LiveIdentity>
     </ServerData>
   );

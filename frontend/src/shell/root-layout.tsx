@@ -12,6 +12,7 @@ import { layout } from '@/src/components/layout';
 import { Overlays } from '@/src/components/overlays/dialog';
 import { restoreLanguage } from '@/src/i18n';
 import { palette, tones } from '@/src/theme';
+import { announceRemovals, watchMemberChanges } from './member-changes';
 
 const theme = {
   ...DarkTheme,
@@ -23,6 +24,8 @@ const probeServer = () => void send(systemApi.health, {}).catch(() => {});
 export function RootLayout() {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => watchConnection(probeServer), []);
+  useEffect(() => watchMemberChanges(), []);
+  useEffect(() => announceRemovals(), []);
   useEffect(
     () => void Promise.allSettled([restoreLanguage(), restoreSession()]).then(() => setIsRestored(true)),
     [],

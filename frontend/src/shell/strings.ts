@@ -1,6 +1,6 @@
 import { defineStrings } from '@/src/i18n';
 
-export const { useStrings } = defineStrings('shell', {
+export const { useStrings, translate } = defineStrings('shell', {
   navigation: { en: 'Main menu', ko: '주 메뉴' },
   home: { en: 'Home', ko: '홈' },
   notices: { en: 'Notices', ko: '공지사항' },
@@ -24,6 +24,7 @@ export const { useStrings } = defineStrings('shell', {
   departments: { en: 'Departments', ko: '부서' },
   fold: { en: 'Fold the menu', ko: '메뉴 접기' },
   unfold: { en: 'Unfold the menu', ko: '메뉴 펼치기' },
+  removed: { en: 'You are no longer a member of {{name}}', ko: '더 이상 {{name}}의 구성원이 아닙니다' },
   notFound: { en: 'There is no such page', ko: '페이지를 찾을 수 없습니다' },
   goHome: { en: 'Go to Home', ko: '홈으로' },
 });

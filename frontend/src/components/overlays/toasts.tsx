@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isTransient, messageOf } from '@/src/api/api-error';
+import { currentMemberId } from '@/src/api/session';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { common } from '@/src/i18n/common';
 import { corner, palette, space, tones } from '@/src/theme';
@@ -37,16 +38,19 @@ export function toast(text: string, { tone = 'green', action }: Partial<Toast> =
   setTimeout(() => dismiss(item), action || tone === 'red' ? 8000 : 3000);
 }
 
-export function toastError(error: unknown, retry?: () => unknown) {
+/** A retry is offered only to `authorId`, the member who began the work. */
+export function toastError(error: unknown, retry?: () => unknown, authorId = currentMemberId()) {
+  const mayRetry = retry && isTransient(error) && authorId === currentMemberId();
   toast(messageOf(error), {
     tone: 'red',
-    action: retry && isTransient(error) ? { label: common('retry'), onPress: retry } : undefined,
+    action: mayRetry ? { label: common('retry'), onPress: retry } : undefined,
   });
 }
 
 /** Runs work that no form or button state covers. A failure shows a toast with a retry. */
 export function attempt(work: () => Promise<unknown>): Promise<unknown> {
-  return work().catch((error: unknown) => toastError(error, () => attempt(work)));
+  const authorId = currentMemberId();
+  return work().catch((error: unknown) => toastError(error, () => attempt(work), authorId));
 }
 
 function ToastCard({ item }: { item: Toast }) {
