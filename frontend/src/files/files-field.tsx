@@ -46,13 +46,17 @@ export function FilesField<Values extends FieldValues>({
   const { value, onChange, error } = useField({ form, name });
   const [uploaded, setUploaded] = useState<KnownFile[]>([]);
   const pending = useObservable(uploads).filter((upload) => upload.fieldId === fieldId);
-  const { holds } = form;
+  const { holds, clearErrors } = form;
   const hold = pending.length > 0 && t('waitForUploads');
 
   useEffect(() => {
-    if (hold) holds.set(name, hold);
-    return () => void holds.delete(name);
-  }, [holds, name, hold]);
+    if (!hold) return;
+    holds.set(name, hold);
+    return () => {
+      holds.delete(name);
+      clearErrors(name);
+    };
+  }, [holds, clearErrors, name, hold]);
   useEffect(
     () => () =>
       uploads

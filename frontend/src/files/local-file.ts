@@ -24,6 +24,12 @@ export const fromBrowserFile = (file: File, folders?: string[]): LocalFile => ({
   folders,
 });
 
+export interface Redrawing {
+  scaleFor: (upright: { width: number; height: number }) => number;
+  /** Of a JPEG, up to 1. */
+  quality: number;
+}
+
 export interface DropZoneProps {
   /** Without it, nothing can be dropped. */
   onDrop?: (files: LocalFile[]) => unknown;

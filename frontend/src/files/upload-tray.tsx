@@ -1,9 +1,10 @@
+import { fileErrors } from '@pabal/contract/files';
 import { useQueryClient } from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { messageOf } from '@/src/api/api-error';
+import { hasCode, messageOf } from '@/src/api/api-error';
 import { useIdentity } from '@/src/api/session';
 import { Button, IconButton } from '@/src/components/button';
 import { Icon } from '@/src/components/icon';
@@ -17,6 +18,9 @@ import { cancelUpload, finishedUploads, retryUpload, uploads, type QueuedUpload 
 
 const MOST_SHOWN = 3;
 const REFRESH_MS = 500;
+
+const canRetry = ({ state, error }: QueuedUpload) =>
+  state === 'failed' && !hasCode(error, fileErrors.tooLarge);
 
 export function UploadLine({ upload }: { upload: QueuedUpload }) {
   const t = useStrings();
@@ -56,7 +60,7 @@ export function UploadLine({ upload }: { upload: QueuedUpload }) {
           </View>
         )}
       </Column>
-      {hasFailed && (
+      {canRetry(upload) && (
         <Button
           small
           kind="outline"
@@ -105,12 +109,12 @@ export function UploadTray() {
           <Text variant="label" style={layout.grow}>
             {t('filesLeft', { count: mine.length })}
           </Text>
-          {inState('failed').length > 1 && (
+          {mine.filter(canRetry).length > 1 && (
             <Button
               small
               kind="quiet"
               label={t('retryAll')}
-              onPress={() => inState('failed').forEach(retryUpload)}
+              onPress={() => mine.filter(canRetry).forEach(retryUpload)}
             />
           )}
           <Button
