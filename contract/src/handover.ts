@@ -17,6 +17,7 @@ const holdings = z.object({
   approvals: z.number(),
   workLogs: z.number(),
   tasks: z.number(),
+  events: z.number(),
   /** Given by other companies. These end instead of moving. */
   receivedShares: z.number(),
 });

@@ -49,6 +49,7 @@ export const homeApi = {
       'share.updated',
       'folder.updated',
       'community.updated',
+      'member.updated',
     ],
   }),
 };

@@ -10,6 +10,7 @@ import { expect, test } from 'vitest';
 import { busyMember } from '../../test/busy-member';
 import { namesOf } from '../../test/drive';
 import { pabalForFile } from '../../test/harness';
+import { devices } from '../notifications/tables';
 
 const pabal = await pabalForFile();
 
@@ -47,12 +48,14 @@ test('shares that the leaver received end, and their hosts are told', async () =
   expect((await otherHost.call(notificationsApi.list)).unread).toBe(1);
 });
 
-test('removal ends requests and sockets at once, but not the login outside the company', async () => {
+test('removal ends requests, sockets and pushes at once, but not the login outside the company', async () => {
   const company = await pabal.company();
   const leaver = await company.hire();
   const closed = once((await leaver.listen()).socket, 'close');
+  await leaver.call(notificationsApi.registerDevice, { pushToken: 'their phone', platform: 'ios' });
   await remove(company.admin, leaver, company.admin);
 
+  expect(await pabal.ctx.db.$count(devices)).toBe(0);
   expect((await closed)[0]).toBe(SOCKET_SIGNED_OUT);
   await expect(leaver.call(sessionsApi.me)).rejects.toMatchObject({ status: 401 });
   expect(await pabal.nobody.call(sessionsApi.refresh, leaver.session)).toMatchObject({

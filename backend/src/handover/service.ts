@@ -7,10 +7,12 @@ import { one, transaction } from '../core/db/database';
 import { closeSockets, publish } from '../core/realtime/publish';
 import { fieldRefusal } from '../core/refusal';
 import { countDriveHoldings, handOverDrive } from '../drive/handover';
+import { devices } from '../notifications/tables';
 import { readMember } from '../orgs/member-admin';
 import { lockOrg, requireAnotherAdmin, staffChanged } from '../orgs/members';
 import { requireColleagues } from '../orgs/people';
 import { members } from '../orgs/tables';
+import { countEventsToHandOver, handOverEvents } from '../schedule/handover';
 import { countOpenTasksOf, handOverTasks } from '../tasks/handover';
 import { handOverWorkLogs } from '../work-logs/handover';
 import { countLogsToApprove } from '../work-logs/reading';
@@ -25,6 +27,7 @@ export async function previewHandover(ctx: Context, admin: Staff, { id }: { id: 
     approvals: await countApprovalsNeeding(ctx, id),
     workLogs: await countLogsToApprove(ctx, id),
     tasks: await countOpenTasksOf(ctx, id),
+    events: await countEventsToHandOver(ctx, admin, id),
   };
 }
 
@@ -46,9 +49,10 @@ export function removeMember(
     if (leaver.handlesDocuments)
       await ctx.db.update(members).set({ handlesDocuments: true }).where(eq(members.id, successorId));
     await handOverDrive(ctx, admin, memberId, successorId);
-    for (const handOver of [handOverApprovals, handOverWorkLogs, handOverTasks])
+    for (const handOver of [handOverApprovals, handOverWorkLogs, handOverTasks, handOverEvents])
       await handOver(ctx, admin, { memberId, successorId });
 
+    await ctx.db.delete(devices).where(eq(devices.memberId, memberId));
     await closeSockets(ctx, [memberId]);
     await publish(ctx, staffChanged(admin.orgId, memberId));
     return readMember(ctx, admin, { id: memberId });

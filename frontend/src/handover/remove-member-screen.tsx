@@ -23,7 +23,7 @@ function HandoverForm({ member, receivedShares, ...counts }: Holdings) {
   });
 
   return (
-    <FormScreen title={t('title')} back="/members" form={form} submitLabel={t('submit')}>
+    <FormScreen danger title={t('title')} back="/members" form={form} submitLabel={t('submit')}>
       <FeaturedCard headline={member.name}>
         <Text variant="second">{member.email}</Text>
         <Text>{t('effect')}</Text>
@@ -35,6 +35,7 @@ function HandoverForm({ member, receivedShares, ...counts }: Holdings) {
             [t('approvals'), counts.approvals],
             [t('workLogs'), counts.workLogs],
             [t('tasks'), counts.tasks],
+            [t('events'), counts.events],
             [t('handlerDuty'), member.handlesDocuments && t('included')],
           ]}
         />

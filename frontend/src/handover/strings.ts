@@ -11,6 +11,7 @@ export const { useStrings } = defineStrings('handover', {
   approvals: { en: 'Waiting approval steps', ko: '결재 대기 문서' },
   workLogs: { en: 'Work logs to approve', ko: '승인 대기 업무일지' },
   tasks: { en: 'Open task orders', ko: '진행 중인 업무지시' },
+  events: { en: 'Coming shared events', ko: '예정된 공유 일정' },
   handlerDuty: { en: 'Document-handler duty', ko: '문서 담당' },
   included: { en: 'Included', ko: '인계' },
   sharesEnd: {

@@ -21,11 +21,14 @@ export function FormError<Values extends FieldValues>({ form }: { form: Form<Val
 interface ButtonsProps<Values extends FieldValues> {
   form: Form<Values>;
   submitLabel?: string;
+  /** Submitting takes something away for good. */
+  danger?: boolean;
 }
 
 export function FormButtons<Values extends FieldValues>({
   form,
   submitLabel,
+  danger,
   onCancel,
 }: ButtonsProps<Values> & { onCancel?: () => void }) {
   const t = useCommon();
@@ -35,7 +38,13 @@ export function FormButtons<Values extends FieldValues>({
       <FormError form={form} />
       <Inline>
         {onCancel && <Button grow kind="outline" tone="grey" label={t('cancel')} onPress={onCancel} />}
-        <Button grow label={submitLabel ?? t('save')} busy={isSubmitting} onPress={form.submit} />
+        <Button
+          grow
+          tone={danger ? 'red' : 'green'}
+          label={submitLabel ?? t('save')}
+          busy={isSubmitting}
+          onPress={form.submit}
+        />
       </Inline>
     </Column>
   );
@@ -45,13 +54,14 @@ export function FormButtons<Values extends FieldValues>({
 export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
+  danger,
   children,
   ...head
 }: ButtonsProps<Values> & HeadProps & { back: string; children: ReactNode }) {
   return (
     <Screen {...head} maxWidth={FORM_WIDTH}>
       {children}
-      <FormButtons form={form} submitLabel={submitLabel} onCancel={() => goBack(head.back)} />
+      <FormButtons form={form} submitLabel={submitLabel} danger={danger} onCancel={() => goBack(head.back)} />
     </Screen>
   );
 }
