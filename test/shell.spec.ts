@@ -119,6 +119,21 @@ test("an admin hands a leaver's work over, and the leaver's open app leaves the 
   await button(page, 'Hand over and remove').click();
   await expect(shown(page, `${member.name} has been removed`)).toBeVisible();
 
+  await expect(shown(leaver, `You are no longer a member of ${company.name}`)).toBeVisible();
   await expect(shown(leaver, 'Nothing has been sent to you yet')).toBeVisible();
   await expect(shown(await open(successor), 'Day off')).toBeVisible();
+});
+
+test('a click outside closes a dialog, but not once it has been typed in', async ({ pabal, open }) => {
+  const page = await open((await pabal.company()).admin, '/departments');
+  await button(page, 'Add').click();
+  await expect(page.getByLabel('Department name')).toBeFocused();
+  await page.mouse.click(100, 400);
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Add').click();
+  await page.getByLabel('Department name').fill('영업팀');
+  await page.mouse.click(100, 400);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Actions for 영업팀')).toBeVisible();
 });

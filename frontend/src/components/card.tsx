@@ -44,16 +44,18 @@ export function FeaturedCard({ headline, capsules, date, deadline, children }: F
 
 interface SectionProps {
   title: string;
+  /** Shows the title as written, and not in capitals. */
+  keepsCase?: boolean;
   count?: number;
   action?: Action | false;
   children?: ReactNode;
 }
 
-export function Section({ title, count, action, children }: SectionProps) {
+export function Section({ title, keepsCase, count, action, children }: SectionProps) {
   return (
     <Column gap="sm" role="group" aria-label={title}>
       <Inline style={styles.sectionHead}>
-        <Text variant="section" role="heading" aria-level={2} style={layout.shrink}>
+        <Text variant={keepsCase ? 'button' : 'section'} role="heading" aria-level={2} style={layout.shrink}>
           {title}
         </Text>
         <Text variant="second" style={layout.grow}>

@@ -1,7 +1,9 @@
+import { errors } from '@pabal/contract/core/errors';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isTransient, messageOf } from '@/src/api/api-error';
+import { hasCode, isTransient, messageOf } from '@/src/api/api-error';
 import { useIsOnline } from '@/src/api/connection';
+import { useLanguage } from '@/src/i18n';
 import { useCommon } from '@/src/i18n/common';
 import { corner, palette, space, tones, type Tone } from '@/src/theme';
 import { Button, type Action } from './button';
@@ -37,8 +39,12 @@ export function EmptyState({ icon, title, hint, tone, action }: EmptyProps) {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const t = useCommon();
+  const language = useLanguage();
   const retry = isTransient(error) && { label: t('retry'), onPress: onRetry };
-  return <EmptyState icon="alert-circle-outline" tone="red" title={messageOf(error)} action={retry} />;
+  // A link that was cut short has a malformed id, which nobody typed.
+  const isBadLink = hasCode(error, errors.invalid) && 'id' in error.fields;
+  const title = isBadLink ? errors.notFound[language] : messageOf(error);
+  return <EmptyState icon="alert-circle-outline" tone="red" title={title} action={retry} />;
 }
 
 export function Skeleton({ rows = 5 }: { rows?: number }) {

@@ -5,8 +5,9 @@ import { useIsOnline } from '@/src/api/connection';
 import { useApi } from '@/src/api/queries';
 import { useIdentity } from '@/src/api/session';
 import { Brand } from '@/src/components/brand';
+import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
-import { Column, Inline } from '@/src/components/layout';
+import { Column, Inline, layout } from '@/src/components/layout';
 import { Screen } from '@/src/components/screens/screen';
 import { Banner, EmptyState, Loaded } from '@/src/components/states';
 import { Text } from '@/src/components/text';
@@ -47,6 +48,23 @@ const tiles = [
   { area: 'drive', href: '/drive', label: 'driveNews', icon: 'cloud-outline', tone: 'green' },
 ] as const;
 
+function NothingShared({ email }: { email: string }) {
+  const t = useStrings();
+  return (
+    <Column gap="none" style={layout.centered}>
+      <EmptyState
+        icon="file-tray-outline"
+        title={t('nothingShared')}
+        hint={t('nothingSharedHint', { email })}
+      />
+      <Inline wrap style={layout.centered}>
+        <Button small kind="outline" label={t('haveInvite')} onPress={() => router.push('/invite')} />
+        <Button small kind="outline" label={t('createOrg')} onPress={() => router.push('/sign-up')} />
+      </Inline>
+    </Column>
+  );
+}
+
 function Overview({ home }: { home: Home }) {
   const t = useStrings();
   const { member, org } = useIdentity();
@@ -55,28 +73,16 @@ function Overview({ home }: { home: Home }) {
     org !== null || held.some((area) => href.startsWith(`/${area}`));
   const cards = useHomeCards(home).filter(isShown);
 
-  if (held.length === 0) {
-    const action = { label: t('createOrg'), onPress: () => router.push('/sign-up') };
-    return (
-      <EmptyState
-        icon="file-tray-outline"
-        title={t('nothingShared')}
-        hint={t('nothingSharedHint', { email: member.email })}
-        action={action}
-      />
-    );
-  }
+  if (held.length === 0) return <NothingShared email={member.email} />;
   return (
     <>
       <Tiles
-        tiles={tiles
-          .filter(isShown)
-          .map((tile) => ({
-            ...tile,
-            label: t(tile.label),
-            figure: home.counts[tile.area],
-            onPress: () => router.push(tile.href),
-          }))}
+        tiles={tiles.filter(isShown).map((tile) => ({
+          ...tile,
+          label: t(tile.label),
+          figure: home.counts[tile.area],
+          onPress: () => router.push(tile.href),
+        }))}
       />
       <Inline wrap gap="md" style={styles.cards}>
         {cards.map((card) => (
@@ -95,7 +101,7 @@ function InviteNudge() {
       tone="green"
       icon="people-outline"
       text={t('alone')}
-      action={{ label: t('invite'), onPress: () => router.push('/members') }}
+      action={{ label: t('invite'), onPress: () => router.push('/members/new') }}
     />
   );
 }

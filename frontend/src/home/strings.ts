@@ -37,6 +37,7 @@ export const { useStrings } = defineStrings('home', {
     ko: '다른 회사가 {{email}} 주소로 보낸 폴더, 공문, 업무지시가 여기에 표시됩니다.',
   },
   createOrg: { en: 'Create an organization', ko: '조직 만들기' },
+  haveInvite: { en: 'I have an invite code', ko: '초대 코드 입력' },
   alone: { en: 'You are the only member so far.', ko: '아직 함께 쓰는 구성원이 없습니다.' },
   invite: { en: 'Invite colleagues', ko: '구성원 초대' },
 });

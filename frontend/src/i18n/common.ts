@@ -28,7 +28,8 @@ export const { useStrings: useCommon, translate: common } = defineStrings('commo
   noMatch: { en: 'No match', ko: '검색 결과가 없습니다' },
   noMatchHint: { en: 'Try other words or fewer filters.', ko: '검색어나 조건을 바꿔 보세요.' },
   nothingToChoose: { en: 'There is nothing to choose from yet', ko: '선택할 수 있는 항목이 없습니다' },
-  pickFromList: { en: 'Choose an item from the list', ko: '목록에서 항목을 선택하세요' },
+  unavailable: { en: 'No longer available', ko: '선택할 수 없음' },
+  pickFromList: { en: 'What you open appears here', ko: '선택한 항목이 여기에 표시됩니다' },
   offline: { en: 'Offline', ko: '오프라인' },
   offlineHint: { en: 'Showing what was last loaded.', ko: '마지막으로 불러온 내용입니다.' },
   unreachable: {

@@ -40,8 +40,8 @@ const menus = {
 function Menu({ name, children }: { name: keyof typeof menus; children?: ReactNode }) {
   const t = useStrings();
   const { role } = useIdentity().member;
-  const { waiting } = useCounts();
-  const places = menus[name].filter((place) => mayCall(role, place.for));
+  const { waiting, unused } = useCounts();
+  const places = menus[name].filter((place) => mayCall(role, place.for) && !unused.includes(place.href));
   if (places.length === 0) return null;
   return (
     <Section title={t(name)}>

@@ -23,7 +23,7 @@ export const { useStrings } = defineStrings('orgs', {
     ko: '직원 권한에 더해 커뮤니티의 자문 요청에 답변합니다.',
   },
 
-  noCompany: { en: 'Personal, without a company', ko: '개인 (소속 없음)' },
+  noCompany: { en: 'No company', ko: '개인 (소속 없음)' },
   switchCompany: { en: 'Switch organization', ko: '조직 전환' },
   switchFrom: { en: '{{name}}, switch organization', ko: '{{name}}, 조직 전환' },
   createOrg: { en: 'Create an organization', ko: '조직 만들기' },

@@ -78,7 +78,7 @@ export function ConfirmationLists<Item extends Confirmation>({
   return sections
     .filter(({ state }) => !only || state === only)
     .map(({ state, title, count, ...content }) => (
-      <Section key={state} title={title} count={count}>
+      <Section key={state} keepsCase title={title} count={count}>
         <InlineList {...content} renderItem={renderItem} isFiltered={isFiltered} />
       </Section>
     ));

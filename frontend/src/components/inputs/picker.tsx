@@ -136,6 +136,8 @@ export function MultiPicker({
 }: InputProps<string[]> & { options: PickerOption[]; numbered?: boolean }) {
   const t = useCommon();
   const [isOpen, setIsOpen] = useState(false);
+  // No options at all means that they are still loading.
+  const unknownName = options.length > 0 ? t('unavailable') : '…';
   const toggle = (picked: string) =>
     onChange(value.includes(picked) ? value.filter((other) => other !== picked) : [...value, picked]);
 
@@ -145,7 +147,7 @@ export function MultiPicker({
       {value.length > 0 && (
         <ChipGroup>
           {value.slice(0, MOST_CHIPS).map((picked, index) => {
-            const name = options.find((option) => option.value === picked)?.label ?? '…';
+            const name = options.find((option) => option.value === picked)?.label ?? unknownName;
             return (
               <Chip
                 key={picked}

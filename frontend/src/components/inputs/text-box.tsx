@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { palette, space, tones, TOUCH_SIZE } from '@/src/theme';
 import { IconButton, type Action } from '../button';
 import { Icon, type IconName } from '../icon';
+import { TypingContext } from '../overlays/modal-frame';
 import { fieldBox, fieldText, Labelled, type InputProps } from './labelled';
 
 interface Props extends Omit<InputProps<string>, 'value'>, Omit<TextInputProps, 'value' | 'onChange'> {
@@ -29,6 +30,7 @@ export function TextBox({
   ...rest
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
+  const reportTyping = use(TypingContext);
   return (
     <Labelled label={label} hint={hint} error={error} hideLabel={hideLabel}>
       <View style={styles.frame}>
@@ -36,7 +38,10 @@ export function TextBox({
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={value ?? ''}
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            reportTyping?.(true);
+            onChange(text);
+          }}
           onSubmitEditing={rest.multiline ? undefined : onSubmit}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { createContext, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, palette, space } from '@/src/theme';
 import { layout } from '../layout';
@@ -14,9 +14,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** A centred panel. Escape, Android's back button and a tap outside all close it. */
+/** How a text box tells the panel around it that it has been typed in. */
+export const TypingContext = createContext<((hasTyped: true) => void) | undefined>(undefined);
+
+/** A centred panel. Escape and Android's back button close it, as a tap outside does until it is typed in. */
 export function ModalFrame({ label, maxWidth = 380, onClose, above, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const [hasTyped, setHasTyped] = useState(false);
   return (
     <Modal
       transparent
@@ -30,10 +34,12 @@ export function ModalFrame({ label, maxWidth = 380, onClose, above, children }: 
         <View
           style={[layout.grow, layout.centered, styles.margins, { marginTop: top, marginBottom: bottom }]}
         >
-          <Appear style={[styles.panel, { maxWidth }]}>{children}</Appear>
+          <Appear style={[styles.panel, { maxWidth }]}>
+            <TypingContext value={setHasTyped}>{children}</TypingContext>
+          </Appear>
           <View
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
+            onResponderRelease={hasTyped ? () => Keyboard.dismiss() : onClose}
             style={StyleSheet.absoluteFill}
           />
         </View>
