@@ -10,6 +10,7 @@ import { online } from '@/src/api/connection';
 import { savedSignIn } from '@/src/api/saved-sign-in';
 import { ServicesContext, type Services } from '@/src/api/services';
 import { signIn } from '@/src/api/session';
+import { clearPrompts } from '@/src/components/overlays/prompts';
 import { clearToasts } from '@/src/components/overlays/toasts';
 import { uploads } from '@/src/files/upload-queue';
 import { drafts } from '@/src/offline/draft-store';
@@ -53,6 +54,7 @@ async function quit() {
   uploads.set([]);
   online.set(true);
   clearToasts();
+  clearPrompts();
 }
 
 afterEach(quit);
