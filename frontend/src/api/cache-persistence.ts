@@ -29,7 +29,8 @@ export function persistCache(queryClient: QueryClient, memberId: string): () => 
     getItem: AsyncStorage.getItem,
     removeItem: AsyncStorage.removeItem,
     // Writes are throttled, and one that falls after sign-out must not bring the cache back.
-    setItem: (key: string, value: string) => (signIn.get() ? AsyncStorage.setItem(key, value) : undefined),
+    setItem: (key: string, value: string) =>
+      signIn.get()?.member.id === memberId ? AsyncStorage.setItem(key, value) : undefined,
   };
   const [stop] = persistQueryClient({
     queryClient,
