@@ -69,6 +69,8 @@ export const grants = pgTable(
   ],
 );
 
+export const ONE_SHARE_RULE = 'shares_one_per_address';
+
 export const shares = pgTable(
   'shares',
   {
@@ -91,7 +93,8 @@ export const shares = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    unique().on(table.folderId, table.partnerEmail),
+    unique(ONE_SHARE_RULE).on(table.folderId, table.partnerEmail),
+    index().on(table.folderId, table.createdAt, table.id),
     index().on(table.partnerEmail, table.createdAt, table.id),
     index().on(table.orgId, table.createdAt, table.id),
     index().on(table.partnerMemberId),
