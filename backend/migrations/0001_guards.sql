@@ -34,6 +34,9 @@ CREATE TRIGGER document_attachments_are_permanent BEFORE UPDATE OR DELETE OR TRU
 --> statement-breakpoint
 CREATE TRIGGER share_activity_is_append_only BEFORE UPDATE OR DELETE ON share_activity
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
+
+-- Code points put Hangul in its alphabetical order, where the common en_US locale sorts it by length.
+ALTER TABLE drive_items ALTER COLUMN name_key TYPE text COLLATE "C";
 --> statement-breakpoint
 CREATE TRIGGER task_history_is_permanent BEFORE UPDATE OR DELETE ON task_comments
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
