@@ -9,7 +9,7 @@ import { MultiPickerField, TextField } from '@/src/components/inputs/fields';
 import type { PickerOption } from '@/src/components/inputs/picker';
 import { toast } from '@/src/components/overlays/toasts';
 import { FormLoader } from '@/src/components/screens/form-screen';
-import { useCommunityMembers } from '@/src/communities/use-community-members';
+import { useCommunityMembers, usePartialListHint } from '@/src/communities/use-community-members';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { queuedCall } from '@/src/offline/draft';
@@ -51,6 +51,7 @@ function ComposeForm({ slot, defaultValues }: { slot: FormSlot; defaultValues: M
   const common = useCommon();
   const { colleagues, departments } = useDirectory();
   const known = [...colleagues, ...useCommunityMembers()];
+  const partialListHint = usePartialListHint();
   const form = useDraftForm<MessageValues>(slot, messagesApi.send.input, {
     defaultValues,
     callFor: ({ files, answered, ...input }) => queuedCall(messagesApi.send, input, { files }),
@@ -81,7 +82,13 @@ function ComposeForm({ slot, defaultValues }: { slot: FormSlot; defaultValues: M
       submitLabel={common('send')}
     >
       <Card>
-        <MultiPickerField form={form} name="memberIds" label={t('to')} options={people} />
+        <MultiPickerField
+          form={form}
+          name="memberIds"
+          label={t('to')}
+          hint={partialListHint}
+          options={people}
+        />
         {departments.length > 0 && (
           <MultiPickerField
             form={form}

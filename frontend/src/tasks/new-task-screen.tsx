@@ -1,7 +1,7 @@
 import { taskPriorities, tasksApi } from '@pabal/contract/tasks';
 import { router } from 'expo-router';
 import { call } from '@/src/api/client';
-import { useCommunityMembers } from '@/src/communities/use-community-members';
+import { useCommunityMembers, usePartialListHint } from '@/src/communities/use-community-members';
 import { Card } from '@/src/components/card';
 import { DateField, MultiPickerField, SelectField, TextField } from '@/src/components/inputs/fields';
 import { FormScreen } from '@/src/components/screens/form-screen';
@@ -13,6 +13,7 @@ export function NewTaskScreen() {
   const t = useStrings();
   const { colleagues } = useDirectory();
   const outsiders = useCommunityMembers();
+  const hint = usePartialListHint() ?? (outsiders.length > 0 ? t('assigneesHint') : undefined);
 
   /** The community that the order goes through: one that all of its outside assignees belong to. */
   function communityOf(assigneeIds: string[]) {
@@ -40,7 +41,7 @@ export function NewTaskScreen() {
           form={form}
           name="assigneeIds"
           label={t('assignees')}
-          hint={outsiders.length > 0 ? t('assigneesHint') : undefined}
+          hint={hint}
           options={[...colleagues, ...outsiders]}
         />
         <TextField form={form} name="title" label={t('title')} />
