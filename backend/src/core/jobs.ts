@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Context } from './context';
+import { statement } from './db/database';
 
 export interface JobOptions {
   name: string;
@@ -20,6 +21,12 @@ export interface Job<Payload = never> extends JobOptions {
 
 export const defineJob = <Payload extends object = object>(job: Job<Payload>) => job;
 
+const addJobs = statement(
+  'add_jobs',
+  sql`select count(*) from graphile_worker.add_jobs(array(
+    select json_populate_recordset(null::graphile_worker.job_spec, ${sql.placeholder('specs')}::json)))`,
+);
+
 /** Queues one job per payload. Inside a transaction, a rollback queues nothing. */
 export async function enqueue<Payload extends object>(
   ctx: Context,
@@ -33,7 +40,5 @@ export async function enqueue<Payload extends object>(
     priority: job.priority,
     max_attempts: job.attempts ?? 10,
   }));
-  await ctx.db.execute(sql`
-    select count(*) from graphile_worker.add_jobs(array(
-      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)))`);
+  await addJobs(ctx, { specs: JSON.stringify(specs) });
 }

@@ -1,5 +1,7 @@
 import { createHash, createHmac, hkdfSync, randomBytes, subtle } from 'node:crypto';
-import { CompactEncrypt, compactDecrypt, errors, jwtVerify, SignJWT } from 'jose';
+import { CompactEncrypt, compactDecrypt, errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+
+const MOST_REMEMBERED = 10_000;
 
 export type Tokens = Awaited<ReturnType<typeof createTokens>>;
 
@@ -13,6 +15,20 @@ export async function createTokens(secret: string, now: () => Date) {
   const sealingKey = keyFor('seal');
   const hashingKey = keyFor('hash');
 
+  // A token comes with every request, and its signature need only be checked once.
+  const verified = new Map<string, JWTPayload>();
+  async function checkSignature(token: string) {
+    try {
+      const { payload } = await jwtVerify(token, signingKey, { algorithms: ['HS256'], currentDate: now() });
+      if (verified.size >= MOST_REMEMBERED) verified.clear();
+      verified.set(token, payload);
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined;
+      throw error;
+    }
+  }
+
   return {
     sign: (audience: string, claims: object, seconds: number) =>
       new SignJWT({ ...claims })
@@ -22,13 +38,9 @@ export async function createTokens(secret: string, now: () => Date) {
         .sign(signingKey),
 
     async verify<Claims>(audience: string, token: string) {
-      try {
-        const options = { audience, algorithms: ['HS256'], currentDate: now() };
-        return (await jwtVerify<Claims>(token, signingKey, options)).payload;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return undefined;
-        throw error;
-      }
+      const claims = verified.get(token) ?? (await checkSignature(token));
+      const isGood = claims?.aud === audience && Number(claims.exp) * 1000 > now().getTime();
+      return isGood ? (claims as Claims) : undefined;
     },
 
     seal: (text: string) =>

@@ -9,6 +9,12 @@ import { blobs, storageUsage } from './tables';
 
 const SNIFF_BYTES = 4100;
 const GIGABYTE = 1024 ** 3;
+const USAGE_SLOTS = 61;
+
+const addingUp = {
+  target: [storageUsage.accountId, storageUsage.slot],
+  set: { bytes: sql`${storageUsage.bytes} + excluded.bytes` },
+};
 
 /** Bytes that are safely stored, but belong to no file yet. */
 export interface WrittenBlob {
@@ -43,15 +49,15 @@ const finishBlob = prepared((db) => {
       .where(eq(blobs.id, sql.placeholder('id')))
       .returning({ id: blobs.id }),
   );
+  const accountId = sql.placeholder('accountId');
+  const slot = sql`pg_backend_pid() % ${USAGE_SLOTS}`;
+  const inOtherSlots = sql`select coalesce(sum(bytes), 0) from ${storageUsage} where account_id = ${accountId} and slot <> ${slot}`;
   return db
     .with(finished)
     .insert(storageUsage)
-    .values({ accountId: sql.placeholder('accountId'), bytes: sql.placeholder('size') })
-    .onConflictDoUpdate({
-      target: storageUsage.accountId,
-      set: { bytes: sql`${storageUsage.bytes} + excluded.bytes` },
-    })
-    .returning({ bytes: storageUsage.bytes })
+    .values({ accountId, slot, bytes: sql.placeholder('size') })
+    .onConflictDoUpdate(addingUp)
+    .returning({ bytes: sql`bytes + (${inOtherSlots})`.mapWith(Number) })
     .prepare('finish_blob');
 });
 
@@ -65,10 +71,7 @@ export function eraseBlob(ctx: Context, which: SQL | undefined) {
       .returning({ id: blobs.id, accountId: blobs.accountId, size: blobs.size });
     for (const { id, accountId, size } of erased) {
       await ctx.storage.remove(id);
-      await ctx.db
-        .update(storageUsage)
-        .set({ bytes: sql`${storageUsage.bytes} - ${size}` })
-        .where(eq(storageUsage.accountId, accountId));
+      await ctx.db.insert(storageUsage).values({ accountId, bytes: -size }).onConflictDoUpdate(addingUp);
     }
   });
 }

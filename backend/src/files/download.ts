@@ -34,7 +34,9 @@ export async function sendStoredFile(
 ) {
   const { req, res } = http;
   const range = requestedRange(http, file);
-  const content = req.method === 'HEAD' ? undefined : await ctx.storage.read(file.blobId, range);
+  // Knowing the end spares a small file a large buffer and a second read.
+  const whole = file.size > 0 ? { start: 0, end: file.size - 1 } : undefined;
+  const content = req.method === 'HEAD' ? undefined : await ctx.storage.read(file.blobId, range ?? whole);
   try {
     if (content) await recordRead({ isPart: range !== undefined });
 

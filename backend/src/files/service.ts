@@ -76,6 +76,10 @@ const insertFile = prepared((db) => {
     .prepare('insert_file');
 });
 
+/** Without any check of access. */
+export const findFile = async (ctx: Context, id: string, version?: number): Promise<StoredFile> =>
+  found(await versionQuery(ctx.db).execute({ id, version: version ?? null }));
+
 /** The one way to a file: finds the version and asks its owner. Call `recordRead` before handing over content. */
 export async function openFile(
   ctx: Context,
@@ -83,7 +87,7 @@ export async function openFile(
   { id, version }: { id: string; version?: number },
   use: FileUse,
 ) {
-  const file: StoredFile = found(await versionQuery(ctx.db).execute({ id, version: version ?? null }));
+  const file = await findFile(ctx, id, version);
   const record = await guardFile(ctx, actor, file, use);
   return { file, recordRead: async (read = { isPart: false }) => void (record && (await record(ctx, read))) };
 }
@@ -113,8 +117,10 @@ export async function linkFile(
 
 export function createFile(ctx: Context, uploadedBy: string, { name, blob }: Upload, owner: Owner) {
   return transaction(ctx, async (ctx) => {
-    const id = await linkFile(ctx, uploadedBy, { name, blobId: blob.id }, owner);
-    await keepBlob(ctx, blob);
+    const [id] = await Promise.all([
+      linkFile(ctx, uploadedBy, { name, blobId: blob.id }, owner),
+      keepBlob(ctx, blob),
+    ]);
     return id;
   });
 }

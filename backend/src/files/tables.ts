@@ -24,10 +24,16 @@ export const blobs = pgTable(
   ],
 );
 
-export const storageUsage = pgTable('storage_usage', {
-  accountId: uuid().primaryKey(),
-  bytes: bigint({ mode: 'number' }).notNull(),
-});
+/** An account's total is spread over slots, so that its uploads do not queue for one row. */
+export const storageUsage = pgTable(
+  'storage_usage',
+  {
+    accountId: uuid().notNull(),
+    slot: integer().notNull().default(0),
+    bytes: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.slot] })],
+);
 
 export const fileOwnerKind = pgEnum('file_owner_kind', [
   'upload',

@@ -5,8 +5,9 @@ import type { Context } from '../core/context';
 import { createOnce } from '../core/http/idempotency';
 import type { Http } from '../core/http/route';
 import { discardBlob } from './blobs';
+import { guardFile } from './policy';
 import { receiveUpload } from './receive';
-import { keepAsOwnUpload, openFile, storageAccountOf, type Upload } from './service';
+import { findFile, keepAsOwnUpload, storageAccountOf, type Upload } from './service';
 
 type UploadInput = ParsedInputOf<typeof filesApi.upload>;
 export type FolderTarget = UploadInput & { folderId: string };
@@ -35,8 +36,10 @@ export async function uploadFile(ctx: Context, actor: Actor, input: UploadInput,
     const id = await createOnce(ctx, actor, http.req, (ctx) =>
       target ? folderUploads.store(ctx, actor, target, upload) : keepAsOwnUpload(ctx, actor, upload),
     );
-    const { file } = await openFile(ctx, actor, { id }, 'details');
+    const file = await findFile(ctx, id);
     keptBlobId = file.blobId;
+    // A repeat answers with the earlier file only if the caller may still see it.
+    if (keptBlobId !== upload.blob.id) await guardFile(ctx, actor, file, 'details');
     http.res.status(201);
     return { ...file, folderId: file.ownerKind === 'folder' ? file.ownerId : undefined };
   } finally {

@@ -2,8 +2,8 @@ import type { Localized } from '@pabal/contract/core/language';
 import type { NotificationKind } from '@pabal/contract/notifications';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
-import { idArray } from '../core/db/columns';
-import { publish } from '../core/realtime/publish';
+import { statement } from '../core/db/database';
+import { publishing } from '../core/realtime/publish';
 import { mutedKinds, notifications } from './tables';
 
 export interface NewNotification {
@@ -19,15 +19,23 @@ export interface NewNotification {
   onceKey?: string;
 }
 
-export async function notify(ctx: Context, { to, kind, text, subjectId, link, onceKey }: NewNotification) {
-  if (to.length === 0) return;
-  const { rows } = await ctx.db.execute<{ member_id: string }>(sql`
-    insert into ${notifications} (member_id, kind, text, link, once_key, created_at)
-    select recipient, ${kind}, ${JSON.stringify(text)}, ${link}, ${onceKey ?? null}, ${ctx.clock.now()}
-    from unnest(${idArray([...new Set(to)])}) recipient
-    where not exists (
-      select from ${mutedKinds} where ${mutedKinds.memberId} = recipient and ${mutedKinds.kind} = ${kind})
-    on conflict do nothing
-    returning member_id`);
-  await publish(ctx, { event: 'notification.new', id: subjectId, to: rows.map((row) => row.member_id) });
+const given = sql.placeholder;
+
+const store = statement(
+  'notify',
+  sql`
+    with told as (
+      insert into ${notifications} (member_id, kind, text, link, once_key, created_at)
+      select recipient, ${given('kind')}, ${given('text')}, ${given('link')}, ${given('onceKey')}, ${given('now')}
+      from unnest(${given('to')}::uuid[]) recipient
+      where not exists (
+        select from ${mutedKinds} where ${mutedKinds.memberId} = recipient and ${mutedKinds.kind} = ${given('kind')})
+      on conflict do nothing
+      returning member_id)
+    select ${publishing({ event: 'notification.new', id: given('subjectId'), to: sql`array(table told)` })}`,
+);
+
+export async function notify(ctx: Context, notification: NewNotification) {
+  const to = [...new Set(notification.to)];
+  if (to.length > 0) await store(ctx, { onceKey: null, ...notification, to, now: ctx.clock.now() });
 }

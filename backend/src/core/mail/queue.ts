@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { idArray } from '../db/columns';
-import { one, transaction } from '../db/database';
+import { one, statement, transaction } from '../db/database';
 import { enqueue } from '../jobs';
 import type { Announcement } from '../realtime/publish';
 import { mails } from '../tables';
@@ -24,6 +23,14 @@ interface MailOptions {
   onRefused?: Announcement;
 }
 
+const given = sql.placeholder;
+
+const addMails = statement(
+  'add_mails',
+  sql`insert into ${mails} (id, recipient, queued_at)
+    select *, ${given('now')} from unnest(${given('ids')}::uuid[], ${given('recipients')}::text[])`,
+);
+
 /** Queues letters and returns the ids of their `mails` rows, in order. Those rows tell how each one fared. */
 export function queueMails(ctx: Context, letters: Letter[], { holdsCode, onRefused }: MailOptions = {}) {
   return transaction(ctx, async (ctx) => {
@@ -36,10 +43,10 @@ export function queueMails(ctx: Context, letters: Letter[], { holdsCode, onRefus
       })),
     );
     const ids = queued.map((mail) => mail.mailId);
-    await ctx.db.execute(sql`
-      insert into ${mails} (id, recipient, queued_at)
-      select *, ${ctx.clock.now()} from unnest(${idArray(ids)}, ${sql.param(letters.map((letter) => letter.to))}::text[])`);
-    await enqueue(ctx, { name: SEND_MAIL, priority: holdsCode ? -10 : 0, attempts: 12 }, queued);
+    await Promise.all([
+      addMails(ctx, { ids, recipients: letters.map((letter) => letter.to), now: ctx.clock.now() }),
+      enqueue(ctx, { name: SEND_MAIL, priority: holdsCode ? -10 : 0, attempts: 12 }, queued),
+    ]);
     return ids;
   });
 }

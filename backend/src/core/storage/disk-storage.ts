@@ -26,8 +26,10 @@ export async function createDiskStorage(root: string): Promise<Storage> {
   return {
     async write(key, source) {
       const file = await open(pathOf(key), 'wx', 0o600);
-      await pipeline(source, file.createWriteStream({ flush: true, highWaterMark: CHUNK_BYTES }));
-      await syncFolder(path.dirname(pathOf(key)));
+      await Promise.all([
+        pipeline(source, file.createWriteStream({ flush: true, highWaterMark: CHUNK_BYTES })),
+        syncFolder(path.dirname(pathOf(key))),
+      ]);
     },
     read: async (key, range) =>
       (await open(pathOf(key))).createReadStream({ ...range, highWaterMark: CHUNK_BYTES }),
