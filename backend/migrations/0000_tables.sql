@@ -441,8 +441,10 @@ CREATE TABLE "files" (
 );
 --> statement-breakpoint
 CREATE TABLE "storage_usage" (
-	"account_id" uuid PRIMARY KEY NOT NULL,
-	"bytes" bigint NOT NULL
+	"account_id" uuid NOT NULL,
+	"slot" integer DEFAULT 0 NOT NULL,
+	"bytes" bigint NOT NULL,
+	CONSTRAINT "storage_usage_account_id_slot_pk" PRIMARY KEY("account_id","slot")
 );
 --> statement-breakpoint
 CREATE TABLE "message_receipts" (
