@@ -34,7 +34,7 @@ CREATE TRIGGER document_attachments_are_permanent BEFORE UPDATE OR DELETE OR TRU
 --> statement-breakpoint
 CREATE TRIGGER share_activity_is_append_only BEFORE UPDATE OR DELETE ON share_activity
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
-
+--> statement-breakpoint
 -- Code points put Hangul in its alphabetical order, where the common en_US locale sorts it by length.
 ALTER TABLE drive_items ALTER COLUMN name_key TYPE text COLLATE "C";
 --> statement-breakpoint
