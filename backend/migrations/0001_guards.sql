@@ -38,6 +38,11 @@ CREATE TRIGGER share_activity_is_append_only BEFORE UPDATE OR DELETE ON share_ac
 -- Code points put Hangul in its alphabetical order, where the common en_US locale sorts it by length.
 ALTER TABLE drive_items ALTER COLUMN name_key TYPE text COLLATE "C";
 --> statement-breakpoint
+-- Code points put Hangul names in their alphabetical order, whatever the database's locale.
+ALTER TABLE members ALTER COLUMN name TYPE text COLLATE "C";
+ALTER TABLE departments ALTER COLUMN name TYPE text COLLATE "C";
+ALTER TABLE orgs ALTER COLUMN name TYPE text COLLATE "C";
+--> statement-breakpoint
 CREATE TRIGGER task_history_is_permanent BEFORE UPDATE OR DELETE ON task_comments
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
 --> statement-breakpoint
