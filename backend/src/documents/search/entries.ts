@@ -1,11 +1,11 @@
 import { fold, initialsOf } from '@pabal/contract/documents/matching';
 import { eq } from 'drizzle-orm';
-import union from 'lodash/union.js';
 import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/columns';
+import { one } from '../../core/db/database';
 import type { DocumentRow } from '../policy';
 import { filesOf, loadVersion, type Version } from '../version-store';
-import { filterKey, textKeys } from './keys';
+import { keysIn, monthKey } from './keys';
 import { contentsIndex, detailsIndex, passages, type SearchIndex } from './tables';
 
 type Indexed = Pick<DocumentRow, 'id' | 'orgId' | 'serial' | 'docNumber' | 'audience'> & Partial<DocumentRow>;
@@ -16,14 +16,16 @@ export function detailsEntry(
   { title, type, tags, date }: Pick<Version, 'title' | 'type' | 'tags' | 'date'>,
 ) {
   const { id, orgId, serial, audience, docNumber, senderNumber, senderName, voidedAt } = document;
-  const fields = [title, docNumber, senderNumber ?? '', senderName ?? '', ...tags].map(fold);
-  const lines = union(fields, [initialsOf(fold(title))]).filter(Boolean);
+  const fields = [title, docNumber, senderNumber ?? '', senderName ?? ''].map(fold);
+  const foldedTags = tags.map(fold);
+  const lines = [...new Set([...fields, ...foldedTags, initialsOf(one(fields))])].filter(Boolean);
+  const keys = keysIn(orgId);
   const filterKeys = [
-    filterKey('org', orgId),
-    filterKey('type', type),
-    ...audience.map((readerId) => filterKey('reader', readerId)),
-    ...tags.flatMap((tag) => [filterKey('tag', tag), filterKey('tagged')]),
-    ...(voidedAt ? [filterKey('void')] : []),
+    monthKey(date),
+    keys.ofFilter(voidedAt ? 'void' : 'valid'),
+    keys.ofFilter('type', type),
+    ...audience.map((readerId) => keys.ofFilter('reader', readerId)),
+    ...tags.flatMap((tag) => [keys.ofFilter('tag', tag), keys.ofFilter('tagged')]),
   ];
   return {
     documentId: id,
@@ -35,9 +37,9 @@ export function detailsEntry(
     details: lines.join('\n'),
     type,
     tags,
-    foldedTags: tags.map(fold).join('\n'),
+    foldedTags: foldedTags.join('\n'),
     blobIds: [],
-    keys: union(filterKeys, textKeys(lines)),
+    keys: keys.ofTexts(lines, filterKeys),
   };
 }
 
@@ -46,7 +48,10 @@ type Entry = SearchIndex['$inferInsert'];
 export const contentsEntry = (details: Entry, blobIds: string[], read: { folded: string }[]) => ({
   ...details,
   blobIds,
-  keys: union(details.keys, textKeys(read.map((passage) => passage.folded))),
+  keys: keysIn(details.orgId).ofTexts(
+    read.map((passage) => passage.folded),
+    details.keys,
+  ),
 });
 
 const put = (ctx: Context, index: SearchIndex, entry: Entry) =>

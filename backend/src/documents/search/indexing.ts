@@ -55,19 +55,20 @@ async function readAndIndex(ctx: Context, documentId: string, manner: Manner) {
     .where(and(eq(files.ownerKind, 'document'), eq(files.ownerId, documentId)));
   for (const file of held) await readFile(ctx, file, manner);
 
-  await transaction(ctx, async (ctx) => {
+  return transaction(ctx, async (ctx) => {
     const document = one(
       await ctx.db.select().from(documents).where(eq(documents.id, documentId)).for('no key update'),
     );
     await writeEntries(ctx, document);
-    await announce(ctx, document);
+    return document;
   });
 }
 
 export const indexContents = defineJob<{ documentId: string }>({
   name: 'index-document-contents',
   slow: true,
-  run: (ctx, { documentId }, { isLast }) => readAndIndex(ctx, documentId, { givesUp: isLast }),
+  run: async (ctx, { documentId }, { isLast }) =>
+    announce(ctx, await readAndIndex(ctx, documentId, { givesUp: isLast })),
 });
 
 /** Reads every archived file again and rewrites each document's entries. Search works throughout. */

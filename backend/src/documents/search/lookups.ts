@@ -1,8 +1,8 @@
 import { and, arrayContains, arrayOverlaps, eq, gte, lte, not, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Staff } from '../../core/actor';
 import { isReadableBy, readerIdsOf } from '../policy';
-import { entry, type Lookup } from './find';
-import { filterKey, wordKeys } from './keys';
+import { keysIn } from './keys';
+import { entry, type Lookup } from './steps';
 import { contentsIndex, detailsIndex, passages } from './tables';
 
 interface Filters {
@@ -19,30 +19,34 @@ const holds = (folded: SQLWrapper, word: string) => sql`strpos(${folded}, ${word
 const holdsAll = (folded: SQLWrapper, words: string[]) =>
   and(...words.map((word) => holds(folded, word))) ?? sql`true`;
 
-function filtered(
-  actor: Staff,
-  words: string[],
-  { type, tag, from, to, void: isVoid = false, tagged }: Filters,
-) {
-  const keys = [filterKey('org', actor.orgId), ...words.flatMap(wordKeys)];
-  if (type) keys.push(filterKey('type', type));
-  if (tag) keys.push(filterKey('tag', tag));
-  if (isVoid) keys.push(filterKey('void'));
-  if (tagged) keys.push(filterKey('tagged'));
-  const readerKeys = readerIdsOf(actor)?.map((id) => filterKey('reader', id));
+function hasKeys(actor: Staff, words: string[], { type, tag, void: isVoid, tagged }: Filters) {
+  const keys = keysIn(actor.orgId);
+  const wanted = words.flatMap((word) => keys.ofWord(word));
+  if (type) wanted.push(keys.ofFilter('type', type));
+  if (tag) wanted.push(keys.ofFilter('tag', tag));
+  if (isVoid) wanted.push(keys.ofFilter('void'));
+  if (tagged) wanted.push(keys.ofFilter('tagged'));
+  // Nearly every entry has this one, so next to any other it would only cost time.
+  if (wanted.length === 0) wanted.push(keys.ofFilter('valid'));
+  const readerKeys = readerIdsOf(actor)?.map((id) => keys.ofFilter('reader', id));
+  return and(arrayContains(entry.keys, wanted), readerKeys && arrayOverlaps(entry.keys, readerKeys));
+}
 
+function filtered(actor: Staff, words: string[], filters: Filters) {
+  const { type, tag, from, to, void: isVoid = false, tagged } = filters;
   return {
     stretch: and(
       eq(entry.orgId, actor.orgId),
       from ? gte(entry.date, from) : undefined,
       to ? lte(entry.date, to) : undefined,
     ),
-    hasKeys: and(arrayContains(entry.keys, keys), readerKeys && arrayOverlaps(entry.keys, readerKeys)),
+    hasKeys: hasKeys(actor, words, filters),
     matches: and(
       isReadableBy(actor, entry),
       eq(entry.isVoid, isVoid),
       type ? eq(entry.type, type) : undefined,
       tag ? sql`${tag} = any(${entry.tags})` : undefined,
+      tagged ? sql`cardinality(${entry.tags}) > 0` : undefined,
     ),
   };
 }
@@ -53,7 +57,7 @@ export function inDetails(actor: Staff, words: string[], filters: Filters): Look
   return {
     ...rest,
     index: detailsIndex,
-    shortWalk: 2000,
+    shortWalk: 1000,
     matches: and(holdsAll(entry.details, words), matches),
   };
 }

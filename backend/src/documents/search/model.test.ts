@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { archive, searchAll } from '../../../test/archive';
 import { pabalForFile } from '../../../test/harness';
+import { MOST_CANDIDATES } from './find';
 
 const pabal = await pabalForFile();
 const seed = 20270107;
@@ -97,6 +98,31 @@ test('it still agrees in an archive too large to walk through, most of it hidden
 
   const archived = papers.map((it) => ({ ...it, isOpen: it.audience[0] !== company.admin.id }));
   await agreesWithTheRules(searcher, archived, fc.constantFrom(60, 200), 120);
+}, 90_000);
+
+test('it still agrees on words that were common long ago, and are in none of the newer documents', async () => {
+  const company = await pabal.company();
+  const papers = Array.from({ length: MOST_CANDIDATES + 2000 }, (_, serial) => {
+    const isOld = serial < MOST_CANDIDATES + 100;
+    const day = Date.UTC(isOld ? 2018 : 2026, 10, 1 + (serial % 95));
+    return {
+      serial,
+      docNumber: `n-${serial}`,
+      title: isOld ? '금형' : '견적',
+      text: isOld ? '계약' : '약',
+      type: serial % 50 ? '공문' : '계약서',
+      tags: [],
+      date: new Date(day).toISOString().slice(0, 10),
+      audience: [company.id],
+    };
+  });
+  await archiveInBulk(pabal.ctx, company.admin.actor, papers);
+
+  const archived = papers.map((it) => ({ ...it, isOpen: true }));
+  for (const input of [{ q: '금형' }, { q: '계약', from: '2018-12-31' }, { q: '금형', type: '계약서' }]) {
+    const hits = await searchAll(company.admin, { ...input, limit: 200 });
+    expect(hits.map(({ docNumber }) => docNumber)).toEqual(expected(archived, input));
+  }
 }, 90_000);
 
 test('highlighting keeps the text whole and marks exactly the words found', () => {

@@ -2,7 +2,7 @@ import { fold, unfoldedLength } from '@pabal/contract/documents/matching';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/columns';
-import { entry } from './find';
+import { entry } from './steps';
 import { contentsIndex, passages } from './tables';
 
 // The match comes early, because a phone shows two short lines.
