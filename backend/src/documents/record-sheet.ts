@@ -21,7 +21,7 @@ const words = {
   type: { en: 'Type', ko: '종류' },
   date: { en: 'Document date', ko: '문서 일자' },
   tags: { en: 'Tags', ko: '태그' },
-  sender: { en: 'Sender', ko: '발신 기관' },
+  sender: { en: 'Sender', ko: '발신처' },
   senderNumber: { en: "Sender's number", ko: '발신 문서번호' },
   registered: { en: 'Registered', ko: '등록' },
   retention: { en: 'Retention', ko: '보존 기간' },
@@ -96,11 +96,14 @@ export function drawRecordSheet(
       .join('\n'),
   ]);
 
+  const printedBy = `${t.printed}: ${signed(reader.name, at)} (${reader.timeZone})`;
+
   return drawPdf((pdf) => {
     pdf.fontSize(10).fillColor(inks.label).text(reader.orgName);
-    pdf.font('bold').fontSize(20).fillColor(inks.text).text(t.heading).moveDown(0.6);
+    pdf.font('bold').fontSize(20).fillColor(inks.text).text(t.heading);
+    pdf.font('regular').fontSize(9).fillColor(inks.label).text(printedBy).moveDown();
     if (voided) {
-      pdf.fontSize(14).fillColor(inks.warning).text(t.void);
+      pdf.font('bold').fontSize(14).fillColor(inks.warning).text(t.void);
       pdf
         .font('regular')
         .fontSize(10)
@@ -112,6 +115,5 @@ export function drawRecordSheet(
     drawLines(pdf, details);
     pdf.font('bold').fontSize(13).text(t.history).moveDown(0.4);
     drawLines(pdf, versions);
-    pdf.fillColor(inks.label).text(`${t.printed}: ${signed(reader.name, at)} (${reader.timeZone})`);
   });
 }

@@ -17,7 +17,7 @@ import { useStrings } from './strings';
 import { TagsField } from './tags-field';
 import { TypeField } from './type-field';
 
-export const documentForm = documentsApi.register.input.extend({
+export const documentForm = documentsApi.register.input.required({ date: true }).extend({
   note: documentsApi.addVersion.input.shape.note,
 });
 export type DocumentValues = z.input<typeof documentForm>;

@@ -1,3 +1,4 @@
+import { fold } from '@pabal/contract/documents/matching';
 import type { DocumentHit } from '@pabal/contract/documents/records';
 import { Row } from '@/src/components/row';
 import { Text } from '@/src/components/text';
@@ -16,10 +17,13 @@ interface Props {
 export function DocumentRow({ hit, words, ...row }: Props) {
   const format = useFormat();
   const { docNumber, received, tags, snippet } = hit;
+  // The line is cut short, so a tag that matches comes before the others.
+  const isMatch = (tag: string) => words.some((word) => fold(tag).includes(word));
+  const shownTags = [...tags.filter(isMatch), ...tags.filter((tag) => !isMatch(tag))];
   const second = dotted(
     docNumber,
     received && `${received.senderName} ${received.senderNumber}`,
-    tags.map((tag) => `#${tag}`).join(' '),
+    shownTags.map((tag) => `#${tag}`).join(' '),
   );
   return (
     <Row

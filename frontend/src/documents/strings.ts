@@ -95,19 +95,19 @@ export const { useStrings, translate } = defineStrings('documents', {
   sentHint: { en: 'See who has opened it', ko: '수신 확인 현황을 봅니다' },
 
   pending: {
-    en: 'Being read. Its contents will be searchable in a moment.',
+    en: 'Being read. The contents will be searchable in a moment.',
     ko: '본문을 읽는 중입니다. 잠시 후 검색할 수 있습니다.',
   },
   none: {
-    en: 'Its contents are not searchable: it is a scan, a picture or a format without readable text.',
+    en: 'The contents are not searchable: scans, pictures and some formats have no text to read.',
     ko: '스캔본, 사진 또는 글자를 읽을 수 없는 형식이라 본문은 검색되지 않습니다.',
   },
   locked: {
-    en: 'Its contents are not searchable: it is locked with a password.',
+    en: 'The contents are not searchable: they are locked with a password.',
     ko: '암호가 걸린 파일이라 본문은 검색되지 않습니다.',
   },
   failed: {
-    en: 'Its contents are not searchable: it is damaged, or too large to read.',
+    en: 'The contents are not searchable: they are damaged, or too large to read.',
     ko: '파일이 손상되었거나 너무 커서 본문은 검색되지 않습니다.',
   },
 

@@ -4,15 +4,26 @@ import { Banner } from '@/src/components/states';
 import { FileRow } from '@/src/files/attachment-list';
 import { useStrings } from './strings';
 
-const toneOf = { pending: 'blue', none: 'grey', locked: 'amber', failed: 'amber' } as const;
+const unsearchable = [
+  { state: 'pending', tone: 'blue' },
+  { state: 'locked', tone: 'amber' },
+  { state: 'failed', tone: 'amber' },
+  { state: 'none', tone: 'grey' },
+] as const;
 
-function ArchivedFileRow({ file }: { file: ArchivedFile }) {
+/** Each reason why contents are not searchable is given once, however many files share it. */
+function ArchivedFiles({ files }: { files: ArchivedFile[] }) {
   const t = useStrings();
-  const { textState } = file;
   return (
     <>
-      <FileRow file={file} />
-      {textState !== 'ready' && <Banner icon="search-outline" tone={toneOf[textState]} text={t(textState)} />}
+      {files.map((file) => (
+        <FileRow key={file.id} file={file} />
+      ))}
+      {unsearchable.map(({ state, tone }) => {
+        const names = files.filter((file) => file.textState === state).map((file) => file.name);
+        const text = names.length < files.length ? `${names.join(', ')}\n${t(state)}` : t(state);
+        return names.length > 0 && <Banner key={state} icon="search-outline" tone={tone} text={text} />;
+      })}
     </>
   );
 }
@@ -22,13 +33,11 @@ export function VersionFiles({ document: { file, attachments } }: { document: Do
   return (
     <>
       <Section title={t('file')}>
-        <ArchivedFileRow file={file} />
+        <ArchivedFiles files={[file]} />
       </Section>
       {attachments.length > 0 && (
         <Section title={t('attachments')} count={attachments.length}>
-          {attachments.map((attachment) => (
-            <ArchivedFileRow key={attachment.id} file={attachment} />
-          ))}
+          <ArchivedFiles files={attachments} />
         </Section>
       )}
     </>
