@@ -89,7 +89,7 @@ test('an admin faxes an archived document to a group, and is told who has no fax
   await page.getByRole('checkbox', { name: /^Dealers/ }).click();
   await button(page, 'Done').click();
   await expect(shown(page, '2 recipients')).toBeVisible();
-  await expect(shown(page, 'Skipped, with no fax number: Jeju dealer')).toBeVisible();
+  await expect(shown(page, '1 skipped, with no fax number: Jeju dealer')).toBeVisible();
   await button(page, 'From the archive').click();
   await button(page, /Price list/).click();
   await expect(button(page, 'Remove prices.pdf')).toBeVisible();

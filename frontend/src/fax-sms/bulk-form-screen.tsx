@@ -37,7 +37,7 @@ function RecipientPreview({
 }) {
   const t = useStrings();
   const language = useLanguage();
-  const { numbers, namesWithoutNumber } = recipients;
+  const { numbers } = recipients;
   return (
     <>
       <Text variant="rowTitle" role="status">
@@ -46,10 +46,7 @@ function RecipientPreview({
       {numbers.length > MAX_RECIPIENTS && (
         <Banner tone="red" text={faxSmsErrors.tooManyRecipients[language]} />
       )}
-      <SkippedNumbers {...recipients} />
-      {namesWithoutNumber.length > 0 && (
-        <Banner text={t(`${channel}.lacking`, { list: namesWithoutNumber.join(', ') })} />
-      )}
+      <SkippedNumbers channel={channel} {...recipients} />
     </>
   );
 }
