@@ -10,7 +10,7 @@ import {
 import { endpoint } from './core/endpoint';
 import { refusal } from './core/errors';
 import { byId, email, id, nothing, pageInput, pageOf, requiredText, rule, text } from './core/fields';
-import { toE164 } from './phone-numbers';
+import { oneWholeNumber, toE164 } from './phone-numbers';
 
 export const MAX_CONTACTS = 10_000;
 export const MAX_GROUPS = 200;
@@ -55,13 +55,7 @@ export const contactErrors = {
 };
 
 const phoneOrEmpty = text(40)
-  .refine(
-    (typed) => !typed || toE164(typed) !== undefined,
-    rule({
-      en: 'Enter one whole number, with its area code',
-      ko: '지역번호를 포함한 전체 번호 하나를 입력해 주세요',
-    }),
-  )
+  .refine((typed) => !typed || toE164(typed) !== undefined, oneWholeNumber)
   .overwrite((typed) => toE164(typed) ?? typed);
 
 const emailOrEmpty = text(254)

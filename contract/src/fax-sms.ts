@@ -5,7 +5,7 @@ import { byId, id, nothing, pageInput, pageOf, requiredText, rule, text } from '
 import { channels, inboundFax, sendJob, sendJobSummary } from './fax-sms/records';
 import { MAX_SMS_BYTES, smsBytes } from './fax-sms/sms-length';
 import { fileRecord } from './files';
-import { toE164 } from './phone-numbers';
+import { oneWholeNumber, toE164 } from './phone-numbers';
 
 export const MAX_RECIPIENTS = 1000;
 export const MAX_FAX_BYTES = 20 * 1024 * 1024;
@@ -97,13 +97,7 @@ export const faxSmsApi = {
     caller: 'staff',
     input: z
       .object({
-        number: requiredText(40).refine(
-          toE164,
-          rule({
-            en: 'Enter one whole number, with its area code',
-            ko: '지역번호를 포함한 전체 번호 하나를 입력해 주세요',
-          }),
-        ),
+        number: requiredText(40).refine(toE164, oneWholeNumber),
         ...content,
       })
       .refine(({ body, fileId }) => body || fileId, needsPages),

@@ -1,5 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
-import { cleanText } from './core/fields';
+import { cleanText, rule } from './core/fields';
 
 // The apostrophe is how a spreadsheet keeps a leading zero.
 const PUNCTUATION = /^'|[\s().\p{Pd}\p{Cf}]/gu;
@@ -20,6 +20,12 @@ export function toE164(typed: string): string | undefined {
   if (!parsed?.isValid() || MOBILE_WITH_A_DIGIT_MISSING.test(parsed.number)) return undefined;
   return parsed.country === 'KR' && LAST_GROUP_CUT_SHORT.test(written) ? undefined : parsed.number;
 }
+
+/** What a field says when `toE164` refuses it. */
+export const oneWholeNumber = rule({
+  en: 'Enter one whole number, with its area code',
+  ko: '지역번호를 포함한 전체 번호 하나를 입력해 주세요',
+});
 
 /** An E.164 number as people write it: `010-2345-6789` in Korea, and with its country code elsewhere. */
 export function formatPhoneNumber(e164: string) {
