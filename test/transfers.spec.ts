@@ -20,7 +20,8 @@ test('acceptance 8: a document sent to two organizations and opened by one shows
 }) => {
   const [host, first, second] = await Promise.all([1, 2, 3].map(() => pabal.company()));
   const document = await archiveLetter(host.admin);
-  const page = await open(host.admin, `/transfers/new?documentId=${document.id}&version=1`);
+  const page = await open(host.admin, `/documents/${document.id}`);
+  await button(page, 'Send').click();
   await page.getByLabel('Organization codes or e-mail addresses').fill(`${first.code}, ${second.code}`);
   await page.getByLabel('Note (optional)').fill('Please answer by Friday');
   await reviewAndSend(page, 'Version 1', first.name, second.name);
@@ -104,6 +105,35 @@ test('a clerk sends to a pasted roster, mends an address, corrects the letter an
     button(page, 'Receipt report (PDF)').click(),
   ]);
   expect(report.suggestedFilename()).toBe(`${document.docNumber} Receipt report.pdf`);
+});
+
+test('an edited document is sent as a correction to fewer recipients, and both archives link to it', async ({
+  pabal,
+  open,
+}) => {
+  const [host, kept, dropped] = await Promise.all([1, 2, 3].map(() => pabal.company()));
+  const { documentId } = await sendLetter(host.admin, [kept, dropped]);
+  await host.admin.call(documentsApi.addVersion, { id: documentId, baseVersion: 1, title: '총회 장소 변경' });
+
+  const page = await open(host.admin, `/documents/${documentId}`, { width: 'phone' });
+  await button(page, 'Send').click();
+  await button(page, 'Correct it').click();
+  await button(page, /^Leave out/).click();
+  await page.getByRole('checkbox', { name: dropped.name }).click();
+  await button(page, 'Done').click();
+  await page
+    .getByLabel('Organization codes or e-mail addresses')
+    .fill(`"Kim, Minsu" <${unique()}@hanul.example>\n${unique()}@gaon.example`);
+  await reviewAndSend(page, 'Version 2', 'Send to 3 recipients?', kept.name, 'Kim, Minsu');
+  await button(page, 'Open in the archive').click();
+  await button(page, /^Sent to other organizations/).click();
+  await expect(button(page, LETTER)).toContainText('Superseded');
+
+  const recipient = await open(kept.admin, '/transfers', { width: 'pc' });
+  await button(recipient, /^총회 장소 변경/).click();
+  await button(recipient, 'Open in the archive').click();
+  await button(recipient, /^Received from/).click();
+  await expect(button(recipient, 'Reply with a document')).toBeVisible();
 });
 
 test('a recipient replies with a document, and the sender recalls it from another', async ({

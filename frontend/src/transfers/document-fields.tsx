@@ -1,4 +1,5 @@
 import { documentsApi } from '@pabal/contract/documents';
+import { transfersApi } from '@pabal/contract/transfers';
 import type { Transfer } from '@pabal/contract/transfers/records';
 import { router } from 'expo-router';
 import range from 'lodash/range';
@@ -15,6 +16,22 @@ import type { Form } from '@/src/hooks/use-form';
 import { useSendStrings } from './send-strings';
 import type { SendValues } from './use-send-form';
 
+/** Sent plainly, an edited document would leave the earlier transfer standing beside it. */
+function CorrectionOffer({ documentId, version }: { documentId: string; version: number }) {
+  const t = useSendStrings();
+  const [earlier] = useApi(transfersApi.list, { box: 'outbox', documentId, limit: 1 }).data?.items ?? [];
+  if (!earlier?.total || earlier.isSuperseded || earlier.version === version) return null;
+  return (
+    <Banner
+      text={t('sentBefore', { version: earlier.version ?? 1 })}
+      action={{
+        label: t('correctIt'),
+        onPress: () => router.replace(`/transfers/new?supersedesId=${earlier.id}`),
+      }}
+    />
+  );
+}
+
 /** Which document goes out, and at which version. */
 export function DocumentFields({ form, corrected }: { form: Form<SendValues>; corrected?: Transfer }) {
   const t = useSendStrings();
@@ -25,6 +42,7 @@ export function DocumentFields({ form, corrected }: { form: Form<SendValues>; co
   const { data: document, error: failure } = useApi(documentsApi.read, { id }, { enabled: Boolean(id) });
   const latest = document?.latestVersion ?? 0;
   const version = (versionField.value as number | undefined) ?? latest;
+  const isSequel = Boolean(corrected ?? form.getValues('replyToId'));
 
   const refusal = document && !document.actions.includes('send') ? t('mayNotSend') : undefined;
   const labels = { label: t('document'), error: failure ? messageOf(failure) : (refusal ?? idField.error) };
@@ -36,7 +54,7 @@ export function DocumentFields({ form, corrected }: { form: Form<SendValues>; co
 
   return (
     <>
-      <Labelled {...labels} hint={document?.docNumber}>
+      <Labelled {...labels} hint={document?.docNumber ?? t('documentHint')}>
         <FieldButton {...labels} icon="search" text={document?.title} onPress={() => setIsPicking(true)} />
       </Labelled>
       {isPicking && <DocumentPicker onClose={() => setIsPicking(false)} onPick={pick} />}
@@ -52,6 +70,7 @@ export function DocumentFields({ form, corrected }: { form: Form<SendValues>; co
           onChange={(chosen) => versionField.onChange(Number(chosen) || undefined)}
         />
       )}
+      {!isSequel && latest > 1 && version === latest && <CorrectionOffer documentId={id} version={version} />}
       {corrected?.documentId === id && corrected.version === version && (
         <Banner
           text={t('unchanged')}

@@ -35,7 +35,15 @@ export function RecipientFields({ form, corrected }: { form: Form<SendValues>; c
         options={useRecipientOptions(corrected)}
       />
       {mayLeaveOut && <ExceptField form={form} transferId={id} />}
-      <TextField form={form} name="to" label={t('typed')} hint={t('typedHint')} {...keypads.verbatim} />
+      <TextField
+        multiline
+        style={{ minHeight: 72 }}
+        form={form}
+        name="to"
+        label={t('typed')}
+        hint={t('typedHint')}
+        {...keypads.verbatim}
+      />
     </>
   );
 }

@@ -2,6 +2,10 @@ import { defineStrings } from '@/src/i18n';
 
 export const { useStrings: useSendStrings } = defineStrings('transfer-send', {
   document: { en: 'Document', ko: '문서' },
+  documentHint: {
+    en: 'From the archive. To send a new file, register it there first.',
+    ko: '문서함에서 고릅니다. 새 파일은 먼저 문서함에 등록해 주세요.',
+  },
   mayNotSend: {
     en: 'Only its author, managers and document handlers can send this document',
     ko: '이 문서는 작성자, 관리자, 문서 담당자만 발송할 수 있습니다',
@@ -16,8 +20,8 @@ export const { useStrings: useSendStrings } = defineStrings('transfer-send', {
   },
   typed: { en: 'Organization codes or e-mail addresses', ko: '조직 코드 또는 이메일 직접 입력' },
   typedHint: {
-    en: 'Separate them with commas. A document can go to 1,000 recipients.',
-    ko: '여러 곳은 쉼표로 구분하세요. 한 번에 1,000곳까지 보낼 수 있습니다.',
+    en: 'Separate them with commas or lines. A document can go to 1,000 recipients.',
+    ko: '쉼표나 줄바꿈으로 구분하세요. 한 번에 1,000곳까지 보낼 수 있습니다.',
   },
   note: { en: 'Note (optional)', ko: '전달 메모 (선택)' },
   openBy: { en: 'Open by (optional)', ko: '열람 기한 (선택)' },
@@ -34,6 +38,11 @@ export const { useStrings: useSendStrings } = defineStrings('transfer-send', {
     en: 'This replaces “{{title}}”. Receipts start again from zero.',
     ko: '‘{{title}}’ 발송을 대체하며, 수신 확인을 처음부터 다시 받습니다.',
   },
+  sentBefore: {
+    en: 'Version {{version}} was sent earlier. Only a correction replaces it.',
+    ko: '버전 {{version}} 발송 내역이 있습니다. 대체하려면 정정으로 보내세요.',
+  },
+  correctIt: { en: 'Correct it', ko: '정정 발송' },
   unchanged: { en: 'This is the version that was already sent.', ko: '이미 발송한 것과 같은 버전입니다.' },
   editDocument: { en: 'Open the document', ko: '문서 열기' },
   answers: {
@@ -58,7 +67,7 @@ export const { useStrings: useSendStrings } = defineStrings('transfer-send', {
     ko: '중복 {{count}}건은 하나로 합쳤습니다.',
   },
   leftOut: { en: 'Left out', ko: '발송 제외' },
-  self: { en: 'Yourself', ko: '본인 또는 소속 조직' },
+  self: { en: 'You or your organization', ko: '본인 또는 소속 조직' },
   noAddress: { en: 'No e-mail address or code', ko: '이메일·조직 코드 없음' },
   onPabal: { en: 'Pabal Inbox', ko: '파발 수신함' },
   sent: { en: 'The document was sent', ko: '문서를 발송했습니다' },

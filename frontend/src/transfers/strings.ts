@@ -58,10 +58,10 @@ export const { useStrings } = defineStrings('transfers', {
   nextReminder: { en: 'Automatic reminder', ko: '자동 재알림' },
   files: { en: 'Files', ko: '문서 파일' },
   supersededNote: {
-    en: 'The sender has replaced this with a correction.',
-    ko: '발신처에서 정정 문서로 대체한 문서입니다.',
+    en: 'A correction has replaced this document.',
+    ko: '정정 문서로 대체되었습니다.',
   },
-  openCorrection: { en: 'Open it', ko: '정정 문서' },
+  openCorrection: { en: 'Open it', ko: '열기' },
   related: { en: 'Linked transfers', ko: '관련 문서' },
   corrects: { en: 'Corrected by this one', ko: '정정 전 문서' },
   correctedBy: { en: 'Correction', ko: '정정 문서' },

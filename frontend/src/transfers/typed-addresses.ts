@@ -4,6 +4,9 @@ import * as z from 'zod';
 /** As mail programs copy it: `Kim Minsu <kim@hanul.example>`. */
 const NAMED_EMAIL = /^([^<]*)<([^>]+)>\s*$/;
 
+/** A comma inside a quoted name, as in `"Kim, Minsu"`, divides nothing. */
+const ENTRY = /(?:"[^"\n]*"|[^,;\n])+/g;
+
 function addressesIn(entry: string): z.input<typeof typedAddress>[] {
   const [, name, email] = NAMED_EMAIL.exec(entry.replaceAll('"', '')) ?? [];
   if (email) return [{ name, email }];
@@ -12,7 +15,7 @@ function addressesIn(entry: string): z.input<typeof typedAddress>[] {
   );
 }
 
-export const parseAddresses = (typed: string) => typed.split(/[,;\n]/).flatMap(addressesIn);
+export const parseAddresses = (typed: string) => (typed.match(ENTRY) ?? []).flatMap(addressesIn);
 
 /** Organization codes and e-mail addresses in one text. The message names the first one that is neither. */
 export const addressText = z.string().superRefine((typed, context) => {
