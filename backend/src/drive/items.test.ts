@@ -73,6 +73,19 @@ describe('moving', () => {
     expect((await solo.request(filesApi.download, { id: quote.id })).status).toBe(404);
   });
 
+  test('a file from a folder where everybody sees everything does not name its partner in a bid', async () => {
+    const { host, folder, supplier, solo } = await bidOf(pabal);
+    const joint = await sharedFolderOf(host, { partnersSeeAll: true });
+    await joint.admit(supplier);
+    const { id } = await joint.put(supplier, 'minutes.txt');
+    await host.call(driveApi.moveItems, { ids: [id], folderId: folder.id });
+
+    expect(await folder.files(solo)).toMatchObject([{ id, uploadedBy: host.id, uploader: { id: host.id } }]);
+    expect((await host.call(driveApi.history, { id })).versions).toMatchObject([
+      { uploader: { id: supplier.id } },
+    ]);
+  });
+
   test('a clash of names refuses the whole move, and a rename', async () => {
     const { host, folder } = await bidOf(pabal);
     const old = await folder.subfolder(host, 'old');

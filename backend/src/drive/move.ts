@@ -2,7 +2,7 @@ import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { driveApi } from '@pabal/contract/drive';
 import { driveErrors } from '@pabal/contract/drive/errors';
 import { MAX_DEPTH } from '@pabal/contract/drive/limits';
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import type { Actor, Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { idArray, isAnyOf } from '../core/db/columns';
@@ -57,6 +57,13 @@ export async function relocate(ctx: Context, item: Access['item'], { item: folde
   await ctx.db.update(files).set({ ownerId: folder.id }).where(eq(files.id, item.id));
 }
 
+/** What a partner added for everyone in one folder counts as the mover's in another, whose partners don't know them. */
+const hidePartnerNames = (ctx: Context, { memberId }: Actor, id: string) =>
+  ctx.db
+    .update(items)
+    .set({ updatedBy: memberId })
+    .where(and(within([id]), isNotNull(items.authorShareId), isNull(items.shareId)));
+
 async function moveItem(ctx: Context, actor: Actor, source: Access, destination: Access) {
   const { name: from } = one(
     await ctx.db
@@ -65,11 +72,13 @@ async function moveItem(ctx: Context, actor: Actor, source: Access, destination:
       .where(isAnyOf(items.id, source.item.lineage.slice(-1))),
   );
   const to = destination.item.name;
+  const staysInside = source.root.id === destination.root.id;
+  if (!staysInside) await hidePartnerNames(ctx, actor, source.item.id);
   await relocate(ctx, source.item, destination);
 
   const log = (root: Access['root'], detail: { from: string; to: string }) =>
     recordChange(ctx, actor, { ...source, root }, { action: 'move', detail });
-  if (source.root.id === destination.root.id) return log(source.root, { from, to });
+  if (staysInside) return log(source.root, { from, to });
   await log(source.root, { from, to: ELSEWHERE });
   await log(destination.root, { from: ELSEWHERE, to });
 }
