@@ -14,6 +14,7 @@ import { sendCsv } from '../core/http/attachment';
 import type { Http } from '../core/http/route';
 import { personOf } from '../orgs/people';
 import { openAsHost, openItem, type Access } from './access';
+import { USUAL_LIMIT } from './listing';
 import { activity } from './tables';
 
 type PageRequest = ParsedInputOf<typeof driveApi.activity>;
@@ -25,15 +26,15 @@ const exportHead = {
 };
 const exportName = { en: 'activity', ko: '활동 기록' };
 
-const selectRows = (db: Db, where?: SQL) =>
+const selectRows = (db: Db, limit: number, where?: SQL) =>
   db
     .select()
     .from(activity)
     .where(and(eq(activity.rootId, sql.placeholder('rootId')), where))
-    .orderBy(sql`${activity.at} desc, ${activity.seq} desc`)
-    .limit(sql.placeholder('limit'));
+    // Drizzle's `limit` makes a parameter, with which PostgreSQL would plan the statement anew each time.
+    .orderBy(sql`${activity.at} desc, ${activity.seq} desc limit ${limit}`.inlineParams());
 
-const newestRows = prepared((db) => selectRows(db).prepare('drive_activity'));
+const usualFirstPage = prepared((db) => selectRows(db, USUAL_LIMIT + 1).prepare('drive_activity'));
 
 async function readPage(ctx: Context, actor: Actor, { root, share }: Access, input: PageRequest) {
   const { actorId, action, fileId, q, from, to } = input;
@@ -48,8 +49,9 @@ async function readPage(ctx: Context, actor: Actor, { root, share }: Access, inp
     to ? lte(activity.at, endOfDay(to, root.timeZone)) : undefined,
     page.where,
   );
-  const query = where ? selectRows(ctx.db, where) : newestRows(ctx.db);
-  return page.toPage(await query.execute({ rootId: root.id, limit: page.limit }), (row) => [row.at, row.seq]);
+  const isUsual = !where && input.limit === USUAL_LIMIT;
+  const query = isUsual ? usualFirstPage(ctx.db) : selectRows(ctx.db, page.limit, where);
+  return page.toPage(await query.execute({ rootId: root.id }), (row) => [row.at, row.seq]);
 }
 
 export const listActivity = async (ctx: Context, actor: Actor, input: PageRequest) =>

@@ -10,7 +10,7 @@ import { blobs, fileVersions } from '../files/tables';
 import { personOf } from '../orgs/people';
 import { openAsHost } from './access';
 import { pleaseDownloadLetter } from './letters';
-import { aboutItem, record, type Entry } from './log';
+import { aboutItem, aboutShare, record, type Entry } from './log';
 import { isMeantFor, shareState } from './policy';
 import { findParties } from './parties';
 import { partnerName } from './share-views';
@@ -90,8 +90,7 @@ export const remindHolders = (ctx: Context, actor: Staff, { id }: { id: string }
     const entries: Entry[] = [];
     for (const share of await findParties(ctx, isAnyOf(shares.id, behind))) {
       await writeToPartner(ctx, share, pleaseDownloadLetter(ctx, actor, share, name));
-      const about = { shareId: share.id, detail: { partner: share.partnerEmail } };
-      entries.push({ action: 'remind', ...aboutItem({ id, name }), version, ...about });
+      entries.push({ ...aboutShare(share, 'remind'), ...aboutItem({ id, name }), version });
     }
     await record(ctx, actor, rootId, entries);
     return { reminded: entries.length };

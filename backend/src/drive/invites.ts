@@ -9,18 +9,18 @@ import { isOpenState } from '@pabal/contract/drive/shares';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
-import { one, prepared, transaction } from '../core/db/database';
+import { one, prepared, transaction, violates } from '../core/db/database';
 import { queueMail } from '../core/mail/queue';
 import { rateLimit } from '../core/rate-limit';
 import { fieldRefusal, refuseUnless } from '../core/refusal';
 import { members, users } from '../orgs/tables';
 import { isSharedFolder, openAsHost } from './access';
 import { inviteLetter } from './letters';
-import { record, type Entry } from './log';
+import { aboutShare, record } from './log';
 import { shareState } from './policy';
 import type { Parties } from './parties';
 import { changingShare } from './shares';
-import { shares } from './tables';
+import { ONE_SHARE_RULE, shares } from './tables';
 import { tellPartner } from './tell';
 
 const invitesPerDay = rateLimit({
@@ -32,8 +32,8 @@ const invitesPerDay = rateLimit({
 
 const given = sql.placeholder;
 
-/** What is known of each address: its share of this folder, its language and its members. */
-const addressees = prepared((db) =>
+/** What is known of an address: its share of this folder, its language and its members. */
+const addressee = prepared((db) =>
   db
     .select({
       partnerEmail: sql<string>`address`,
@@ -44,9 +44,9 @@ const addressees = prepared((db) =>
         select ${members.id} from ${users} join ${members} on ${members.userId} = ${users.id}
         where ${users.email} = address and ${members.status} = 'active')`,
     })
-    .from(sql`unnest(${given('emails')}::text[]) address`)
+    .from(sql`(select ${given('email')}::text as address) invited`)
     .leftJoin(shares, and(eq(shares.folderId, given('folderId')), sql`${shares.partnerEmail} = address`))
-    .prepare('drive_addressees'),
+    .prepare('drive_addressee'),
 );
 
 // An ended share opens again under its old id, so that the partner finds their own files. Whoever accepts it binds anew.
@@ -70,48 +70,47 @@ const openShare = prepared((db) => {
       createdAt: sql`${given('now')}`,
     })
     .onConflictDoUpdate({
-      target: [shares.folderId, shares.partnerEmail],
+      target: shares.id,
       set: { ...terms, partnerMemberId: null, revokedAt: null, remindedAt: null, moreTimeAskedAt: null },
-      setWhere: sql`${shares.id} = excluded.id`,
     })
-    .returning({ id: shares.id })
     .prepare('drive_open_share');
 });
 
 type Invite = Parameters<typeof inviteLetter>[2] & Pick<Parties, 'folderId' | 'partnerIds'>;
 
+/** Returns the mail's id. */
 async function sendInvite(ctx: Context, actor: Staff, invite: Invite) {
-  const { id, partnerEmail, canUpload, expiresOn } = invite;
   const letter = inviteLetter(ctx, actor, invite);
-  const mailId = await queueMail(ctx, letter, {
-    onRefused: { event: 'share.updated', id, to: [actor.memberId] },
-  });
   await tellPartner(ctx, invite, letter.subject);
-  const entry: Entry = {
-    action: 'invite',
-    shareId: id,
-    detail: { partner: partnerEmail, canUpload, expiresOn },
-  };
-  return { mailId, entry };
+  return queueMail(ctx, letter, {
+    onRefused: { event: 'share.updated', id: invite.id, to: [actor.memberId] },
+  });
 }
+
+const inviteEntry = (invite: Invite) =>
+  aboutShare(invite, 'invite', { canUpload: invite.canUpload, expiresOn: invite.expiresOn });
 
 const alreadyInvited = (emails: string[]) =>
   fieldRefusal('partnerEmails', driveErrors.alreadyInvited(emails));
 
+/** For when a colleague invited the same address a moment ago. */
+const refuseSecondShare = (email: string) => (error: unknown) => {
+  throw violates(error, ONE_SHARE_RULE) ? alreadyInvited([email]) : error;
+};
+
 /** Returns the shares' ids. */
 export function invitePartners(ctx: Context, actor: Staff, input: ParsedInputOf<typeof driveApi.invite>) {
   const { folderId, canUpload, note, expiresOn = null } = input;
+  // In one order, so that two batches with the same addresses cannot deadlock.
+  const emails = [...new Set(input.partnerEmails)].sort();
   return transaction(ctx, async (ctx) => {
-    const access = await openAsHost(ctx, actor, folderId, 'folder');
+    const now = ctx.clock.now();
+    const [access, ...people] = await Promise.all([
+      openAsHost(ctx, actor, folderId, 'folder'),
+      ...emails.map((email) => addressee(ctx.db).execute({ folderId, email, now }).then(one)),
+    ]);
     refuseUnless(isSharedFolder(access), driveErrors.topLevelOnly);
     const { name: folderName, orgId, orgName: hostName, timeZone } = access.root;
-    const now = ctx.clock.now();
-
-    const people = await addressees(ctx.db).execute({
-      folderId,
-      emails: [...new Set(input.partnerEmails)],
-      now,
-    });
     const repeats = people.filter((person) => person.earlierId && isOpenState(person.earlierState));
     if (repeats.length > 0) throw alreadyInvited(repeats.map((person) => person.partnerEmail));
 
@@ -129,15 +128,13 @@ export function invitePartners(ctx: Context, actor: Staff, input: ParsedInputOf<
       language: language ?? actor.language,
     }));
 
-    const entries: Entry[] = [];
-    for (const invite of invites) {
-      const { mailId, entry } = await sendInvite(ctx, actor, invite);
-      const [opened] = await openShare(ctx.db).execute({ ...invite, ...stored, mailId });
-      // A colleague invited the same address a moment ago.
-      if (!opened) throw alreadyInvited([invite.partnerEmail]);
-      entries.push(entry);
-    }
-    await record(ctx, actor, folderId, entries);
+    const sent = [];
+    for (const invite of invites)
+      sent.push({ ...invite, ...stored, mailId: await sendInvite(ctx, actor, invite) });
+    await Promise.all([
+      ...sent.map((share) => openShare(ctx.db).execute(share).catch(refuseSecondShare(share.partnerEmail))),
+      record(ctx, actor, folderId, invites.map(inviteEntry)),
+    ]);
     await invitesPerDay.spend(ctx, orgId, invites.length);
     return invites.map(({ id }) => id);
   });
@@ -151,8 +148,8 @@ export const createShare = async (
 
 export const resendInvite = (ctx: Context, actor: Staff, { id }: { id: string }) =>
   changingShare(ctx, actor, id, 'resend', async (ctx, share) => {
-    const { mailId, entry } = await sendInvite(ctx, actor, share);
+    const mailId = await sendInvite(ctx, actor, share);
     await ctx.db.update(shares).set({ mailId }).where(eq(shares.id, id));
     await invitesPerDay.spend(ctx, actor.orgId);
-    return [entry];
+    return [inviteEntry(share)];
   });

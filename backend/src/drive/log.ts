@@ -1,9 +1,10 @@
+import type { SocketEvent } from '@pabal/contract/core/events';
 import type { ActivityAction, ActivityDetail } from '@pabal/contract/drive/activity';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, prepared, transaction } from '../core/db/database';
-import { publish } from '../core/realtime/publish';
+import { publishing } from '../core/realtime/publish';
 import { departments, members } from '../orgs/tables';
 import { lockKey } from './locks';
 import { shareState } from './policy';
@@ -22,6 +23,12 @@ export interface Entry {
 }
 
 export const aboutItem = ({ id, name }: { id: string; name: string }) => ({ fileId: id, fileName: name });
+
+export const aboutShare = (
+  share: { id: string; partnerEmail: string },
+  action: ActivityAction,
+  detail?: ActivityDetail,
+): Entry => ({ action, shareId: share.id, detail: { partner: share.partnerEmail, ...detail } });
 
 /** On `roots`: those whom `hostedBy` admits, found without going through the whole staff. */
 const hostIds = sql`(case when ${roots.companyWide} then array[${roots.orgId}] else array(
@@ -48,41 +55,49 @@ const append = prepared((db) => {
     select file_id, action, share_id, version, at from logged
     where action in ('download', 'preview') and share_id is not null
     on conflict do nothing`);
-  const partnerIds = sql`array(
+  const partners = db.$with('partners', {}).as(sql`
     select ${shares.partnerMemberId} from ${shares}
-    where ${given('tellsPartners')} and ${shares.folderId} = ${roots.id}
-      and coalesce(${shares.id} = ${given('audience')}, true) and ${shareState(given('now'))} = 'active')`;
+    where ${given('tellsPartners')} and ${shares.folderId} = ${given('rootId')}
+      and coalesce(${shares.id} = ${given('audience')}, true) and ${shareState(given('now'))} = 'active'`);
+  const to = sql`${hostIds} || array(table partners) || ${given('alsoTo')}::uuid[]`;
 
   return db
-    .with(logged, noted)
-    .select({ listeners: sql<string[]>`${hostIds} || ${partnerIds}` })
+    .with(logged, noted, partners)
+    .select({
+      partnerIds: sql<string[]>`array(table partners)`,
+      published: publishing({ event: given('event'), id: given('rootId'), to }),
+    })
     .from(roots)
     .where(eq(roots.id, given('rootId')))
     .prepare('drive_log');
 });
 
-/** Appends to a root's log, and tells its hosts' screens. When an item `changed`, its partners' are told too. */
+/**
+ * Appends to a root's log, and tells its hosts' screens. When an item `changed`, it also tells the partners who
+ * can see it, and returns them.
+ */
 export async function record(
   ctx: Context,
-  actor: Actor,
+  { memberId, name, orgName }: Actor,
   rootId: string,
   entries: Entry[],
   changed?: { shareId: string | null },
 ) {
-  const { listeners } = one(
-    await append(ctx.db).execute({
-      ...actor,
-      rootId,
-      entries: JSON.stringify(entries),
-      tellsPartners: changed !== undefined,
-      audience: changed?.shareId ?? null,
-      now: ctx.clock.now(),
-    }),
-  );
   const isRefused = entries.some(({ action }) => action === 'refused');
-  const to = isRefused ? listeners : [...listeners, actor.memberId];
   const changesNothing = entries.some(({ action }) => ['download', 'preview', 'refused'].includes(action));
-  await publish(ctx, { event: changesNothing ? 'activity.logged' : 'folder.updated', id: rootId, to });
+  const rows = await append(ctx.db).execute({
+    memberId,
+    name,
+    orgName,
+    rootId,
+    entries: JSON.stringify(entries),
+    event: (changesNothing ? 'activity.logged' : 'folder.updated') satisfies SocketEvent['event'],
+    alsoTo: isRefused ? [] : [memberId],
+    tellsPartners: changed !== undefined,
+    audience: changed?.shareId ?? null,
+    now: ctx.clock.now(),
+  });
+  return one(rows).partnerIds;
 }
 
 /** Tells every screen that shows a root of a change that has no row in the log. */

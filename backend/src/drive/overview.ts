@@ -1,45 +1,55 @@
-import { and, asc, count, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, count, eq, isNull, or, sql } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
-import { one } from '../core/db/database';
-import { addressedTo, endsSoon, hasNewsFor, hostedBy, isOpenAt } from './policy';
-import { viewShares } from './share-views';
+import { one, prepared } from '../core/db/database';
+import { addressedTo, anyActor, endsSoon, hasNewsFor, hostedBy, isOpenAt } from './policy';
+import { presentShare, selectViews } from './share-views';
 import { partnersOfRoot } from './shared-folders';
 import { roots, shares } from './tables';
 
+const now = sql.placeholder('now');
+const { memberId } = anyActor;
+
+const endingSoon = prepared((db) => {
+  const looksAfter = and(hostedBy(anyActor), or(eq(roots.ownerId, memberId), eq(shares.invitedBy, memberId)));
+  return selectViews(db, anyActor, now)
+    .where(and(endsSoon(now), or(addressedTo(anyActor), and(eq(shares.orgId, anyActor.orgId), looksAfter))))
+    .orderBy(shares.expiresAt, shares.id)
+    .limit(sql.placeholder('limit'))
+    .prepare('drive_ending_soon');
+});
+
 /** Shares that end within three days, soonest first: the actor's own, and those that they look after as host. */
-export function sharesEndingSoon(ctx: Context, actor: Actor, limit: number) {
-  const { memberId } = actor;
-  const looksAfter = and(hostedBy(actor), or(eq(roots.ownerId, memberId), eq(shares.invitedBy, memberId)));
-  return viewShares(ctx, actor, and(endsSoon(ctx.clock.now()), or(addressedTo(actor), looksAfter)), {
-    orderBy: [asc(shares.expiresAt), asc(shares.id)],
-    limit,
-  });
+export async function sharesEndingSoon(ctx: Context, actor: Actor, limit: number) {
+  const rows = await endingSoon(ctx.db).execute({ ...actor, limit, now: ctx.clock.now() });
+  return rows.map((row) => presentShare(ctx, row));
 }
+
+const foldersWaiting = prepared((db) => {
+  const isAskedForTime = sql`exists (select from ${partnersOfRoot} and ${shares.moreTimeAskedAt} is not null)`;
+  return db
+    .select({
+      received: count(),
+      owned: db.$count(
+        roots,
+        and(eq(roots.ownerId, memberId), or(hasNewsFor(memberId, null), isAskedForTime)),
+      ),
+    })
+    .from(shares)
+    .innerJoin(roots, eq(roots.id, shares.folderId))
+    .where(
+      and(
+        addressedTo(anyActor),
+        isOpenAt(now),
+        or(isNull(shares.partnerMemberId), hasNewsFor(memberId, shares.id)),
+      ),
+    )
+    .prepare('drive_folders_waiting');
+});
 
 /** Open invites, folders shared with the actor that hold new files, and their own with new files or a request for time. */
 export async function countFoldersWaiting(ctx: Context, actor: Actor) {
-  const { memberId } = actor;
-  const isAskedForTime = sql`exists (select from ${partnersOfRoot} and ${shares.moreTimeAskedAt} is not null)`;
-  const { received, owned } = one(
-    await ctx.db
-      .select({
-        received: count(),
-        owned: ctx.db.$count(
-          roots,
-          and(eq(roots.ownerId, memberId), or(hasNewsFor(memberId, null), isAskedForTime)),
-        ),
-      })
-      .from(shares)
-      .innerJoin(roots, eq(roots.id, shares.folderId))
-      .where(
-        and(
-          addressedTo(actor),
-          isOpenAt(ctx.clock.now()),
-          or(isNull(shares.partnerMemberId), hasNewsFor(memberId, shares.id)),
-        ),
-      ),
-  );
+  const { received, owned } = one(await foldersWaiting(ctx.db).execute({ ...actor, now: ctx.clock.now() }));
   return received + owned;
 }
 

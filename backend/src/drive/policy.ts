@@ -1,6 +1,6 @@
 import { REMINDER_DAYS } from '@pabal/contract/drive/limits';
 import type { ShareState } from '@pabal/contract/drive/shares';
-import { and, gte, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import { idArray } from '../core/db/columns';
 import { orgs } from '../orgs/tables';
@@ -43,13 +43,14 @@ export const shareState = (now: Date | SQLWrapper) => sql<ShareState>`(case
   when ${shares.partnerMemberId} is null then 'invited'
   else 'active' end)`;
 
-export const isOpenAt = (now: Date) => sql`${shareState(now)} in ('invited', 'active')`;
+export const isOpenAt = (now: Date | SQLWrapper) => sql`${shareState(now)} in ('invited', 'active')`;
 
 /** On `shares` with the host's `orgs`: it is open, and its last day is at most three days off. */
-export const endsSoon = (now: Date) =>
+export const endsSoon = (now: Date | SQLWrapper) =>
   and(
     isNull(shares.revokedAt),
-    gte(shares.expiresAt, now),
+    // The loose upper bound is for the index.
+    sql`${shares.expiresAt} between ${now} and ${now}::timestamptz + make_interval(days => ${REMINDER_DAYS + 2})`,
     sql`${shares.expiresOn} - (${now}::timestamptz at time zone ${orgs.timeZone})::date <= ${REMINDER_DAYS}`,
   );
 
@@ -70,11 +71,14 @@ const filesOfRoot = (shareId: ShareId) => sql`
 export const lastFileAt = (shareId: ShareId) =>
   sql`(select max(${items.updatedAt}) from ${filesOfRoot(shareId)})`;
 
-/** On `roots`: somebody else has added a file that the member can see since they last looked. */
-export const hasNewsFor = (memberId: string | SQLWrapper, shareId: ShareId): SQL<boolean> => sql`
-  exists (
-    select from ${filesOfRoot(shareId)} and ${items.updatedBy} <> ${memberId}
+/**
+ * On `roots`: somebody else has added a file that the member can see since they last looked. The order keeps
+ * PostgreSQL on the index, where `exists` lets it scan the table in the hope of an early hit.
+ */
+export const hasNewsFor = (memberId: string | SQLWrapper, shareId: ShareId): SQL<boolean> => sql`((
+  select true from ${filesOfRoot(shareId)} and ${items.updatedBy} <> ${memberId}
     and ${items.updatedAt} > coalesce(
       (select ${visits.seenAt} from ${visits}
        where ${visits.memberId} = ${memberId} and ${visits.rootId} = ${roots.id}),
-      '-infinity'))`;
+      '-infinity')
+  order by ${items.updatedAt} desc limit 1) is not null)`;

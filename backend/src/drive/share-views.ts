@@ -3,7 +3,7 @@ import { errors } from '@pabal/contract/core/errors';
 import type { driveApi } from '@pabal/contract/drive';
 import { isOpenState } from '@pabal/contract/drive/shares';
 import { linkPath } from '@pabal/contract/links';
-import { and, eq, ilike, isNull, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, ilike, isNull, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { allowed, type Actor } from '../core/actor';
 import type { Context, Db } from '../core/context';
 import { containing } from '../core/db/columns';
@@ -51,7 +51,7 @@ export const termsAt = (now: Date | SQLWrapper) => ({
   state: shareState(now),
 });
 
-const selectViews = (db: Db, viewer: Actor | typeof anyActor, now: Date | SQLWrapper) =>
+export const selectViews = (db: Db, viewer: Actor | typeof anyActor, now: Date | SQLWrapper) =>
   db
     .select({
       ...termsAt(now),
@@ -59,7 +59,7 @@ const selectViews = (db: Db, viewer: Actor | typeof anyActor, now: Date | SQLWra
       mailRefused: sql<boolean>`coalesce(
         (select ${mails.state} = 'refused' from ${mails} where ${mails.id} = ${shares.mailId}), false)`,
       hasUploaded,
-      hasNews: hasNewsFor(shares.partnerMemberId, shares.id),
+      hasNews: sql<boolean>`${shareState(now)} = 'active' and ${hasNewsFor(shares.partnerMemberId, shares.id)}`,
       lastActivityAt: sql`greatest(${lastFileAt(shares.id)}, ${shares.createdAt})`.mapWith(shares.createdAt),
       createdAt: shares.createdAt,
       isHost: hostedBy(viewer),
@@ -71,13 +71,11 @@ const selectViews = (db: Db, viewer: Actor | typeof anyActor, now: Date | SQLWra
 
 export const linkOf = (ctx: Context, shareId: string) => ctx.publicUrl + linkPath('share', shareId);
 
-function present(ctx: Context, row: Awaited<ReturnType<typeof selectViews>>[number]) {
+export function presentShare(ctx: Context, row: Awaited<ReturnType<typeof selectViews>>[number]) {
   const { state } = row;
   const isHost = row.isHost === true;
-  return {
-    ...row,
+  return Object.assign(row, {
     link: linkOf(ctx, row.id),
-    hasNews: state === 'active' && row.hasNews,
     lastActivityAt: isHost || state === 'active' ? row.lastActivityAt : row.createdAt,
     actions: allowed({
       change: isHost && state !== 'revoked',
@@ -85,7 +83,7 @@ function present(ctx: Context, row: Awaited<ReturnType<typeof selectViews>>[numb
       revoke: isHost && state !== 'revoked',
       askForTime: !isHost && state === 'expired' && !row.moreTimeAskedAt,
     }),
-  };
+  });
 }
 
 const viewQuery = prepared((db) =>
@@ -95,25 +93,12 @@ const viewQuery = prepared((db) =>
 );
 
 export const readShare = async (ctx: Context, actor: Actor, { id }: { id: string }) =>
-  present(ctx, found(await viewQuery(ctx.db).execute({ ...actor, id, now: ctx.clock.now() })));
+  presentShare(ctx, found(await viewQuery(ctx.db).execute({ ...actor, id, now: ctx.clock.now() })));
 
 export async function readOwnShare(ctx: Context, actor: Actor, { id }: { id: string }) {
   const { share } = await findAccess(ctx, actor, id);
   refuseUnless(share, errors.notFound);
   return readShare(ctx, actor, share);
-}
-
-export async function viewShares(
-  ctx: Context,
-  actor: Actor,
-  where: SQL | undefined,
-  { orderBy, limit }: { orderBy: SQL[]; limit: number },
-) {
-  const rows = await selectViews(ctx.db, actor, ctx.clock.now())
-    .where(where)
-    .orderBy(...orderBy)
-    .limit(limit);
-  return rows.map((row) => present(ctx, row));
 }
 
 type ListInput = ParsedInputOf<typeof driveApi.shares>;
@@ -136,5 +121,12 @@ export async function listShares(ctx: Context, actor: Actor, input: ListInput) {
     q ? or(...searched.map((text) => ilike(text, containing(q)))) : undefined,
     page.where,
   );
-  return page.toPage(await viewShares(ctx, actor, where, page), (row) => [row.createdAt, row.id]);
+  const rows = await selectViews(ctx.db, actor, ctx.clock.now())
+    .where(where)
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return page.toPage(
+    rows.map((row) => presentShare(ctx, row)),
+    (row) => [row.createdAt, row.id],
+  );
 }

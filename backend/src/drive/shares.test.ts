@@ -9,6 +9,8 @@ import { describe, expect, test } from 'vitest';
 import { bidOf, namesOf, sharedFolderOf } from '../../test/drive';
 import { pabalForFile } from '../../test/harness';
 import { unique } from '../../test/server';
+import { mails, rateLimits } from '../core/tables';
+import { sha256 } from '../core/tokens';
 import { notifications } from '../notifications/tables';
 import { remindOfEndingShares } from './jobs';
 
@@ -213,17 +215,34 @@ describe('invites', () => {
   });
 
   test('a batch that passes the daily limit is refused whole', async () => {
-    const { host, folder } = await bidOf(pabal);
+    const { company, host, folder } = await bidOf(pabal);
     const inviteBatch = () =>
       host.call(driveApi.invite, {
         folderId: folder.id,
         partnerEmails: Array.from({ length: MAX_INVITES_AT_ONCE }, () => `${unique()}@test.example`),
       });
-    let invited = 2;
-    for (; invited + MAX_INVITES_AT_ONCE <= MAX_INVITES_PER_DAY; invited += MAX_INVITES_AT_ONCE)
-      await inviteBatch();
+    await pabal.ctx.db
+      .update(rateLimits)
+      .set({ points: MAX_INVITES_PER_DAY - 2 * MAX_INVITES_AT_ONCE + 1 })
+      .where(eq(rateLimits.key, `share-invites:${sha256(company.id)}`));
+    await inviteBatch();
 
     await expect(inviteBatch()).rejects.toMatchObject({ status: 429, code: 'too_many_invites' });
-    expect((await host.call(driveApi.folder, { id: folder.id })).host.partnerCount).toBe(invited);
+    expect((await host.call(driveApi.folder, { id: folder.id })).host.partnerCount).toBe(
+      2 + MAX_INVITES_AT_ONCE,
+    );
+  });
+
+  test('of two batches that name the same addresses at once, one is refused and mails nobody', async () => {
+    const { host, folder } = await bidOf(pabal);
+    const emails = Array.from({ length: 10 }, () => `${unique()}@test.example`);
+    const answers = await Promise.all(
+      [emails, emails.toReversed()].map((partnerEmails) =>
+        host.request(driveApi.invite, { folderId: folder.id, partnerEmails }),
+      ),
+    );
+
+    expect(answers.map((answer) => answer.status).sort()).toEqual([201, 409]);
+    expect(await pabal.ctx.db.$count(mails, eq(mails.recipient, emails[0]))).toBe(1);
   });
 });

@@ -10,7 +10,7 @@ import { refuseUnless } from '../core/refusal';
 import { openAsHost, refuseIfEnded } from './access';
 import { newDeadlineLetter } from './letters';
 import { changingDrive } from './locks';
-import { record, type Entry } from './log';
+import { aboutShare, record, type Entry } from './log';
 import { isOpenAt } from './policy';
 import { findParties, partiesTo, type Parties } from './parties';
 import { readShare } from './share-views';
@@ -22,12 +22,6 @@ type Change = (ctx: Context, share: Parties) => Promise<Entry[]>;
 
 const update = (ctx: Context, { id }: Parties, values: Partial<typeof shares.$inferInsert>) =>
   ctx.db.update(shares).set(values).where(eq(shares.id, id));
-
-const aboutShare = (share: Parties, action: Entry['action'], detail?: Entry['detail']): Entry => ({
-  action,
-  shareId: share.id,
-  detail: { partner: share.partnerEmail, ...detail },
-});
 
 async function applyChange(ctx: Context, actor: Actor, id: string, change: Change) {
   const { folderId } = await readShare(ctx, actor, { id });

@@ -94,7 +94,6 @@ export const shares = pgTable(
   },
   (table) => [
     unique(ONE_SHARE_RULE).on(table.folderId, table.partnerEmail),
-    index().on(table.folderId, table.createdAt, table.id),
     index().on(table.partnerEmail, table.createdAt, table.id),
     index().on(table.orgId, table.createdAt, table.id),
     index().on(table.partnerMemberId),

@@ -1,16 +1,12 @@
 import type { Localized } from '@pabal/contract/core/language';
-import { and, eq, sql } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
-import { prepared } from '../core/db/database';
 import type { Letter } from '../core/mail/letter';
 import { queueMail } from '../core/mail/queue';
 import { publish } from '../core/realtime/publish';
 import { notify } from '../notifications/notify';
 import type { Access } from './access';
-import { shareState } from './policy';
 import { partiesTo, type Parties } from './parties';
-import { shares } from './tables';
 
 /** Makes the partner's screens read their share again, with a notification if there is a text. */
 export async function tellPartner(
@@ -31,33 +27,19 @@ export async function writeToPartner(ctx: Context, share: Parties, letter: Lette
 export const tellHost = (ctx: Context, { hostIds, folderId }: Parties, text: Localized, onceKey?: string) =>
   notify(ctx, { to: hostIds, kind: 'drive', text, subjectId: folderId, link: `/drive/${folderId}`, onceKey });
 
-const activePartners = prepared((db) =>
-  db
-    .select({ id: shares.partnerMemberId })
-    .from(shares)
-    .where(
-      and(
-        eq(shares.folderId, sql.placeholder('rootId')),
-        sql`coalesce(${shares.id} = ${sql.placeholder('shareId')}, true)`,
-        eq(shareState(sql.placeholder('now')), 'active'),
-      ),
-    )
-    .prepare('drive_active_partners'),
-);
-
 /** Notifies the folder's owner and the partners who can see the file, once for a whole batch. */
 export async function notifyOfUpload(
   ctx: Context,
   actor: Actor,
   { root, item: folder, share }: Access,
-  { shareId, batchId }: { shareId: string | null; batchId?: string },
+  partnerIds: string[],
+  batchId?: string,
 ) {
   if (root.area === 'fileroom') return;
   const hostIds = share ? (await partiesTo(ctx, share.id)).hostIds : [root.ownerId];
-  const partners = await activePartners(ctx.db).execute({ rootId: root.id, shareId, now: ctx.clock.now() });
   const who = actor.orgName ? `${actor.name} (${actor.orgName})` : actor.name;
   await notify(ctx, {
-    to: [...hostIds, ...partners.map(({ id }) => id)].filter((id): id is string => id !== actor.memberId),
+    to: [...hostIds, ...partnerIds].filter((id): id is string => id !== actor.memberId),
     kind: 'drive',
     text: {
       en: `${who} uploaded to “${root.name}”`,

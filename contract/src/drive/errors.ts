@@ -1,6 +1,9 @@
 import { refusal } from '../core/errors';
 import { MAX_DEPTH, MAX_INVITES_PER_DAY, MAX_ZIP_ITEMS } from './limits';
 
+const zipItems = MAX_ZIP_ITEMS.toLocaleString('en');
+const dailyInvites = MAX_INVITES_PER_DAY.toLocaleString('en');
+
 export const driveErrors = {
   expired: refusal(403, 'share_expired', { en: 'This share has expired', ko: '공유 기간이 만료되었습니다' }),
   revoked: refusal(403, 'share_revoked', { en: 'This share has been revoked', ko: '공유가 해제되었습니다' }),
@@ -47,12 +50,12 @@ export const driveErrors = {
     ko: `폴더는 ${MAX_DEPTH}단계까지 만들 수 있습니다`,
   }),
   zipTooLarge: refusal(422, 'zip_too_large', {
-    en: `A zip can hold ${MAX_ZIP_ITEMS} files and folders at most`,
-    ko: `한 번에 ${MAX_ZIP_ITEMS}개까지 압축할 수 있습니다`,
+    en: `A zip can hold ${zipItems} files and folders at most`,
+    ko: `한 번에 ${zipItems}개까지 압축할 수 있습니다`,
   }),
   tooManyInvites: refusal(429, 'too_many_invites', {
-    en: `A company can send ${MAX_INVITES_PER_DAY} invites a day. Try again tomorrow`,
-    ko: `초대는 회사마다 하루 ${MAX_INVITES_PER_DAY}건까지 보낼 수 있습니다. 내일 다시 시도해 주세요`,
+    en: `An organization can send ${dailyInvites} invites a day. Try again tomorrow`,
+    ko: `초대는 조직마다 하루 ${dailyInvites}건까지 보낼 수 있습니다. 내일 다시 시도해 주세요`,
   }),
   justReminded: refusal(429, 'just_reminded', {
     en: 'They were reminded of this file less than an hour ago',
