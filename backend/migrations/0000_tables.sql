@@ -874,7 +874,6 @@ CREATE INDEX "drive_items_root_id_trashed_at_id_index" ON "drive_items" USING bt
 CREATE UNIQUE INDEX "drive_roots_one_file_room" ON "drive_roots" USING btree ("org_id") WHERE "drive_roots"."area" = 'fileroom';--> statement-breakpoint
 CREATE INDEX "drive_roots_org_id_created_at_id_index" ON "drive_roots" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "drive_roots_owner_id_index" ON "drive_roots" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "shares_folder_id_created_at_id_index" ON "shares" USING btree ("folder_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "shares_partner_email_created_at_id_index" ON "shares" USING btree ("partner_email","created_at","id");--> statement-breakpoint
 CREATE INDEX "shares_org_id_created_at_id_index" ON "shares" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "shares_partner_member_id_index" ON "shares" USING btree ("partner_member_id");--> statement-breakpoint
