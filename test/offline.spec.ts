@@ -4,20 +4,10 @@ import { filesApi } from '@pabal/contract/files';
 import { messagesApi } from '@pabal/contract/messages';
 import { pick, textbox } from './support/composing';
 import { button, expect, pickFiles, shown, test } from './support/fixtures';
+import { fetchedBy, goOffline } from './support/offline';
 
 const inboxOf = async (person) => (await person.call(messagesApi.list)).items;
 const subjectsIn = async (person) => (await inboxOf(person)).map(({ subject }) => subject).sort();
-
-const fetchedBy = (page) =>
-  page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
-
-/** Lets the app fetch what it always does at sign-in, then cuts the network. */
-async function goOffline(page) {
-  const needed = [/\/directory$/, /\/community-members$/, /\.ttf$/].map((url) => expect.stringMatching(url));
-  await expect.poll(() => fetchedBy(page)).toEqual(expect.arrayContaining(needed));
-  await page.context().setOffline(true);
-  await expect(shown(page, 'Offline')).toBeVisible();
-}
 
 async function compose(page, subject) {
   await button(page, 'New message').first().click();

@@ -1,5 +1,6 @@
 import { workLogsApi } from '@pabal/contract/work-logs';
 import { button, expect, shown, test } from './support/fixtures';
+import { goOffline } from './support/offline';
 
 const date = '2026-03-09';
 const entry = (hours, activity = 'Visit') => ({ client: 'Hanul Trading', activity, hours });
@@ -124,16 +125,9 @@ test('a log under a new project is rejected, corrected, approved and counted', a
 });
 
 async function writeOffline(open, author) {
-  const page = await open(author, '/work-logs', { width: 'phone' });
-  const fetched = () =>
-    page.evaluate(() =>
-      performance
-        .getEntriesByType('resource')
-        .map(({ name }) => name)
-        .join(),
-    );
-  for (const needed of ['/directory', '.ttf']) await expect.poll(fetched).toContain(needed);
-  await page.context().setOffline(true);
+  const page = await open(author, '/approvals', { width: 'phone' });
+  await goOffline(page);
+  await shown(page, 'Work log').click();
   await button(page, 'Write log').first().click();
   await page.getByLabel('Date').fill(date);
   await expect(page).toHaveURL(new RegExp(date));
@@ -143,7 +137,10 @@ async function writeOffline(open, author) {
 
 test('a log submitted offline is queued, and goes out on reconnecting', async ({ pabal, open }) => {
   const { author, manager, savedLog } = await office(pabal);
+  await manager.call(workLogsApi.createProject, { name: 'Mould export', client: 'Daehan' });
   const page = await writeOffline(open, author);
+  await button(page, 'Daehan').click();
+  await page.getByLabel('Project').selectOption('Mould export · Daehan');
   await submitTo(page, manager);
   await expect(button(page, /Written on the train Queued/)).toBeVisible();
 

@@ -13,7 +13,6 @@ import { dotted, useFormat } from '@/src/i18n/format';
 import { DraftRow } from '@/src/offline/draft-row';
 import { useDrafts } from '@/src/offline/use-drafts';
 import { LOG_DRAFT, type LogValues } from './editor/log-values';
-import { useChoices } from './editor/use-choices';
 import { LogDetail } from './log-detail';
 import { StateCapsule, stateTones } from './log-parts';
 import { useStrings } from './strings';
@@ -30,8 +29,6 @@ function LogList() {
   const [box, setBox] = useUrlChoice('box', workLogBoxes);
   const list = useList(workLogsApi.list, { box });
   const drafts = useDrafts<LogValues>(LOG_DRAFT);
-  // Read here too, so that the editor has them offline.
-  useChoices();
 
   const waiting = list.firstPage?.toApproveCount ?? 0;
   const tabs = workLogBoxes.map((value) => ({
