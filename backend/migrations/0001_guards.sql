@@ -16,6 +16,14 @@ CREATE TRIGGER ended_approvals_are_permanent BEFORE UPDATE OR DELETE ON approval
 CREATE TRIGGER approval_decisions_are_permanent BEFORE UPDATE OR DELETE ON approval_steps
   FOR EACH ROW WHEN (OLD.state <> 'waiting') EXECUTE FUNCTION refuse_change();
 --> statement-breakpoint
+-- Code points put Hangul names in their alphabetical order, whatever the database's locale.
+ALTER TABLE communities ALTER COLUMN name TYPE text COLLATE "C";
+--> statement-breakpoint
+-- Code points put Hangul names in their alphabetical order, whatever the database's locale.
+ALTER TABLE contacts ALTER COLUMN name TYPE text COLLATE "C";
+--> statement-breakpoint
+ALTER TABLE contact_groups ALTER COLUMN name TYPE text COLLATE "C";
+--> statement-breakpoint
 CREATE TRIGGER documents_are_permanent BEFORE DELETE OR TRUNCATE ON documents
   FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 --> statement-breakpoint
@@ -45,6 +53,9 @@ ALTER TABLE orgs ALTER COLUMN name TYPE text COLLATE "C";
 --> statement-breakpoint
 CREATE TRIGGER task_history_is_permanent BEFORE UPDATE OR DELETE ON task_comments
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+-- Code points put Hangul names in their alphabetical order, whatever the database's locale.
+ALTER TABLE transfer_recipients ALTER COLUMN name TYPE text COLLATE "C";
 --> statement-breakpoint
 CREATE TRIGGER sent_transfers_are_fixed
   BEFORE DELETE OR UPDATE OF document_id, version, from_org_id, from_org_name, sender_id, sender_name, title,
