@@ -121,7 +121,7 @@ describe('a form', () => {
   });
 
   if (Platform.OS === 'android')
-    test('asks before the back button throws its text away, and back closes that question', async () => {
+    test('asks before the back button throws its text away, and back goes on as far as Home', async () => {
       await launchSignedIn('/tasks');
       await goTo('/tasks/new');
       await type('Title', '재고 실사');
@@ -135,5 +135,8 @@ describe('a form', () => {
       await pressAndroidBack();
       await press('Leave');
       expect(screen).toHavePathname('/tasks');
+
+      await pressAndroidBack();
+      expect(screen.getByRole('link', { name: /Home/, selected: true })).toBeVisible();
     });
 });

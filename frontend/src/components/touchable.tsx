@@ -12,6 +12,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   style?: StyleProp<ViewStyle>;
   hoverStyle?: StyleProp<ViewStyle>;
   onPress?: () => unknown;
+  'aria-current'?: boolean;
 }
 
 // On the web, Pressable answers Space only on buttons, and leaves Enter on a link to an anchor that is not there.
@@ -40,6 +41,8 @@ export function Touchable({ style, hoverStyle = styles.hovered, onPress, ...rest
   return (
     <Pressable
       role="button"
+      // A phone's screen reader knows no "current".
+      aria-selected={Platform.OS === 'web' ? undefined : rest['aria-current']}
       onPress={() => void onPress?.()}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}

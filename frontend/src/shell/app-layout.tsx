@@ -18,6 +18,7 @@ import { NotificationWatcher } from '@/src/notifications/notification-watcher';
 import { OutboxRunner } from '@/src/offline/outbox-runner';
 import { palette, space, tones } from '@/src/theme';
 import { LogChoicesKeeper } from '@/src/work-logs/editor/choices-keeper';
+import { useBackToHome } from './go-to';
 import { SceneStack } from './scene-stack';
 import { useSections } from './sections';
 import { Sidebar, useFolding } from './sidebar';
@@ -45,6 +46,7 @@ function Shell({ children }: { children: ReactNode }) {
   const sections = useSections();
   const folding = useFolding();
   const { top } = useSafeAreaInsets();
+  useBackToHome();
 
   return (
     <SafeAreaView edges={isWide ? undefined : ['top', 'left', 'right']} style={styles.shell}>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isTransient, messageOf } from '@/src/api/api-error';
 import { currentMemberId } from '@/src/api/session';
@@ -35,6 +35,8 @@ export const clearToasts = () => shown.set([]);
 export function toast(text: string, { tone = 'green', action }: Partial<Toast> = {}) {
   const item = { text, tone, action };
   shown.set([...shown.get().filter((other) => other.text !== text), item].slice(-MOST_SHOWN));
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   setTimeout(() => dismiss(item), action || tone === 'red' ? 8000 : 3000);
 }
 
