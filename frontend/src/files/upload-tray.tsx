@@ -37,7 +37,7 @@ export function UploadLine({ upload }: { upload: QueuedUpload }) {
     <Inline>
       <Icon name={hasFailed ? 'alert-circle' : 'cloud-upload-outline'} tone={hasFailed ? 'red' : 'blue'} />
       <Column grow gap="xs">
-        <Text numberOfLines={1}>{name}</Text>
+        <Text numberOfLines={hasFailed ? 2 : 1}>{name}</Text>
         {hasFailed ? (
           <Text variant="second" tone="red" role="alert">
             {messageOf(error)}
@@ -103,7 +103,7 @@ export function UploadTray() {
   if (mine.length === 0) return null;
 
   return (
-    <Column gap="xs" role="region" aria-label={t('uploads')} style={styles.tray}>
+    <Column gap="sm" role="region" aria-label={t('uploads')} style={styles.tray}>
       {mine.length > 1 && (
         <Inline>
           <Text variant="label" style={layout.grow}>

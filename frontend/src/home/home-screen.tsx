@@ -48,6 +48,9 @@ const tiles = [
   { area: 'drive', href: '/drive', label: 'driveNews', icon: 'cloud-outline', tone: 'green' },
 ] as const;
 
+// The server stops counting at a thousand.
+const capped = (count: number) => (count > 999 ? '999+' : count);
+
 function NothingShared({ email }: { email: string }) {
   const t = useStrings();
   return (
@@ -80,7 +83,7 @@ function Overview({ home }: { home: Home }) {
         tiles={tiles.filter(isShown).map((tile) => ({
           ...tile,
           label: t(tile.label),
-          figure: home.counts[tile.area],
+          figure: capped(home.counts[tile.area]),
           onPress: () => router.push(tile.href),
         }))}
       />
