@@ -137,3 +137,17 @@ test('a click outside closes a dialog, but not once it has been typed in', async
   await button(page, 'Save').click();
   await expect(button(page, 'Actions for 영업팀')).toBeVisible();
 });
+
+test('a refused form shows its first error, which goes when another field mends it', async ({
+  pabal,
+  open,
+}) => {
+  const viewport = { width: 390, height: 500 };
+  const page = await open((await pabal.company()).admin, '/contacts/new', { viewport });
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Enter a company or a person')).toBeInViewport();
+
+  await page.getByRole('textbox').nth(1).fill('오태식');
+  await expect(shown(page, 'Enter a company or a person')).toBeHidden();
+  await expect(shown(page, 'Enter an e-mail address, a number')).toBeVisible();
+});

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSignIn } from '@/src/api/session';
 import { Backdrop, Brand } from '@/src/components/brand';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
 import { Column, layout } from '@/src/components/layout';
+import { ScrollArea } from '@/src/components/scroll-area';
 import { Text } from '@/src/components/text';
 import { usePageTitle } from '@/src/hooks/use-page-title';
 import { corner, palette, space } from '@/src/theme';
@@ -24,12 +25,13 @@ interface Props {
 
 /** The frame of every screen that needs no sign-in. */
 export function PublicPage({ title, text, footer, children }: Props) {
+  const scroller = useRef<ScrollView>(null);
   usePageTitle(title);
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
       <Backdrop />
       <SafeAreaView style={layout.grow}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollArea scroller={scroller} contentContainerStyle={styles.content}>
           <Brand size={48} />
           <Card style={[styles.column, styles.card]}>
             <Column gap="xs">
@@ -42,7 +44,7 @@ export function PublicPage({ title, text, footer, children }: Props) {
           </Card>
           {footer ? <View style={styles.column}>{footer}</View> : null}
           <LanguageChoice hideLabel />
-        </ScrollView>
+        </ScrollArea>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

@@ -28,11 +28,17 @@ export function useField<Values extends FieldValues>({ form, name }: FieldProps<
     control: form.control,
     compute: (values) => ({ value: get<unknown>(values, name) }),
   });
-  return {
-    value,
-    onChange: field.onChange as (value: unknown) => void,
-    error: firstMessage(fieldState.error),
-  };
+
+  function onChange(next: unknown) {
+    field.onChange(next);
+    // A rule over two fields shows its error on one of them, and the other may just have mended it.
+    const ruled = (Object.keys(form.getValues()) as Path<Values>[]).filter(
+      (other) => other !== name && form.getFieldState(other).error?.type === 'custom',
+    );
+    if (ruled.length > 0) void form.trigger(ruled);
+  }
+
+  return { value, onChange, error: firstMessage(fieldState.error) };
 }
 
 /** Turns an input into a field that takes its value and its error from a form. */

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, palette, space, tones, TOUCH_SIZE } from '@/src/theme';
+import { FaultsContext } from '../scroll-area';
 import { Text } from '../text';
 
 interface Labels {
@@ -34,8 +35,17 @@ export interface DateProps extends InputProps<string | undefined> {
 }
 
 export function Labelled({ label, hint, error, hideLabel, children }: Labels & { children: ReactNode }) {
+  const frame = useRef<View>(null);
+  const faults = use(FaultsContext);
+  useEffect(() => {
+    const field = frame.current;
+    if (!error || !field) return;
+    faults?.fields.add(field);
+    return () => void faults?.fields.delete(field);
+  }, [error, faults]);
+
   return (
-    <View style={styles.labelled}>
+    <View ref={frame} collapsable={false} style={styles.labelled}>
       {!hideLabel && <Text variant="label">{label}</Text>}
       {children}
       {error ? (

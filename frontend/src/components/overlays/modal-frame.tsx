@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, palette, space } from '@/src/theme';
 import { layout } from '../layout';
+import { FaultsContext } from '../scroll-area';
 import { Appear } from './appear';
 
 interface Props {
@@ -35,7 +36,9 @@ export function ModalFrame({ label, maxWidth = 380, onClose, above, children }: 
           style={[layout.grow, layout.centered, styles.margins, { marginTop: top, marginBottom: bottom }]}
         >
           <Appear style={[styles.panel, { maxWidth }]}>
-            <TypingContext value={setHasTyped}>{children}</TypingContext>
+            <FaultsContext value={undefined}>
+              <TypingContext value={setHasTyped}>{children}</TypingContext>
+            </FaultsContext>
           </Appear>
           <View
             onStartShouldSetResponder={() => true}

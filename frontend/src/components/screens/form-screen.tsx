@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import type { Form } from '@/src/hooks/use-form';
 import { useCommon } from '@/src/i18n/common';
 import { Button } from '../button';
 import { Column, Inline } from '../layout';
+import { FaultsContext } from '../scroll-area';
 import { Banner, type Loadable } from '../states';
 import { DetailScreen, Screen } from './screen';
 import { goBack, type HeadProps } from './screen-head';
@@ -32,7 +33,9 @@ export function FormButtons<Values extends FieldValues>({
   onCancel,
 }: ButtonsProps<Values> & { onCancel?: () => void }) {
   const t = useCommon();
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting, submitCount } = useFormState({ control: form.control });
+  const faults = use(FaultsContext);
+  useEffect(() => void (submitCount > 0 && faults?.revealFirst()), [submitCount, faults]);
   return (
     <Column>
       <FormError form={form} />

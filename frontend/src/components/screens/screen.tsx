@@ -1,7 +1,8 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { space } from '@/src/theme';
 import { layout } from '../layout';
+import { ScrollArea } from '../scroll-area';
 import { Loaded, type Loadable } from '../states';
 import { ScreenHead, type HeadProps } from './screen-head';
 
@@ -20,14 +21,9 @@ export function Screen({ maxWidth = 960, footer, children, ...head }: Props & { 
       <View style={column}>
         <ScreenHead {...head} onDoubleTap={() => content.current?.scrollTo({ y: 0, animated: false })} />
       </View>
-      <ScrollView
-        ref={content}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[column, styles.content]}
-      >
+      <ScrollArea scroller={content} tabIndex={0} contentContainerStyle={[column, styles.content]}>
         {children}
-      </ScrollView>
+      </ScrollArea>
       {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
     </View>
   );
