@@ -28,6 +28,8 @@ export function postNotice(ctx: Context, actor: Staff, input: ParsedInputOf<type
     await ctx.db.insert(noticeReceipts).values({ noticeId: id, recipientId: memberId, readAt: now });
     await attachFiles(ctx, actor, attachmentIds, { kind: 'notice', id });
 
+    // Events go out in order, and this one should not wait behind one for each member's bell.
+    await publish(ctx, { event: 'notice.updated', id, to: [orgId] });
     const others = await ctx.db
       .select({ id: members.id })
       .from(members)
@@ -39,7 +41,6 @@ export function postNotice(ctx: Context, actor: Staff, input: ParsedInputOf<type
       subjectId: id,
       link: `/notices/${id}`,
     });
-    await publish(ctx, { event: 'notice.updated', id, to: [orgId] });
     return id;
   });
 }
