@@ -80,13 +80,17 @@ export async function readMessage(ctx: Context, actor: Actor, { id }: { id: stri
   };
 }
 
-const unreadCount = prepared((db) =>
-  db
-    .select({ unread: count() })
+const MOST_COUNTED = 1000;
+
+const unreadCount = prepared((db) => {
+  const unread = db
+    .select({ recipientId: messageReceipts.recipientId })
     .from(messageReceipts)
     .where(and(eq(messageReceipts.recipientId, sql.placeholder('memberId')), isNull(messageReceipts.readAt)))
-    .prepare('unread_messages'),
-);
+    .limit(MOST_COUNTED)
+    .as('unread');
+  return db.select({ unread: count() }).from(unread).prepare('unread_messages');
+});
 
 export const countUnreadMessages = async (ctx: Context, { memberId }: Actor) =>
   one(await unreadCount(ctx.db).execute({ memberId })).unread;

@@ -1,12 +1,26 @@
 import { addDays, dayOf, endOfDay, startOfDay } from '@pabal/contract/core/days';
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import { MAX_RANGE_DAYS, scheduleErrors, type scheduleApi } from '@pabal/contract/schedule';
-import { and, eq, getTableColumns, gt, gte, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  gte,
+  isNotNull,
+  isNull,
+  lte,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
 import * as z from 'zod';
 import { communities } from '../communities/tables';
 import { allowed, type Actor } from '../core/actor';
-import type { Context } from '../core/context';
+import type { Context, Db } from '../core/context';
+import { prepared } from '../core/db/database';
 import { decodeCursor, keyset } from '../core/db/keyset';
 import { found, refuseUnless } from '../core/refusal';
 import { personOf } from '../orgs/people';
@@ -18,9 +32,10 @@ import { eventAttendees, events } from './tables';
 /** No repeat lasts longer, so one that began earlier than this before a period cannot touch it. */
 const LONGEST_REPEAT_DAYS = 31;
 
-const periodOf = (firstDay: string, lastDay: string, timeZone: string): Period => ({
+const periodOf = (firstDay: string, lastDay: string, timeZone: string) => ({
   from: startOfDay(firstDay, timeZone),
   to: endOfDay(lastDay, timeZone),
+  repeatsSince: addDays(firstDay, -LONGEST_REPEAT_DAYS),
 });
 
 const eventColumns = { ...getTableColumns(events), owner: personOf(events.ownerId) };
@@ -30,6 +45,45 @@ function isAfter(cursor: string | undefined) {
   const lastKey = decodeCursor(cursor, z.tuple([z.string(), z.string()])).join();
   return ({ start, id }: { start: Date; id: string }) => [start.toISOString(), id].join() > lastKey;
 }
+
+interface Search {
+  which: SQL | undefined;
+  from: Date | Placeholder;
+  to: Date | Placeholder;
+  /** A series that ended before this day is left out. */
+  repeatsSince: string | Placeholder;
+  /** These two page the single events. */
+  after?: SQL;
+  limit: number | Placeholder;
+}
+
+/** A page of the single events in a period, and every repeating one that may touch it. */
+function selectCandidates(db: Db, { which, from, to, repeatsSince, after, limit }: Search) {
+  const select = (...conditions: (SQL | undefined)[]) =>
+    db
+      .select(eventColumns)
+      .from(events)
+      .where(and(which, lte(events.start, to), ...conditions));
+  const single = select(
+    isNull(events.recurrence),
+    gte(events.end, from),
+    or(gt(events.end, from), eq(events.start, events.end)),
+    after,
+  )
+    .orderBy(events.start, events.id)
+    .limit(limit);
+  const repeating = select(
+    isNotNull(events.recurrence),
+    or(isNull(events.repeatUntil), gte(events.repeatUntil, repeatsSince)),
+  );
+  return repeating.unionAll(single);
+}
+
+const unroll = (candidates: Awaited<ReturnType<typeof selectCandidates>>, period: Period) =>
+  sortBy(
+    candidates.flatMap((event) => occurrencesOf(event, period)),
+    ['start', 'id'],
+  );
 
 /** The database pages the single events. Repeating ones are unrolled here, then merged with that page. */
 export async function listOccurrences(
@@ -44,43 +98,39 @@ export async function listOccurrences(
 
   const period = periodOf(from, to, actor.timeZone);
   const paging = keyset(input, 'asc', [events.start, events.id]);
-  const select = (...conditions: (SQL | undefined)[]) =>
-    ctx.db
-      .select(eventColumns)
-      .from(events)
-      .where(
-        and(
-          eventsVisibleTo(actor),
-          communityId ? eq(events.communityId, communityId) : undefined,
-          lte(events.start, period.to),
-          ...conditions,
-        ),
-      );
-  const single = select(
-    isNull(events.recurrence),
-    gte(events.end, period.from),
-    or(gt(events.end, period.from), eq(events.start, events.end)),
-    paging.where,
-  )
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
-  const repeating = select(
-    isNotNull(events.recurrence),
-    or(isNull(events.repeatUntil), gte(events.repeatUntil, addDays(from, -LONGEST_REPEAT_DAYS))),
-  );
-
-  const occurrences = (await repeating.unionAll(single)).flatMap((event) => occurrencesOf(event, period));
-  const page = paging.toPage(
-    sortBy(occurrences.filter(isAfter(input.cursor)), ['start', 'id']),
-    ({ start, id }) => [start, id],
-  );
+  const candidates = await selectCandidates(ctx.db, {
+    ...period,
+    which: and(eventsVisibleTo(actor), communityId ? eq(events.communityId, communityId) : undefined),
+    after: paging.where,
+    limit: paging.limit,
+  });
+  const occurrences = unroll(candidates, period).filter(isAfter(input.cursor));
+  const page = paging.toPage(occurrences, ({ start, id }) => [start, id]);
   return { ...page, items: page.items.map(withDays) };
 }
 
+const given = sql.placeholder;
+
+const firstCandidates = prepared((db) =>
+  selectCandidates(db, {
+    which: eventsVisibleTo({ memberId: given('memberId'), orgId: given('orgId') }),
+    from: given('from'),
+    to: given('to'),
+    repeatsSince: given('repeatsSince'),
+    limit: given('limit'),
+  }).prepare('first_events'),
+);
+
 /** What is on the actor's schedule today, in their organization's time zone. */
-export function listTodaysOccurrences(ctx: Context, actor: Actor, limit: number) {
-  const today = dayOf(ctx.clock.now(), actor.timeZone);
-  return listOccurrences(ctx, actor, { from: today, to: today, limit });
+export async function listTodaysOccurrences(
+  ctx: Context,
+  { memberId, orgId, timeZone }: Actor,
+  limit: number,
+) {
+  const today = dayOf(ctx.clock.now(), timeZone);
+  const period = periodOf(today, today, timeZone);
+  const candidates = await firstCandidates(ctx.db).execute({ ...period, memberId, orgId, limit });
+  return { items: unroll(candidates, period).slice(0, limit).map(withDays) };
 }
 
 export async function readEvent(ctx: Context, actor: Actor, { id, on }: { id: string; on?: string }) {

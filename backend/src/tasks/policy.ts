@@ -5,7 +5,7 @@ import {
   type TaskMove,
   type TaskState,
 } from '@pabal/contract/tasks/moves';
-import { eq, or, sql } from 'drizzle-orm';
+import { eq, or, sql, type Placeholder } from 'drizzle-orm';
 import { allowed, type Actor } from '../core/actor';
 import { taskAssignees, tasks } from './tables';
 
@@ -15,7 +15,7 @@ interface Parties {
 }
 
 /** The assignment is the whole grant: it opens this order and nothing else of the issuer's company. */
-export const tasksVisibleTo = ({ memberId }: Actor) =>
+export const tasksVisibleTo = ({ memberId }: { memberId: string | Placeholder }) =>
   or(
     eq(tasks.issuerId, memberId),
     // Without the fence, the planner would collect all of the member's assignments to check a few.

@@ -2,9 +2,10 @@ import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { Person } from '@pabal/contract/people';
 import type { tasksApi } from '@pabal/contract/tasks';
 import { openStates, unresolvedStates, type TaskState } from '@pabal/contract/tasks/moves';
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
-import type { Context } from '../core/context';
+import type { Context, Db } from '../core/context';
+import { one, prepared } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
 import { personOf } from '../orgs/people';
@@ -18,8 +19,8 @@ const assigneesOfTask = sql`
   select json_agg(${personOf(taskAssignees.memberId)} order by ${taskAssignees.memberId})
   from ${taskAssignees} where ${taskAssignees.taskId} = ${tasks.id}`;
 
-const selectTasks = (ctx: Context) =>
-  ctx.db
+const selectTasks = (db: Db) =>
+  db
     .select({
       ...getTableColumns(tasks),
       issuer: personOf(tasks.issuerId),
@@ -59,7 +60,7 @@ async function pageOfTasks(ctx: Context, actor: Actor, listing: Listing) {
     sql` union all `,
   );
   const paging = keyset(listing, 'desc', [tasks.createdAt, tasks.id]);
-  const rows = await selectTasks(ctx)
+  const rows = await selectTasks(ctx.db)
     .where(and(sql`${tasks.id} = any(array(${ids}))`, tasksVisibleTo(actor)))
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
@@ -77,7 +78,7 @@ export function listTasks(ctx: Context, actor: Actor, { state, ...listing }: Lis
 export async function readTask(ctx: Context, actor: Actor, { id }: { id: string }) {
   const task = toSummary(
     ctx,
-    found(await selectTasks(ctx).where(and(eq(tasks.id, id), tasksVisibleTo(actor)))),
+    found(await selectTasks(ctx.db).where(and(eq(tasks.id, id), tasksVisibleTo(actor)))),
   );
   return { ...task, actions: actionsOn(task, actor) };
 }
@@ -92,15 +93,34 @@ export async function lockTask(ctx: Context, actor: Actor, id: string) {
   return readTask(ctx, actor, { id });
 }
 
+const anyAssignee = { memberId: sql.placeholder('memberId') };
+const isOpenAssignment = and(
+  eq(taskAssignees.memberId, anyAssignee.memberId),
+  inArray(taskAssignees.state, openStates).inlineParams(),
+);
+
+const openCount = prepared((db) =>
+  db.select({ count: count() }).from(taskAssignees).where(isOpenAssignment).prepare('open_task_count'),
+);
+
+const newestOpen = prepared((db) => {
+  const ids = db
+    .select({ taskId: taskAssignees.taskId })
+    .from(taskAssignees)
+    .where(isOpenAssignment)
+    .orderBy(desc(taskAssignees.createdAt), desc(taskAssignees.taskId))
+    .limit(sql.placeholder('limit'));
+  return selectTasks(db)
+    .where(and(sql`${tasks.id} = any(array${ids})`, tasksVisibleTo(anyAssignee)))
+    .orderBy(desc(tasks.createdAt), desc(tasks.id))
+    .prepare('newest_open_tasks');
+});
+
 /** The newest open orders that the actor was given, and how many there are. */
-export async function openTasksAssignedTo(ctx: Context, actor: Actor, limit: number) {
-  const count = await ctx.db.$count(
-    taskAssignees,
-    and(eq(taskAssignees.memberId, actor.memberId), inArray(taskAssignees.state, openStates)),
-  );
-  if (count === 0) return { count, items: [] };
-  const { items } = await pageOfTasks(ctx, actor, { box: 'assigned', states: openStates, limit });
-  return { count, items };
+export async function openTasksAssignedTo(ctx: Context, { memberId }: Actor, limit: number) {
+  const open = one(await openCount(ctx.db).execute({ memberId }));
+  const rows = open.count > 0 ? await newestOpen(ctx.db).execute({ memberId, limit }) : [];
+  return { ...open, items: rows.map((row) => toSummary(ctx, row)) };
 }
 
 export const holdsAnyTask = async (ctx: Context, actor: Actor) =>

@@ -1,5 +1,5 @@
 import { isManager, roles } from '@pabal/contract/core/roles';
-import { and, eq, inArray, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, ne, or, type Placeholder } from 'drizzle-orm';
 import { allowed, type Staff } from '../core/actor';
 import { isActiveIn } from '../orgs/people';
 import { members } from '../orgs/tables';
@@ -11,8 +11,9 @@ type Log = Pick<typeof workLogs.$inferSelect, 'memberId' | 'approverId' | 'state
 export const logsVisibleTo = ({ memberId }: Staff) =>
   or(eq(workLogs.memberId, memberId), and(eq(workLogs.approverId, memberId), ne(workLogs.state, 'draft')));
 
-export const logsWaitingFor = (memberId: string) =>
-  and(eq(workLogs.approverId, memberId), eq(workLogs.state, 'submitted'));
+// The state is inlined so that a prepared statement can use the partial index.
+export const logsWaitingFor = (memberId: string | Placeholder) =>
+  and(eq(workLogs.approverId, memberId), eq(workLogs.state, 'submitted').inlineParams());
 
 /** The members that someone may submit a log to. */
 export const mayApproveFor = ({ orgId, memberId }: Staff) =>

@@ -1,12 +1,13 @@
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { workLogsApi } from '@pabal/contract/work-logs';
 import { totalHours } from '@pabal/contract/work-logs/hours';
-import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { isAnyOf } from '../core/db/columns';
+import { one, prepared } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
 import { personOf } from '../orgs/people';
@@ -41,8 +42,16 @@ async function withEntries(ctx: Context, actor: Staff, logs: Awaited<ReturnType<
   });
 }
 
-export const countLogsToApprove = (ctx: Context, memberId: string) =>
-  ctx.db.$count(workLogs, logsWaitingFor(memberId));
+const waitingCount = prepared((db) =>
+  db
+    .select({ waiting: count() })
+    .from(workLogs)
+    .where(logsWaitingFor(sql.placeholder('memberId')))
+    .prepare('work_logs_to_approve'),
+);
+
+export const countLogsToApprove = async (ctx: Context, memberId: string) =>
+  one(await waitingCount(ctx.db).execute({ memberId })).waiting;
 
 export async function listLogs(ctx: Context, actor: Staff, input: ParsedInputOf<typeof workLogsApi.list>) {
   const inBox = {
