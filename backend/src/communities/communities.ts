@@ -7,7 +7,7 @@ import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
 import { orgs } from '../orgs/tables';
 import { announceToCommunity } from './audience';
-import { belongsTo, isAnsweredBy, isHostedBy } from './policy';
+import { answererOf, belongsTo, isAnsweredBy, isHostedBy } from './policy';
 import { communities, memberships } from './tables';
 
 const hasJoined = sql`seat.community_id = ${communities.id} and seat.state = 'active'`;
@@ -45,7 +45,8 @@ export async function readCommunity(ctx: Context, actor: Actor, { id }: { id: st
         ownMembershipId: sql<string | null>`(
           select ${memberships.id} from ${memberships}
           where ${memberships.communityId} = ${communities.id} and ${memberships.state} = 'active'
-            and ${memberships.orgId} is distinct from ${communities.hostOrgId} and ${isAnsweredBy(actor)}
+            and ${memberships.orgId} is distinct from ${communities.hostOrgId}
+            and ${isAnsweredBy(answererOf(actor))}
           limit 1)`,
         isHosted: isHostedBy(actor),
       })
@@ -70,6 +71,5 @@ export function createCommunity(ctx: Context, actor: Staff, { name }: { name: st
   });
 }
 
-/** Await it, or use it as a column of a larger query. */
 export const countCommunities = (ctx: Context, actor: Actor) =>
   ctx.db.$count(communities, belongsTo(actor, communities.id));

@@ -1,15 +1,22 @@
 import type { Membership } from '@pabal/contract/communities/memberships';
 import type { PageInput } from '@pabal/contract/core/fields';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { allowed, type Actor } from '../core/actor';
 import type { Context } from '../core/context';
-import { one, transaction } from '../core/db/database';
+import { one, prepared, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { found, refuseUnless } from '../core/refusal';
 import { members, orgs } from '../orgs/tables';
 import { announceToCommunity, inviteesOf } from './audience';
-import { isAnsweredBy, isHostedBy, maySeeMembership, requireCommunity } from './policy';
+import {
+  answererOf,
+  isAnsweredBy,
+  isHostedBy,
+  maySeeMembership,
+  requireCommunity,
+  type Answerer,
+} from './policy';
 import { communities, memberships } from './tables';
 
 const hosts = alias(orgs, 'hosts');
@@ -28,7 +35,7 @@ const selectMemberships = (ctx: Context, actor: Actor, which: SQL | undefined) =
       isAdviser: memberships.isAdviser,
       createdAt: memberships.createdAt,
       isHosted: isHostedBy(actor),
-      isOwn: sql<boolean>`${isAnsweredBy(actor)} is true`,
+      isOwn: sql<boolean>`${isAnsweredBy(answererOf(actor))} is true`,
     })
     .from(memberships)
     .innerJoin(communities, eq(communities.id, memberships.communityId))
@@ -63,13 +70,27 @@ export async function listMemberships(ctx: Context, actor: Actor, input: PageInp
   return pageOfMemberships(ctx, actor, input, eq(memberships.communityId, input.id));
 }
 
-const waitsFor = (actor: Actor) => and(eq(memberships.state, 'invited'), isAnsweredBy(actor));
+const waitsFor = (answerer: Answerer) => and(sql`${memberships.state} = 'invited'`, isAnsweredBy(answerer));
 
 export const listInvitations = (ctx: Context, actor: Actor, input: PageInput) =>
-  pageOfMemberships(ctx, actor, input, waitsFor(actor));
+  pageOfMemberships(ctx, actor, input, waitsFor(answererOf(actor)));
 
-/** Await it, or use it as a column of a larger query. */
-export const countInvitations = (ctx: Context, actor: Actor) => ctx.db.$count(memberships, waitsFor(actor));
+const anyAnswerer: Answerer = {
+  adminOrgId: sql.placeholder('adminOrgId'),
+  memberId: sql.placeholder('memberId'),
+  email: sql.placeholder('email'),
+};
+
+const countWaiting = prepared((db) =>
+  db
+    .select({ count: count() })
+    .from(memberships)
+    .where(waitsFor(anyAnswerer))
+    .prepare('count_community_invitations'),
+);
+
+export const countInvitations = async (ctx: Context, actor: Actor) =>
+  one(await countWaiting(ctx.db).execute(answererOf(actor))).count;
 
 export const readMembership = async (ctx: Context, actor: Actor, { id }: { id: string }) =>
   withActions(found(await selectMemberships(ctx, actor, eq(memberships.id, id))));

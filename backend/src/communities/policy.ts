@@ -65,21 +65,26 @@ export async function requireReachable(
   refuseUnless(count === new Set(memberIds).size, errors.notFound);
 }
 
-const administers = (actor: Actor, orgId: SQLWrapper) =>
-  actor.role === 'admin' ? sql<boolean>`${sql`${orgId}`} = ${actor.orgId}` : sql<boolean>`false`;
+export const isHostedBy = (actor: Actor) =>
+  sql<boolean>`${actor.role === 'admin' ? sql`${communities.hostOrgId} = ${actor.orgId}` : sql`false`}`;
 
-export const isHostedBy = (actor: Actor) => administers(actor, communities.hostOrgId);
+/** Whom the actor answers for: themselves, and their organization if they are an admin. */
+export const answererOf = ({ role, orgId, memberId, email }: Actor) => ({
+  adminOrgId: role === 'admin' ? orgId : null,
+  memberId,
+  email,
+});
+export type Answerer = Record<keyof ReturnType<typeof answererOf>, string | null | SQLWrapper>;
 
-/** Memberships that the actor answers for: their organization's if they are an admin, and their own. */
-export const isAnsweredBy = (actor: Actor) => sql<boolean | null>`(
-  ${administers(actor, memberships.orgId)} or ${memberships.memberId} = ${actor.memberId}
-  or (${memberships.email} = ${actor.email} and ${memberships.state} = 'invited'))`;
+export const isAnsweredBy = ({ adminOrgId, memberId, email }: Answerer) => sql<boolean | null>`(
+  ${memberships.orgId} = ${adminOrgId} or ${memberships.memberId} = ${memberId}
+  or (${memberships.email} = ${email} and ${memberships.state} = 'invited'))`;
 
 /** For a query that joins `memberships` to `communities`. An invitation stays between the host and the invited. */
 export const maySeeMembership = (actor: Actor) =>
   or(
     isHostedBy(actor),
-    isAnsweredBy(actor),
+    isAnsweredBy(answererOf(actor)),
     and(eq(memberships.state, 'active'), belongsTo(actor, memberships.communityId)),
   );
 

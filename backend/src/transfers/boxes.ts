@@ -1,15 +1,16 @@
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import { wordsOf } from '@pabal/contract/documents/matching';
 import type { transfersApi } from '@pabal/contract/transfers';
-import { and, eq, isNull, like, lt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, like, lt, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { isStaff, type Actor } from '../core/actor';
-import type { Context } from '../core/context';
+import type { Context, Db } from '../core/context';
 import { containing } from '../core/db/columns';
+import { one, prepared } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { documents } from '../documents/tables';
 import { members } from '../orgs/tables';
-import { addressesOf, isHandler, isLive, isOnSendersSide } from './policy';
+import { addressesOf, isHandler, isLive, isOnSendersSide, readerOf, type Reader } from './policy';
 import { summaryColumns, withStanding } from './summary';
 import { transferRecipients as recipients, transfers } from './tables';
 
@@ -52,20 +53,19 @@ async function listSent(ctx: Context, actor: Actor, input: BoxInput, onlyNotRece
 
 /**
  * An Inbox is two lists, each in the order of its own index: what came to the organization, and what came to
- * the actor's address. What came both ways is listed once.
+ * the reader's address. What came both ways is listed once.
  */
-function inboxParts(actor: Actor) {
-  const { official, personal } = addressesOf(actor);
+function inboxParts(reader: Reader) {
+  const { official, personal } = addressesOf(reader);
   const cameOfficially = sql`exists (
     select from ${recipients} where ${recipients.transferId} = ${transfers.id} and ${official} and ${isLive})`;
   return [and(official, isLive), and(personal, isLive, sql`not ${cameOfficially}`)] as const;
 }
 
-async function listInbox(ctx: Context, actor: Actor, input: BoxInput) {
-  const page = keyset(input, 'desc', [recipients.sentAt, recipients.transferId]);
-  const [official, personal] = inboxParts(actor);
-  const pageOf = (part: typeof official) =>
-    ctx.db
+function selectInbox(db: Db, reader: Reader, which: SQL | undefined, limit: number | Placeholder) {
+  const [official, personal] = inboxParts(reader);
+  const newestOf = (part: typeof official) =>
+    db
       .select({
         ...summaryColumns,
         id: recipients.transferId,
@@ -74,12 +74,18 @@ async function listInbox(ctx: Context, actor: Actor, input: BoxInput) {
       })
       .from(recipients)
       .innerJoin(transfers, eq(transfers.id, recipients.transferId))
-      .where(and(part, input.unopened ? isUnopened : undefined, matches(input.q), page.where))
-      .orderBy(...page.orderBy)
-      .limit(page.limit);
-  const rows = await unionAll(pageOf(official), pageOf(personal))
+      .where(and(part, which))
+      .orderBy(desc(recipients.sentAt), desc(recipients.transferId))
+      .limit(limit);
+  return unionAll(newestOf(official), newestOf(personal))
     .orderBy(sql`sent_at desc, transfer_id desc`)
-    .limit(page.limit);
+    .limit(limit);
+}
+
+async function listInbox(ctx: Context, actor: Actor, input: BoxInput) {
+  const page = keyset(input, 'desc', [recipients.sentAt, recipients.transferId]);
+  const which = and(input.unopened ? isUnopened : undefined, matches(input.q), page.where);
+  const rows = await selectInbox(ctx.db, readerOf(actor), which, page.limit);
   return page.toPage(rows.map(withStanding), (row) => [row.sentAt, row.id]);
 }
 
@@ -103,15 +109,31 @@ export async function listTransfers(
   return { ...(await listInbox(ctx, actor, input)), handlers };
 }
 
+const anyReader: Reader = {
+  email: sql.placeholder('email'),
+  memberId: sql.placeholder('memberId'),
+  inboxOrgId: sql.placeholder('inboxOrgId'),
+};
+
+const selectUnopened = prepared((db) =>
+  selectInbox(db, anyReader, isUnopened, sql.placeholder('limit')).prepare('unopened_transfers'),
+);
+
+const countUnopened = prepared((db) =>
+  db
+    .select({ count: count() })
+    .from(recipients)
+    .innerJoin(transfers, eq(transfers.id, recipients.transferId))
+    .where(and(or(...inboxParts(anyReader)), isUnopened))
+    .prepare('count_unopened_transfers'),
+);
+
 /** The newest transfers that wait for the actor to open them. A superseded one no longer waits. */
 export const listUnopenedTransfers = async (ctx: Context, actor: Actor, limit: number) =>
-  (await listInbox(ctx, actor, { unopened: true, limit })).items;
+  (await selectUnopened(ctx.db).execute({ ...readerOf(actor), limit })).map(withStanding);
 
-export function countUnopenedTransfers(ctx: Context, actor: Actor) {
-  const [official, personal] = inboxParts(actor);
-  const joined = sql`${recipients} join ${transfers} on ${transfers.id} = ${recipients.transferId}`;
-  return ctx.db.$count(joined, and(sql`(${official} or ${personal})`, isUnopened));
-}
+export const countUnopenedTransfers = async (ctx: Context, actor: Actor) =>
+  one(await countUnopened(ctx.db).execute(readerOf(actor))).count;
 
 export const holdsTransfers = async (ctx: Context, actor: Actor) =>
   (await listInbox(ctx, actor, { limit: 1 })).items.length > 0;

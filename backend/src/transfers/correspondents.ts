@@ -5,7 +5,7 @@ import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { idArray } from '../core/db/columns';
 import { orgs } from '../orgs/tables';
-import { addressesOf } from './policy';
+import { addressesOf, readerOf } from './policy';
 import { correspondents, transferRecipients, transfers } from './tables';
 
 const sharesCommunityWith = (actor: Staff) =>
@@ -15,7 +15,8 @@ const hasCorrespondedWith = (actor: Staff) => sql`${orgs.id} in (
   select to_org_id from ${correspondents} where from_org_id = ${actor.orgId}
   union all select from_org_id from ${correspondents} where to_org_id = ${actor.orgId}
   union all select from_org_id from ${transferRecipients}
-    join ${transfers} on ${transfers.id} = ${transferRecipients.transferId} where ${addressesOf(actor).personal})`;
+    join ${transfers} on ${transfers.id} = ${transferRecipients.transferId}
+    where ${addressesOf(readerOf(actor)).personal})`;
 
 /** Over `orgs`. There is no directory: any other organization is reached only by its code. */
 export const isKnownTo = (actor: Staff) => or(sharesCommunityWith(actor), hasCorrespondedWith(actor));

@@ -5,7 +5,7 @@ import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import { one } from '../core/db/database';
 import { refuseUnless } from '../core/refusal';
-import { addressesOf, isLive, requireLive } from './policy';
+import { addressesOf, isLive, readerOf, requireLive } from './policy';
 import { transferRecipients as recipients, transfers } from './tables';
 
 export const findTransferLink: FindLink = async (ctx, id) => {
@@ -26,7 +26,7 @@ export const findTransferLink: FindLink = async (ctx, id) => {
 
 /** Until then, each of the addressee's members sees it in their Inbox. */
 export async function acceptTransfer(ctx: Context, actor: Actor, { id }: { id: string }) {
-  const isTheirs = and(eq(recipients.id, id), addressesOf(actor).personal);
+  const isTheirs = and(eq(recipients.id, id), addressesOf(readerOf(actor)).personal);
   await ctx.db
     .update(recipients)
     .set({ memberId: actor.memberId })

@@ -2,7 +2,7 @@ import { dayOf } from '@pabal/contract/core/days';
 import { errors } from '@pabal/contract/core/errors';
 import { isManager } from '@pabal/contract/core/roles';
 import { transferErrors } from '@pabal/contract/transfers/rules';
-import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, sql, type Placeholder } from 'drizzle-orm';
 import { isStaff, type Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import { found, refuseUnless } from '../core/refusal';
@@ -31,16 +31,22 @@ export function isOnSendersSide(actor: Actor) {
   );
 }
 
-/** Over `transferRecipients`: each way in which a row can be the actor's. */
-export const addressesOf = (actor: Actor) => ({
-  personal: and(
-    eq(recipients.email, actor.email),
-    or(isNull(recipients.memberId), eq(recipients.memberId, actor.memberId)),
-  ),
-  official: isStaff(actor) && actor.handlesDocuments ? eq(recipients.orgId, actor.orgId) : sql`false`,
+/** What a transfer can reach the actor by. `inboxOrgId` is null unless they open their organization's Inbox. */
+export const readerOf = ({ email, memberId, orgId, handlesDocuments }: Actor) => ({
+  email,
+  memberId,
+  inboxOrgId: handlesDocuments ? orgId : null,
+});
+export type Reader = Record<keyof ReturnType<typeof readerOf>, string | null | Placeholder>;
+
+/** Over `transferRecipients`: each way in which a row can be the reader's. */
+export const addressesOf = ({ email, memberId, inboxOrgId }: Reader) => ({
+  personal: sql`(${recipients.email} = ${email}
+    and (${recipients.memberId} is null or ${recipients.memberId} = ${memberId}))`,
+  official: sql`${recipients.orgId} = ${inboxOrgId}`,
 });
 
-export const isAddressedTo = (actor: Actor) => or(...Object.values(addressesOf(actor)));
+export const isAddressedTo = (actor: Actor) => or(...Object.values(addressesOf(readerOf(actor))));
 export const isLive = isNull(recipients.recalledAt);
 export const isAwaited = and(isLive, isNull(recipients.readAt));
 

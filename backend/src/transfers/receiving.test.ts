@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { pabalForFile } from '../../test/harness';
 import { archiveLetter, boxOf, openAs, readAs, recipientsOf, sendLetter } from '../../test/transfer';
 import { openFile } from '../files/service';
-import { countUnopenedTransfers } from './boxes';
+import { countUnopenedTransfers, listUnopenedTransfers } from './boxes';
 
 const pabal = await pabalForFile();
 const host = await pabal.company({ name: '한빛금형협회' });
@@ -152,4 +152,6 @@ test("an Inbox pages through the organization's and the person's transfers, each
   await openAs(partner.admin, sent[0]);
   expect(await receivedOf(sent[0])).toBe(2);
   expect(await countUnopenedTransfers(pabal.ctx, partner.admin.actor)).toBe(2);
+  expect(await listUnopenedTransfers(pabal.ctx, partner.admin.actor, 1)).toMatchObject([{ id: sent[1].id }]);
+  expect(await countUnopenedTransfers(pabal.ctx, (await partner.hire()).actor)).toBe(0);
 });
