@@ -9,14 +9,23 @@ async function bytesFrom(page, control) {
   return readFile(await download.path());
 }
 
-test('one PDF is shared, archived, versioned, sent and receipted, unchanged @both-widths', async ({ pabal, open }) => {
-  const buffer = await (SAMPLES_DIR ? readFile(`${SAMPLES_DIR}/pdf-01.pdf`) : paperPdf('보험약관', ['제1조']));
+test('one PDF is shared, archived, versioned, sent and receipted, unchanged @both-widths', async ({
+  pabal,
+  open,
+}) => {
+  const buffer = await (SAMPLES_DIR
+    ? readFile(`${SAMPLES_DIR}/pdf-01.pdf`)
+    : paperPdf('보험약관', ['제1조']));
   const [trader, supplier, association] = await Promise.all([1, 2, 3].map(() => pabal.company()));
   const host = await open(trader.admin, '/drive/new');
 
   await host.getByLabel('Folder name').fill('Insurance');
   await host.keyboard.press('Enter');
-  await pickFiles(host, button(host, 'Upload').first(), { name: '보험약관.pdf', mimeType: 'application/pdf', buffer });
+  await pickFiles(host, button(host, 'Upload').first(), {
+    name: '보험약관.pdf',
+    mimeType: 'application/pdf',
+    buffer,
+  });
   await expect(button(host, 'Actions for 보험약관.pdf')).toBeVisible();
   const folderUrl = host.url();
   await button(host, 'Invite').click();
@@ -44,7 +53,9 @@ test('one PDF is shared, archived, versioned, sent and receipted, unchanged @bot
 
   await expect(host.getByRole('heading', { name: '적하 보험약관' })).toBeVisible();
   await button(host, 'Send').click();
-  await host.getByLabel('Organization codes or e-mail addresses').fill(`${supplier.code}, ${association.code}`);
+  await host
+    .getByLabel('Organization codes or e-mail addresses')
+    .fill(`${supplier.code}, ${association.code}`);
   await button(host, 'Review and send').click();
   await button(host.getByRole('dialog'), 'Send').click();
 
