@@ -3,7 +3,7 @@ import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { driveApi } from '@pabal/contract/drive';
 import { activityLabels, describeDetail } from '@pabal/contract/drive/activity';
 import type { Person } from '@pabal/contract/people';
-import { and, eq, gte, ilike, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, ilike, lte, sql, type SQL } from 'drizzle-orm';
 import sortBy from 'lodash/sortBy.js';
 import type { Actor, Staff } from '../core/actor';
 import type { Context, Db } from '../core/context';
@@ -14,7 +14,7 @@ import { sendCsv } from '../core/http/attachment';
 import type { Http } from '../core/http/route';
 import { personOf } from '../orgs/people';
 import { openAsHost, openItem, type Access } from './access';
-import { USUAL_LIMIT } from './listing';
+import { isUsualPage, USUAL_LIMIT, withLimit } from './first-page';
 import { activity } from './tables';
 
 type PageRequest = ParsedInputOf<typeof driveApi.activity>;
@@ -31,8 +31,7 @@ const selectRows = (db: Db, limit: number, where?: SQL) =>
     .select()
     .from(activity)
     .where(and(eq(activity.rootId, sql.placeholder('rootId')), where))
-    // Drizzle's `limit` makes a parameter, with which PostgreSQL would plan the statement anew each time.
-    .orderBy(sql`${activity.at} desc, ${activity.seq} desc limit ${limit}`.inlineParams());
+    .orderBy(withLimit([desc(activity.at), desc(activity.seq)], limit));
 
 const usualFirstPage = prepared((db) => selectRows(db, USUAL_LIMIT + 1).prepare('drive_activity'));
 
@@ -49,7 +48,7 @@ async function readPage(ctx: Context, actor: Actor, { root, share }: Access, inp
     to ? lte(activity.at, endOfDay(to, root.timeZone)) : undefined,
     page.where,
   );
-  const isUsual = !where && input.limit === USUAL_LIMIT;
+  const isUsual = !where && isUsualPage(input);
   const query = isUsual ? usualFirstPage(ctx.db) : selectRows(ctx.db, page.limit, where);
   return page.toPage(await query.execute({ rootId: root.id }), (row) => [row.at, row.seq]);
 }

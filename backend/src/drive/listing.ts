@@ -1,5 +1,4 @@
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
-import { pageInput } from '@pabal/contract/core/fields';
 import type { driveApi } from '@pabal/contract/drive';
 import { and, arrayContains, eq, ilike, isNull, sql, type SQL } from 'drizzle-orm';
 import memoize from 'lodash/memoize.js';
@@ -11,14 +10,13 @@ import { keyset } from '../core/db/keyset';
 import { blobs, files } from '../files/tables';
 import { members, orgs } from '../orgs/tables';
 import { mayChange, openItem, type Access } from './access';
+import { isUsualPage, withLimit } from './first-page';
 import { mayUpload } from './items';
 import { inAudienceOf, isMeantFor } from './policy';
 import { privateTo } from './share-views';
 import { items, reads, shares } from './tables';
 
 type ListInput = ParsedInputOf<typeof driveApi.items>;
-
-export const USUAL_LIMIT = pageInput.parse({}).limit;
 
 const sorts = {
   name: { key: 'nameKey', direction: 'asc' },
@@ -130,10 +128,8 @@ function pageQuery(db: Db, side: Side, input: ListInput) {
     inAudienceOf(viewersShare),
     page.where,
   );
-  // With its limit as a parameter, PostgreSQL would plan the whole statement anew each time.
   const isOnPage = sql`${items.id} = any(array(
-    select ${items.id} from ${items} where ${isListed}
-    order by ${sql.join(page.orderBy, sql`, `)} limit ${sql`${page.limit}`.inlineParams()}))`;
+    select ${items.id} from ${items} where ${isListed} order by ${withLimit(page.orderBy, page.limit)}))`;
   return selectItems(db, side, isOnPage, q ? location : undefined).orderBy(...page.orderBy);
 }
 
@@ -146,10 +142,10 @@ const usualFirstPage = memoize(
 );
 
 export async function listItems(ctx: Context, actor: Actor, input: ListInput) {
-  const { folderId, q, cursor, limit, sort } = input;
+  const { folderId, q, sort } = input;
   const access = await openItem(ctx, actor, folderId, 'folder');
   const side = sideOf(access);
-  const isUsual = !q && !cursor && limit === USUAL_LIMIT;
+  const isUsual = !q && isUsualPage(input);
   const query = isUsual ? usualFirstPage(side, input)(ctx.db) : pageQuery(ctx.db, side, input);
   const rows = await query.execute({ folderId, shareId: access.share?.id ?? null });
   return pageFor(input).toPage(

@@ -30,9 +30,10 @@ export const privateTo = sql<string | null>`(${sql`
   where ${shares.id} = ${items.shareId} and ${shares.folderId} = ${items.rootId}`})`;
 
 /** On `shares`. A file that the host has moved elsewhere still counts, and a withdrawn one does not. */
-export const hasUploaded = sql<boolean>`exists (
-  select from ${items}
-  where ${items.authorShareId} = ${shares.id} and ${items.kind} = 'file' and ${items.trashedAt} is null)`;
+export const hasUploaded = sql<boolean>`((
+  select true from ${items}
+  where ${items.authorShareId} = ${shares.id} and ${items.kind} = 'file' and ${items.trashedAt} is null
+  limit 1) is not null)`;
 
 export const termsAt = (now: Date | SQLWrapper) => ({
   id: shares.id,

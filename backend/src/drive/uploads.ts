@@ -1,6 +1,4 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Actor } from '../core/actor';
-import type { Context } from '../core/context';
 import { prepared } from '../core/db/database';
 import { addFileVersion, createFile } from '../files/service';
 import type { FolderUploads } from '../files/upload';
