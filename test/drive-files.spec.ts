@@ -1,6 +1,6 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { bidOf, namesOf, unzip } from '@pabal/backend/test/drive';
+import { bidOf, namesOf, sharedFolderOf, unzip } from '@pabal/backend/test/drive';
 import { button, expect, shown, test } from './support/fixtures';
 
 const row = (page, name) => button(page, `Actions for ${name}`);
@@ -68,6 +68,23 @@ test('the file room on a PC: drop a folder, zip a selection, move it out to part
   await button(page, 'Back').click();
   await button(page, /^휴가원.txt/).click();
   await expect(page).toHaveURL(/\/files\//);
+});
+
+test('a file can be moved to a shared folder that is too old to be listed', async ({ pabal, open }) => {
+  const { host, folder } = await bidOf(pabal);
+  await folder.put(host, 'a.txt');
+  const old = await sharedFolderOf(host, { name: '작년 입찰' });
+  await Promise.all(Array.from({ length: 50 }, () => sharedFolderOf(host)));
+  const page = await open(host, `/drive/${folder.id}`, { width: 'phone' });
+
+  await row(page, 'a.txt').click();
+  await button(page.getByRole('dialog'), 'Move').click();
+  await page.getByRole('searchbox', { name: 'Search all shared folders' }).fill('작년');
+  await button(page, /^작년 입찰/).click();
+  await button(page, 'Move here').click();
+  await button(page.getByRole('dialog', { name: 'This changes who has access' }), 'Move').click();
+  await expect(shown(page, 'Moved')).toBeVisible();
+  expect(namesOf(await old.files(host))).toEqual(['a.txt']);
 });
 
 test('on a phone, a swipe renames a file, and a deletion of several can be undone', async ({

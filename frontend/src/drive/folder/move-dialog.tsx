@@ -2,20 +2,18 @@ import { driveApi } from '@pabal/contract/drive';
 import type { Folder } from '@pabal/contract/drive/folders';
 import type { DriveItem } from '@pabal/contract/drive/items';
 import { useMutation } from '@tanstack/react-query';
-import uniqBy from 'lodash/uniqBy';
 import { useState } from 'react';
 import { messageOf } from '@/src/api/api-error';
 import { call } from '@/src/api/client';
-import { useApi, useList } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
-import { Select } from '@/src/components/inputs/select';
 import { Dialog } from '@/src/components/overlays/dialog';
 import { confirm } from '@/src/components/overlays/prompts';
 import { toast } from '@/src/components/overlays/toasts';
 import { Banner } from '@/src/components/states';
 import { useRefresh } from '@/src/hooks/use-action';
-import { rootNameOf, wayTo } from '../places';
+import { wayTo } from '../places';
 import { FolderTree } from './folder-tree';
+import { PlacePicker, rootOf } from './place-picker';
 import { translate, useStrings } from './strings';
 
 /** Names the outsiders who would gain or lose something, and moves only if the host agrees. */
@@ -37,8 +35,6 @@ async function moveIfAgreed(move: { ids: string[]; folderId: string }) {
   return agreed;
 }
 
-const rootOf = (folder: Folder) => ({ id: folder.rootId, name: rootNameOf(folder) });
-
 interface Props {
   from: Folder;
   items: DriveItem[];
@@ -48,10 +44,6 @@ interface Props {
 export function MoveDialog({ from, items, onClose }: Props) {
   const t = useStrings();
   const refresh = useRefresh();
-  const fileRoom = useApi(driveApi.fileRoom, {}).data;
-  const sharedFolders = useList(driveApi.sharedFolders, { limit: 200 }).items ?? [];
-  const places = uniqBy([rootOf(from), ...(fileRoom ? [rootOf(fileRoom)] : []), ...sharedFolders], 'id');
-
   const [{ root, folderId }, setTarget] = useState({ root: rootOf(from), folderId: from.id });
   const ids = items.map((item) => item.id);
   const move = useMutation({
@@ -63,11 +55,6 @@ export function MoveDialog({ from, items, onClose }: Props) {
       onClose(true);
     },
   });
-
-  function choosePlace(id: string | undefined) {
-    const place = places.find((other) => other.id === id);
-    if (place) setTarget({ root: place, folderId: place.id });
-  }
 
   return (
     <Dialog
@@ -85,20 +72,20 @@ export function MoveDialog({ from, items, onClose }: Props) {
         </>
       }
     >
-      <Select
-        label={t('place')}
-        options={places.map(({ id, name }) => ({ value: id, label: name }))}
-        value={root.id}
-        onChange={choosePlace}
-      />
-      <FolderTree
-        key={root.id}
-        root={root}
-        hiddenIds={ids}
-        unfoldedIds={wayTo(from).map(({ id }) => id)}
-        chosenId={folderId}
-        onChoose={(id) => setTarget({ root, folderId: id })}
-      />
+      <PlacePicker
+        from={from}
+        value={root}
+        onChange={(place) => setTarget({ root: place, folderId: place.id })}
+      >
+        <FolderTree
+          key={root.id}
+          root={root}
+          hiddenIds={ids}
+          unfoldedIds={wayTo(from).map(({ id }) => id)}
+          chosenId={folderId}
+          onChoose={(id) => setTarget({ root, folderId: id })}
+        />
+      </PlacePicker>
     </Dialog>
   );
 }

@@ -48,7 +48,7 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
   create: { en: 'Create', ko: '만들기' },
   download: { en: 'Download', ko: '내려받기' },
   downloadName: { en: 'Download {{name}}', ko: '{{name}} 내려받기' },
-  downloadAll: { en: 'Download all as a zip', ko: '전체 압축해 내려받기' },
+  downloadAll: { en: 'Download all as a zip', ko: '압축 파일로 모두 내려받기' },
   versions: { en: 'Versions', ko: '버전 기록' },
   history: { en: 'Versions and who has it', ko: '버전 기록·수신 현황' },
   saveToArchive: { en: 'Save to archive', ko: '문서함에 보관' },
@@ -71,6 +71,7 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
 
   moveTitle: { en: 'Move {{count}} items', enOne: 'Move {{name}}', ko: '{{count}}개 항목 이동' },
   place: { en: 'Place', ko: '위치' },
+  searchPlaces: { en: 'Search all shared folders', ko: '전체 공유 폴더에서 검색' },
   moveHere: { en: 'Move here', ko: '여기로 이동' },
   moved: { en: 'Moved', ko: '이동했습니다' },
   accessChanges: { en: 'This changes who has access', ko: '볼 수 있는 거래처가 달라집니다' },
@@ -123,7 +124,7 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
   latest: { en: 'Has the latest', ko: '최신본 받음' },
   older: { en: 'Has older v{{version}}', ko: '이전 버전(v{{version}}) 받음' },
   none: { en: 'Not downloaded', ko: '받지 않음' },
-  previewed: { en: 'Previewed the latest', ko: '최신본 미리봄' },
+  previewed: { en: 'Previewed the latest', ko: '최신본 미리보기만 함' },
   remind: { en: 'Remind', ko: '확인 요청' },
   reminded: {
     en: 'Reminded {{count}} partners',
