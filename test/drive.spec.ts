@@ -128,6 +128,23 @@ test('acceptance 9: a partner who opens a share that expired yesterday is told s
   await expect(shown(page, 'You have asked for more time')).toBeVisible();
 });
 
+test('a partner who came too late to accept gets in from the same screen once the host extends', async ({
+  pabal,
+  open,
+}) => {
+  const { host, folder } = await bidOf(pabal);
+  await folder.put(host, '도면.dwg');
+  const latecomer = await pabal.outsider();
+  const { id } = await folder.invite(latecomer.email, { expiresOn: addDays(today(), -1) });
+  const page = await open(latecomer, `/drive/accept/${id}`, { width: 'phone' });
+  await button(page, 'Ask for more time').click();
+  await expect(shown(page, 'You have asked for more time')).toBeVisible();
+
+  await host.call(driveApi.changeShare, { id, expiresOn: addDays(today(), 2) });
+  await button(page, 'Open the folder').click();
+  await expect(shown(page, '도면.dwg')).toBeVisible();
+});
+
 test('a share that expires while its list is cached shows no file names, even offline', async ({
   pabal,
   open,

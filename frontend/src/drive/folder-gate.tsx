@@ -3,11 +3,12 @@ import { driveErrors } from '@pabal/contract/drive/errors';
 import type { Folder } from '@pabal/contract/drive/folders';
 import { Redirect, usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { hasCode } from '@/src/api/api-error';
+import { hasCode, hasStatus } from '@/src/api/api-error';
 import { useApi } from '@/src/api/queries';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { EndedShareScreen } from './ended-share-screen';
+import { InvitedScreen } from './partners/invited-screen';
 import { areaPaths, folderPath } from './places';
 import { useDriveStrings } from './strings';
 import { useHasPassed } from './use-has-passed';
@@ -25,6 +26,8 @@ export function FolderGate({ needs, children }: Props) {
   const [id] = useUrlState('id');
   const query = useApi(driveApi.folder, { id });
   const { data: folder, dataUpdatedAt, error, refetch } = query;
+  const isMissing = hasStatus(error, 404);
+  const ownShare = useApi(driveApi.ownShare, { id }, { enabled: isMissing }).data;
 
   // If the server has let us in since the deadline, it is this device's clock that is wrong.
   const deadline = Date.parse(folder?.share?.expiresAt ?? '');
@@ -36,6 +39,7 @@ export function FolderGate({ needs, children }: Props) {
     return (
       <EndedShareScreen folderId={id} known={folder?.share} ending={isRevoked ? 'revoked' : 'expired'} />
     );
+  if (isMissing && ownShare?.state === 'invited') return <InvitedScreen share={ownShare} />;
   if (folder && needs && !folder.actions.includes(needs)) return <Redirect href={folderPath(folder)} />;
   if (folder) return children(folder);
   return (

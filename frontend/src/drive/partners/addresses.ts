@@ -7,7 +7,9 @@ export const parseAddresses = (typed: string) =>
   typed
     .replace(/"[^"]*"/g, '')
     .split(/[,;\n]/)
-    .flatMap((part) => part.match(/(?<=<)[^<>]+(?=>)/g) ?? part.split(/\s+/))
+    .flatMap(
+      (part) => (part.includes('<') && part.match(/(?<=<)[^<>]+|[^\s<>]+@[^\s<>]+/g)) || part.split(/\s+/),
+    )
     .filter(Boolean);
 
 /** The invite form takes its addresses as one text, and names those that are wrong. */

@@ -55,7 +55,7 @@ export const { useStrings, translate } = defineStrings('drive-partners', {
   },
   partnersApart: {
     en: 'Partners see neither each other nor each other’s uploads.',
-    ko: '거래처끼리는 서로의 존재와 올린 파일을 볼 수 없습니다.',
+    ko: '거래처에는 다른 거래처의 이름과 파일이 보이지 않습니다.',
   },
   partnersTogether: {
     en: 'In this folder, partners see each other’s uploads.',
@@ -86,5 +86,7 @@ export const { useStrings, translate } = defineStrings('drive-partners', {
     ko: '즉시 폴더를 열 수 없게 됩니다. 이미 올린 파일은 그대로 남습니다.',
   },
   revokedDone: { en: 'The share is revoked', ko: '공유를 해제했습니다' },
+  sharedWithYou: { en: '{{host}} shares this folder with you', ko: '{{host}}에서 이 폴더를 공유했습니다' },
+  openFolder: { en: 'Open the folder', ko: '폴더 열기' },
   opening: { en: 'Opening the folder', ko: '폴더 여는 중' },
 });
