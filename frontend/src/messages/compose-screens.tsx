@@ -1,8 +1,6 @@
 import type { InputOf } from '@pabal/contract/core/endpoint';
 import { MAX_SUBJECT_LENGTH, messagesApi, type Message } from '@pabal/contract/messages';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useApi } from '@/src/api/queries';
 import { Card } from '@/src/components/card';
 import { MultiPickerField, TextField } from '@/src/components/inputs/fields';
@@ -61,13 +59,6 @@ function ComposeForm({ slot, defaultValues }: { slot: FormSlot; defaultValues: M
     },
     onQueued: showSent,
   });
-
-  // A department answers "Choose who gets it" too.
-  const { control, clearErrors } = form;
-  const hasDepartment = Boolean(useWatch({ control, name: 'departmentIds' })?.length);
-  useEffect(() => {
-    if (hasDepartment) clearErrors('memberIds');
-  }, [hasDepartment, clearErrors]);
 
   const { answered } = form.getValues();
   const people =
