@@ -9,7 +9,7 @@ import { entry, lookUp, lookUpByMonth, walk, type Lookup } from './steps';
 const TIME_LIMIT = '5s';
 const QUERY_CANCELED = '57014';
 const LONG_WALK = 10;
-export const MOST_CANDIDATES = 3000;
+const MOST_CANDIDATES = 2000;
 
 interface Place {
   date: string;

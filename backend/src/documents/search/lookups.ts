@@ -29,7 +29,9 @@ function hasKeys(actor: Staff, words: string[], { type, tag, void: isVoid, tagge
   // Nearly every entry has this one, so next to any other it would only cost time.
   if (wanted.length === 0) wanted.push(keys.ofFilter('valid'));
   const readerKeys = readerIdsOf(actor)?.map((id) => keys.ofFilter('reader', id));
-  return and(arrayContains(entry.keys, wanted), readerKeys && arrayOverlaps(entry.keys, readerKeys));
+  // With a condition for each key, the index skips ahead to where all of them can meet.
+  const hasEach = [...new Set(wanted)].map((key) => arrayContains(entry.keys, [key]));
+  return and(...hasEach, readerKeys && arrayOverlaps(entry.keys, readerKeys));
 }
 
 function filtered(actor: Staff, words: string[], filters: Filters) {

@@ -4,7 +4,6 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { archive, searchAll } from '../../../test/archive';
 import { pabalForFile } from '../../../test/harness';
-import { MOST_CANDIDATES } from './find';
 
 const pabal = await pabalForFile();
 const seed = 20270107;
@@ -102,8 +101,8 @@ test('it still agrees in an archive too large to walk through, most of it hidden
 
 test('it still agrees on words that were common long ago, and are in none of the newer documents', async () => {
   const company = await pabal.company();
-  const papers = Array.from({ length: MOST_CANDIDATES + 2000 }, (_, serial) => {
-    const isOld = serial < MOST_CANDIDATES + 100;
+  const papers = Array.from({ length: 4500 }, (_, serial) => {
+    const isOld = serial < 3300;
     const day = Date.UTC(isOld ? 2018 : 2026, 10, 1 + (serial % 95));
     return {
       serial,
@@ -119,7 +118,7 @@ test('it still agrees on words that were common long ago, and are in none of the
   await archiveInBulk(pabal.ctx, company.admin.actor, papers);
 
   const archived = papers.map((it) => ({ ...it, isOpen: true }));
-  for (const input of [{ q: '금형' }, { q: '계약', from: '2018-12-31' }, { q: '금형', type: '계약서' }]) {
+  for (const input of [{ q: '금형' }, { q: '계약', from: '2018-12-31' }, { q: '계약', type: '계약서' }]) {
     const hits = await searchAll(company.admin, { ...input, limit: 200 });
     expect(hits.map(({ docNumber }) => docNumber)).toEqual(expected(archived, input));
   }

@@ -1,4 +1,4 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { detailsIndex, type SearchIndex } from './tables';
 
@@ -28,10 +28,6 @@ const newestFirst = sql`order by entry.date desc, entry.serial desc`;
 const selectMatch = sql`select entry.document_id as id, entry.date, entry.serial::float8`;
 const selectStop = sql`select null::uuid as id, entry.date, entry.serial::float8`;
 
-const newestAmong = (candidates: SQL, { stretch, matches, matchesAtCost }: Lookup, count: number) => sql`
-  ${selectMatch} from (select * from ${candidates} entry where ${and(stretch, matches)} ${newestFirst} offset 0) entry
-  where ${matchesAtCost ?? sql`true`} ${newestFirst} limit ${count}`;
-
 /** Reads the newest `bound` entries. Their keys are only worth checking to spare a costlier check. */
 export const walk = (
   { index, stretch, hasKeys, matches, matchesAtCost }: Lookup,
@@ -44,26 +40,36 @@ export const walk = (
   (${selectStop} from ${index} entry where ${stretch} ${newestFirst} offset ${bound - 1} limit 1)
   limit ${count}`;
 
-/** Reads every entry that has the keys. They come in no order, so if it stops its matches mean nothing. */
-export const lookUp = (lookup: Lookup, bound: number, count: number) => sql`
-  with candidates as (
-    select document_id, org_id, date, serial, is_void, audience, details, type, tags, folded_tags, blob_ids
-    from ${lookup.index} entry where ${lookup.hasKeys} limit ${bound})
-  (${selectStop} from candidates entry offset ${bound - 1})
-  union all
-  (${newestAmong(sql`candidates`, lookup, count)})`;
+/** Reads up to `bound` entries that have the keys. They come in no order, so if it stops its matches mean nothing. */
+export function lookUp(
+  { index, stretch, hasKeys, matches, matchesAtCost }: Lookup,
+  bound: number,
+  count: number,
+) {
+  const isStop = sql`entry.is_stop`;
+  return sql`
+    select case when not ${isStop} then entry.document_id end as id, entry.date, entry.serial::float8
+    from (
+      select * from (
+        select *, row_number() over () = ${bound} as is_stop from ${index} entry where ${hasKeys} limit ${bound}) entry
+      where ${or(isStop, and(stretch, matches))}
+      order by ${isStop} desc, entry.date desc, entry.serial desc offset 0) entry
+    where ${or(isStop, matchesAtCost ?? sql`true`)} limit ${count}`;
+}
 
 /** Looks up one month after another, back in time, until it has enough. */
-export function lookUpByMonth(lookup: Lookup, count: number) {
-  const { index, stretch, hasKeys } = lookup;
-  const candidates = sql`(
-    select * from ${index} entry
-    where ${hasKeys} and entry.keys @> array[to_char(month, 'YYYYMM')::integer] offset 0)`;
+export function lookUpByMonth({ index, stretch, hasKeys, matches, matchesAtCost }: Lookup, count: number) {
+  const hasMonthKey = sql`entry.keys @> array[to_char(month, 'YYYYMM')::integer]`;
   const isInMonth = sql`entry.date >= month and entry.date < month + interval '1 month'`;
   return sql`
-    select found.*
-    from (select max(entry.date)::timestamp as newest, min(entry.date)::timestamp as oldest from ${index} entry where ${stretch}) span,
+    select found.* from
+      (select max(entry.date)::timestamp as newest, min(entry.date)::timestamp as oldest
+        from ${index} entry where ${stretch}) span,
       generate_series(date_trunc('month', newest), date_trunc('month', oldest), '-1 month') month,
-      lateral (${newestAmong(candidates, { ...lookup, stretch: and(stretch, isInMonth) }, count)}) found
+      lateral (
+        ${selectMatch} from (
+          select * from (select * from ${index} entry where ${and(hasMonthKey, hasKeys)} offset 0) entry
+          where ${and(stretch, isInMonth, matches)} ${newestFirst} offset 0) entry
+        where ${matchesAtCost ?? sql`true`} limit ${count}) found
     limit ${count}`;
 }
