@@ -1,6 +1,6 @@
 import { previewsApi } from '@pabal/contract/previews';
-import { Fragment, useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { Fragment, memo, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { call } from '@/src/api/client';
 import { EmptyState } from '@/src/components/states';
 import { Text } from '@/src/components/text';
@@ -11,13 +11,15 @@ import { Pending } from './page-list';
 import { useStrings } from './strings';
 
 const FONT_SIZE = 15;
+const LINES_AT_A_TIME = 150;
+const SCREENS_AHEAD = 3;
 const FAINT_INK = `${palette.paperInk}33`;
 
 /** Lines, with any very long one in pieces, since a phone cannot draw an endless text. */
 const linesOf = (text: string) => text.split('\n').flatMap((line) => line.match(/[^]{1,2000}/gu) ?? '');
 
 /** A paragraph or, when it has tabs, a ruled row of cells. */
-function Line({ text, zoom }: { text: string; zoom: number }) {
+const Line = memo(function Line({ text, zoom }: { text: string; zoom: number }) {
   const size = { fontSize: FONT_SIZE * zoom, lineHeight: FONT_SIZE * zoom * 1.55 };
   const [first, ...cells] = text.split(/(?<=\S) *\t+/);
   return (
@@ -35,7 +37,7 @@ function Line({ text, zoom }: { text: string; zoom: number }) {
       </Text>
     </View>
   );
-}
+});
 
 /** A file's text on white paper, wrapped to the screen. */
 export function TextSheet({ file, zoom }: { file: ShownFile; zoom: number }) {
@@ -45,28 +47,37 @@ export function TextSheet({ file, zoom }: { file: ShownFile; zoom: number }) {
     call(previewsApi.text, { id, version }, { signal, timeout: 0 }),
   );
   const lines = useMemo(() => linesOf(data?.text ?? ''), [data]);
+  const [shownCount, setShownCount] = useState(LINES_AT_A_TIME);
 
   if (!data) return <Pending error={error} refetch={refetch} />;
   if (!data.text) return <EmptyState icon="document-outline" title={t('noText')} hint={t('noTextHint')} />;
 
   const notes = [data.isCut && t('textIsCut'), /\.hwp$/i.test(name) && t('hancomCredit')].filter(Boolean);
+
+  function addLinesNearTheEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const screensLeft = (contentSize.height - contentOffset.y) / layoutMeasurement.height;
+    if (screensLeft < SCREENS_AHEAD) setShownCount(Math.min(shownCount + LINES_AT_A_TIME, lines.length));
+  }
+
+  // Not a FlatList, which React Native does not allow inside a screen that scrolls.
   return (
-    <FlatList
-      data={lines}
-      initialNumToRender={40}
-      maxToRenderPerBatch={40}
+    <ScrollView
+      nestedScrollEnabled
       role="region"
       aria-label={t('previewOf', { name })}
       tabIndex={0}
       style={styles.desk}
       contentContainerStyle={styles.paper}
-      renderItem={({ item }) => <Line text={item} zoom={zoom} />}
-      ListFooterComponent={
-        <Text variant="second" style={[styles.ink, styles.notes]}>
-          {notes.join('\n')}
-        </Text>
-      }
-    />
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => addLinesNearTheEnd(nativeEvent)}
+    >
+      {lines.slice(0, shownCount).map((text, index) => (
+        <Line key={index} text={text} zoom={zoom} />
+      ))}
+      <Text variant="second" style={[styles.ink, styles.notes]}>
+        {notes.join('\n')}
+      </Text>
+    </ScrollView>
   );
 }
 
