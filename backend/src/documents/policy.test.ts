@@ -3,6 +3,7 @@ import { filesApi } from '@pabal/contract/files';
 import { expect, test, vi } from 'vitest';
 import { archive, replaceFile, titlesFound } from '../../test/archive';
 import { pabalForFile } from '../../test/harness';
+import { markSent } from './standing';
 
 const pabal = await pabalForFile();
 
@@ -60,6 +61,9 @@ test('the author, and managers and admins who can read it, may edit; handlers ma
   expect(await actionsOf(await company.hire({ role: 'manager' }))).toEqual(['edit', 'setReaders', 'send']);
   expect(await actionsOf(company.admin)).toEqual(['edit', 'setReaders', 'send', 'void']);
   expect(await actionsOf(handler)).toEqual(['send']);
+  expect(await actionsOf(employee)).toEqual([]);
+  await markSent(pabal.ctx, id);
+  expect(await actionsOf(handler)).toEqual(['send', 'trackSent']);
   expect(await actionsOf(employee)).toEqual([]);
   for (const person of [employee, handler]) {
     expect(await statusOf(person, documentsApi.addVersion, { id, baseVersion: 1, title: 'Mine' })).toBe(403);

@@ -37,12 +37,15 @@ export function isReadableBy(actor: Staff, row: { orgId: SQLWrapper; audience: S
 export function documentActions(actor: Actor, document: DocumentRow) {
   const isKeeper = document.transferId ? actor.handlesDocuments : document.authorId === actor.memberId;
   const mayEdit = isKeeper || isManager(actor.role);
+  const maySend = mayEdit || actor.handlesDocuments;
   const inForce = document.voidedAt === null;
   return allowed({
     edit: inForce && mayEdit,
     // A payroll filed by mistake has to be hidden as well as void.
     setReaders: mayEdit,
-    send: inForce && (mayEdit || actor.handlesDocuments),
+    send: inForce && maySend,
+    trackSent: document.wasSent && maySend,
+    openTransfer: document.transferId !== null && actor.handlesDocuments,
     void: inForce && actor.role === 'admin',
   });
 }

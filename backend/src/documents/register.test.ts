@@ -123,6 +123,8 @@ test('a received document has both numbers, and is for handlers until one of the
   await handler.call(documentsApi.setReaders, { id, readers: { memberIds: [manager.id] } });
   expect(await titlesFound(manager)).toEqual(['소집 통지']);
   expect(await titlesFound(handler)).toEqual(['소집 통지']);
+  expect((await handler.call(documentsApi.read, { id })).actions).toContain('openTransfer');
+  expect((await manager.call(documentsApi.read, { id })).actions).not.toContain('openTransfer');
 });
 
 test('nothing deletes a document: no endpoint offers it and the database refuses it', async () => {

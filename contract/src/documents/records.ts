@@ -56,8 +56,7 @@ export const documentDetail = documentRecord.extend({
     members: z.array(named),
   }),
   voided: z.object({ at: timestamp, by: person, reason: z.string() }).nullable(),
-  wasSent: z.boolean(),
-  actions: z.array(z.enum(['edit', 'setReaders', 'send', 'void'])),
+  actions: z.array(z.enum(['edit', 'setReaders', 'send', 'trackSent', 'openTransfer', 'void'])),
 });
 export type DocumentDetail = z.output<typeof documentDetail>;
 

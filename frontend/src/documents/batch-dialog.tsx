@@ -16,6 +16,7 @@ import { ReadersField, startingReaders } from './readers-field';
 import { translate, useStrings } from './strings';
 import { TagsField } from './tags-field';
 import { TypeField } from './type-field';
+import { useTypeOptions } from './use-type-options';
 
 const shared = documentsApi.register.input
   .pick({ type: true, date: true, tags: true, readers: true })
@@ -41,7 +42,13 @@ function registerEach(files: LocalFile[], { skipsArchived, ...details }: z.input
 export function BatchDialog({ files, onClose }: { files: LocalFile[]; onClose: () => void }) {
   const t = useStrings();
   const form = useSchemaForm(shared, (values) => Promise.resolve(registerEach(files, values)), {
-    defaultValues: { date: useToday(), tags: [], readers: startingReaders(), skipsArchived: true },
+    defaultValues: {
+      type: useTypeOptions()[0]?.value,
+      date: useToday(),
+      tags: [],
+      readers: startingReaders(),
+      skipsArchived: true,
+    },
     asksBeforeLeaving: false,
     onDone: onClose,
   });

@@ -41,6 +41,7 @@ function Registration({ document }: Props) {
       <Facts
         facts={[
           [t(received ? 'intakeNumber' : 'number'), document.docNumber],
+          [t('sender'), received?.senderName],
           [t('senderNumber'), received?.senderNumber],
           [t('registeredBy'), dotted(author.name, format.dateTime(createdAt))],
           [t('readers'), readers.company ? t('company') : chosenReaders.join(', ')],
@@ -52,11 +53,11 @@ function Registration({ document }: Props) {
   );
 }
 
-function TransferLinks({ document: { id, received, wasSent } }: Props) {
+function TransferLinks({ document: { id, received, actions } }: Props) {
   const t = useStrings();
   return (
     <>
-      {received && (
+      {received && actions.includes('openTransfer') && (
         <Row
           icon="mail-open-outline"
           title={t('receivedFrom', { name: received.senderName })}
@@ -64,7 +65,7 @@ function TransferLinks({ document: { id, received, wasSent } }: Props) {
           onPress={() => router.push(`/transfers/${received.transferId}`)}
         />
       )}
-      {wasSent && (
+      {actions.includes('trackSent') && (
         <Row
           icon="paper-plane-outline"
           tone="blue"

@@ -18,7 +18,12 @@ import { titleFromFileName } from './naming';
 import { ReadersField, startingReaders } from './readers-field';
 import { useStrings } from './strings';
 
-function RegisterForm({ source }: { source?: OutputOf<typeof documentsApi.checkFile> }) {
+interface Props {
+  types: string[];
+  source?: OutputOf<typeof documentsApi.checkFile>;
+}
+
+function RegisterForm({ types, source }: Props) {
   const t = useStrings();
   const form = useSchemaForm(
     documentForm,
@@ -27,7 +32,7 @@ function RegisterForm({ source }: { source?: OutputOf<typeof documentsApi.checkF
       defaultValues: {
         fileId: source?.file.id,
         title: titleFromFileName(source?.file.name ?? ''),
-        type: '',
+        type: types[0],
         date: useToday(),
         tags: [],
         attachmentIds: [],
@@ -68,10 +73,19 @@ export function RegisterScreen() {
   const t = useStrings();
   const [fileId] = useUrlState('fileId');
   const source = useApi(documentsApi.checkFile, { fileId }, { enabled: Boolean(fileId) });
-  if (!fileId) return <RegisterForm />;
+  const types = useApi(documentsApi.types, {});
+  const head = { title: t('registerTitle'), back: '/documents' } as const;
   return (
-    <FormLoader title={t('registerTitle')} back="/documents" query={source}>
-      {(checked) => <RegisterForm source={checked} />}
+    <FormLoader {...head} query={types}>
+      {({ items }) =>
+        fileId ? (
+          <FormLoader {...head} query={source}>
+            {(checked) => <RegisterForm types={items} source={checked} />}
+          </FormLoader>
+        ) : (
+          <RegisterForm types={items} />
+        )
+      }
     </FormLoader>
   );
 }

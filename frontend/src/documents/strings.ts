@@ -20,6 +20,7 @@ export const { useStrings, translate } = defineStrings('documents', {
   attachments: { en: 'Attachments', ko: '첨부파일' },
   number: { en: 'Number', ko: '문서번호' },
   intakeNumber: { en: 'Intake number', ko: '접수번호' },
+  sender: { en: 'Sender', ko: '발신처' },
   senderNumber: { en: "Sender's number", ko: '발신 문서번호' },
   registration: { en: 'Record', ko: '등록 정보' },
   registeredBy: { en: 'Registered', ko: '등록' },
