@@ -29,12 +29,14 @@ let failed = 0;
 mkdirSync(path.dirname(report), { recursive: true });
 
 for (const step of steps) {
+  console.time(step);
   rmSync(report, { force: true });
   const { status } = spawnSync(step, {
     shell: true,
     stdio: 'inherit',
     env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
   });
+  console.timeEnd(step);
   const counts = (existsSync(report) ? JSON.parse(readFileSync(report, 'utf8')) : {}) as Report;
   passed += counts.numPassedTests ?? counts.stats?.expected ?? 0;
   if (status === 0) continue;

@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { seedDemo } from '@pabal/dev/demo/seed';
+import memoize from 'lodash/memoize.js';
 import { test as base, expect } from './support/fixtures';
 import { viewports } from './support/viewports';
 
@@ -60,8 +61,13 @@ for (const feature of features) {
     }) => {
       test.slow();
       const { screens } = await import(`./screens/${feature}.screens.ts`);
+      const pageOf = memoize((as) =>
+        open(as && { userId: as.userId, id: as.memberId }, 'about:blank', { width, language }),
+      );
       for (const { name, as, path } of await screens({ pabal, demo })) {
-        const page = await open(as && { userId: as.userId, id: as.memberId }, path, { width, language });
+        const page = await pageOf(as);
+        await page.setViewportSize(viewports[width]);
+        await page.goto(path);
         await settle(page);
         if (SHOTS) await page.screenshot({ path: `${SHOTS}/${width}-${feature}-${name}.png` });
 
@@ -72,7 +78,6 @@ for (const feature of features) {
         expect.soft(await seriousViolations(page), name).toEqual([]);
         await page.setViewportSize({ ...viewports[width], width: narrowest });
         await expect.poll(() => page.evaluate(textBeyondTheEdge), name).toEqual([]);
-        await page.context().close();
       }
     });
   }

@@ -54,15 +54,19 @@ export async function requireReachable(
   const sharesCommunity = sql`exists (
     ${communityIdsOf(actor)} intersect ${communityIdsOf({ memberId: members.id, orgId: members.orgId })}
     ${sql`intersect select ${communityId}::uuid`.if(communityId)})`;
-  const count = await ctx.db.$count(
-    members,
-    and(
-      isAnyOf(members.id, memberIds),
-      eq(members.status, 'active'),
-      or(sql`${members.orgId} = ${actor.orgId}`, sharesCommunity),
-    ),
-  );
-  refuseUnless(count === new Set(memberIds).size, errors.notFound);
+  // The lock makes a removal wait, so that its handover finds what is being given to the member.
+  const reachable = await ctx.db
+    .select({ id: members.id })
+    .from(members)
+    .where(
+      and(
+        isAnyOf(members.id, memberIds),
+        eq(members.status, 'active'),
+        or(sql`${members.orgId} = ${actor.orgId}`, sharesCommunity),
+      ),
+    )
+    .for('share');
+  refuseUnless(reachable.length === new Set(memberIds).size, errors.notFound);
 }
 
 export const isHostedBy = (actor: Actor) =>

@@ -1,6 +1,7 @@
 import { approvalsApi, formTypes, type Approval } from '@pabal/contract/approvals';
 import type { InputOf } from '@pabal/contract/core/endpoint';
 import { router } from 'expo-router';
+import { hasStatus } from '@/src/api/api-error';
 import { useApi } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
@@ -47,7 +48,7 @@ function RequestForm({ slot, saved }: { slot: FormSlot; saved?: Approval }) {
   const { colleagues } = useDirectory();
   const draftForm = useDraftForm<RequestValues, Approval>(slot, approvalsApi.create.input, {
     defaultValues: saved ? valuesOf(saved) : blank,
-    callFor,
+    callFor: (values) => callFor({ ...values, id: saved?.id }),
     onSent({ id, state }) {
       toast(t(state === 'draft' ? 'draftSaved' : 'submitted'));
       router.dismissTo(`/approvals/${id}?box=mine`);
@@ -102,8 +103,11 @@ export function EditRequestScreen() {
   const t = useStrings();
   const [id] = useUrlState('id');
   const slot = useDraftSlot(REQUEST_DRAFT, id);
+  const query = useApi(approvalsApi.read, { id });
+  // It was deleted on another device, so what was typed here becomes a new request.
+  if (hasStatus(query.error, 404)) return slot && <RequestForm key={id} slot={slot} />;
   return (
-    <FormLoader title={t('editDraft')} back={`/approvals/${id}`} query={useApi(approvalsApi.read, { id })}>
+    <FormLoader title={t('editDraft')} back={`/approvals/${id}`} query={query}>
       {(saved) => slot && <RequestForm key={id} slot={slot} saved={saved} />}
     </FormLoader>
   );

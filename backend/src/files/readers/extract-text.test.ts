@@ -35,6 +35,10 @@ test.for([
   });
 });
 
+test('text that starts like a picture is still text', async () => {
+  expect(await textOf('list.csv', 'GIFT,수량')).toContain('GIFT');
+});
+
 test.for(['utf8', 'utf16', 'cp949'])('a CSV in %s is read', async (encoding) => {
   const roster = '이름,부서,전화번호\r\n김하늘,영업팀,010-2345-6789';
   expect(await textOf('명단.csv', iconv.encode(roster, encoding))).toBe(roster.replace('\r', ''));

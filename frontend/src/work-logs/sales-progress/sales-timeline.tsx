@@ -66,6 +66,8 @@ export function SalesTimeline({ id }: { id: string }) {
   const days =
     list.items &&
     Object.entries(groupBy(list.items, 'date')).map(([date, entries]) => ({ id: date, entries }));
+  // It may go on in the next page, so its total is not known yet.
+  const unfinishedDay = list.hasMore && days?.at(-1);
 
   return (
     <ListScreen
@@ -80,7 +82,11 @@ export function SalesTimeline({ id }: { id: string }) {
         <TimelineStep
           icon="checkmark"
           title={format.date(day.id)}
-          capsules={<Capsule tone="green" label={t('inHours', { hours: totalHours(day.entries) })} />}
+          capsules={
+            day !== unfinishedDay && (
+              <Capsule tone="green" label={t('inHours', { hours: totalHours(day.entries) })} />
+            )
+          }
           isLast={day === days?.at(-1)}
         >
           <Column gap="sm">

@@ -16,7 +16,9 @@ export async function openByContent(content: Buffer, name: string): Promise<Open
   if (EARLY_HWP.test(head)) return (await import('./hwp-pages')).openWithLayout(content);
 
   const type = await fileTypeFromBuffer(content).catch(() => undefined);
-  if (type && isPicture(type)) return (await import('./picture')).openPicture(content, type.mime);
+  // A signature can be as short as "GIF", but no picture is all letters.
+  if (type && isPicture(type) && head.includes('\0'))
+    return (await import('./picture')).openPicture(content, type.mime);
   if (type?.ext !== 'pdf' && PLAIN_TEXT_NAME.test(name))
     return (await import('./plain-text')).openPlainText(content);
   // Some servers put a few stray bytes before a PDF, and every viewer allows it.
