@@ -48,9 +48,9 @@ ALTER TABLE drive_items ALTER COLUMN name_key TYPE text COLLATE "C";
 --> statement-breakpoint
 -- A prepared list is planned for an average folder. Going by the true average, which is tiny, PostgreSQL would sort
 -- a whole folder for one page of it, so it is told to expect large ones.
-ALTER TABLE drive_items ALTER COLUMN parent_id SET (n_distinct = 100);
+ALTER TABLE drive_items ALTER COLUMN parent_id SET (n_distinct = 20);
 --> statement-breakpoint
-ALTER TABLE share_activity ALTER COLUMN root_id SET (n_distinct = 100);
+ALTER TABLE share_activity ALTER COLUMN root_id SET (n_distinct = 20);
 --> statement-breakpoint
 -- Code points put Hangul names in their alphabetical order, whatever the database's locale.
 ALTER TABLE members ALTER COLUMN name TYPE text COLLATE "C";
