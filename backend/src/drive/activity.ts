@@ -14,7 +14,7 @@ import { sendCsv } from '../core/http/attachment';
 import type { Http } from '../core/http/route';
 import { personOf } from '../orgs/people';
 import { openAsHost, openItem, type Access } from './access';
-import { isUsualPage, USUAL_LIMIT, withLimit } from './first-page';
+import { anyId, isUsualPage, USUAL_LIMIT, withLimit } from './first-page';
 import { activity } from './tables';
 
 type PageRequest = ParsedInputOf<typeof driveApi.activity>;
@@ -26,14 +26,16 @@ const exportHead = {
 };
 const exportName = { en: 'activity', ko: '활동 기록' };
 
-const selectRows = (db: Db, limit: number, where?: SQL) =>
+const selectRows = (db: Db, rootId: string | SQL, limit: number, where?: SQL) =>
   db
     .select()
     .from(activity)
-    .where(and(eq(activity.rootId, sql.placeholder('rootId')), where))
+    .where(and(eq(activity.rootId, rootId), where))
     .orderBy(withLimit([desc(activity.at), desc(activity.seq)], limit));
 
-const usualFirstPage = prepared((db) => selectRows(db, USUAL_LIMIT + 1).prepare('drive_activity'));
+const usualFirstPage = prepared((db) =>
+  selectRows(db, anyId('rootId'), USUAL_LIMIT + 1).prepare('drive_activity'),
+);
 
 async function readPage(ctx: Context, actor: Actor, { root, share }: Access, input: PageRequest) {
   const { actorId, action, fileId, q, from, to } = input;
@@ -49,7 +51,7 @@ async function readPage(ctx: Context, actor: Actor, { root, share }: Access, inp
     page.where,
   );
   const isUsual = !where && isUsualPage(input);
-  const query = isUsual ? usualFirstPage(ctx.db) : selectRows(ctx.db, page.limit, where);
+  const query = isUsual ? usualFirstPage(ctx.db) : selectRows(ctx.db, root.id, page.limit, where);
   return page.toPage(await query.execute({ rootId: root.id }), (row) => [row.at, row.seq]);
 }
 

@@ -9,3 +9,6 @@ export const isUsualPage = ({ cursor, limit }: PageInput) => !cursor && limit ==
 /** Ends an `order by`. With its limit as a parameter, PostgreSQL would plan the statement anew each time. */
 export const withLimit = (orderBy: SQL[], limit: number) =>
   sql`${sql.join(orderBy, sql`, `)} limit ${limit}`.inlineParams();
+
+/** A placeholder that the planner cannot look into, so that it keeps one plan for every value. */
+export const anyId = (name: string) => sql`(select ${sql.placeholder(name)}::uuid)`;

@@ -10,7 +10,7 @@ import { keyset } from '../core/db/keyset';
 import { blobs, files } from '../files/tables';
 import { members, orgs } from '../orgs/tables';
 import { mayChange, openItem, type Access } from './access';
-import { isUsualPage, withLimit } from './first-page';
+import { anyId, isUsualPage, withLimit } from './first-page';
 import { mayUpload } from './items';
 import { inAudienceOf, isMeantFor } from './policy';
 import { privateTo } from './share-views';
@@ -26,7 +26,7 @@ const sorts = {
 } as const;
 
 /** Null when the host is looking. */
-const viewersShare = sql.placeholder('shareId');
+const viewersShare = anyId('shareId');
 
 const downloads = sql`${reads} where ${reads.fileId} = ${items.id} and ${reads.action} = 'download'`;
 
@@ -117,7 +117,7 @@ function pageQuery(db: Db, side: Side, input: ListInput) {
   const page = pageFor(input);
   const inFolder = q
     ? and(arrayContains(items.lineage, [folderId]), ilike(items.name, containing(q)))
-    : eq(items.parentId, sql.placeholder('folderId'));
+    : eq(items.parentId, isUsualPage(input) ? anyId('folderId') : folderId);
   const location = sql<string | null>`(
     select parent.name from ${items} parent where parent.id = ${items.parentId} and parent.id <> ${folderId})`;
 

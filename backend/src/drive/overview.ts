@@ -4,7 +4,7 @@ import type { Context } from '../core/context';
 import { one, prepared } from '../core/db/database';
 import { addressedTo, anyActor, endsSoon, hasNewsFor, hostedBy, isOpenAt } from './policy';
 import { presentShare, selectViews } from './share-views';
-import { partnersOfRoot } from './shared-folders';
+import { isAskedForTime } from './shared-folders';
 import { roots, shares } from './tables';
 
 const now = sql.placeholder('now');
@@ -25,9 +25,8 @@ export async function sharesEndingSoon(ctx: Context, actor: Actor, limit: number
   return rows.map((row) => presentShare(ctx, row));
 }
 
-const foldersWaiting = prepared((db) => {
-  const isAskedForTime = sql`exists (select from ${partnersOfRoot} and ${shares.moreTimeAskedAt} is not null)`;
-  return db
+const foldersWaiting = prepared((db) =>
+  db
     .select({
       received: count(),
       owned: db.$count(
@@ -44,8 +43,8 @@ const foldersWaiting = prepared((db) => {
         or(isNull(shares.partnerMemberId), hasNewsFor(memberId, shares.id)),
       ),
     )
-    .prepare('drive_folders_waiting');
-});
+    .prepare('drive_folders_waiting'),
+);
 
 /** Open invites, folders shared with the actor that hold new files, and their own with new files or a request for time. */
 export async function countFoldersWaiting(ctx: Context, actor: Actor) {

@@ -84,6 +84,9 @@ export function createSharedFolder(
 export const partnersOfRoot = sql`
   ${shares} where ${shares.folderId} = ${roots.id} and ${shares.revokedAt} is null`;
 
+/** On `roots`. */
+export const isAskedForTime = sql<boolean>`(select count(${shares.moreTimeAskedAt}) > 0 from ${partnersOfRoot})`;
+
 export async function listSharedFolders(
   ctx: Context,
   actor: Staff,
@@ -103,8 +106,7 @@ export async function listSharedFolders(
         select ${partnerName} from ${partnersOfRoot} order by ${shares.createdAt}, ${shares.id} limit 3)`,
       openCount: sql<number>`(select count(*)::int from ${openShares})`,
       nextExpiresOn: sql<string | null>`(select min(${shares.expiresOn}) from ${openShares})`,
-      isAskedForTime: sql<boolean>`exists (
-        select from ${partnersOfRoot} and ${shares.moreTimeAskedAt} is not null)`,
+      isAskedForTime,
       hasNews: hasNewsFor(actor.memberId, null),
       lastActivityAt: sql`coalesce(
         (select max(${activity.at}) from ${activity} where ${activity.rootId} = ${roots.id}),

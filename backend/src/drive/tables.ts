@@ -142,6 +142,7 @@ export const items = pgTable(
     uniqueIndex(NAME_RULE)
       .on(table.parentId, table.nameKey, sql`coalesce(${table.shareId}, ${table.rootId})`)
       .where(sql`${table.trashedAt} is null`),
+    // The migrations give `name_key` the "C" collation, and tell the planner to expect large folders.
     index('drive_items_by_name').on(table.parentId, table.kind, table.nameKey, table.id),
     index('drive_items_by_date').on(table.parentId, table.kind, table.updatedAt, table.id),
     index('drive_items_by_size').on(table.parentId, table.kind, table.size, table.id),
