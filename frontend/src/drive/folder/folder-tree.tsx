@@ -99,7 +99,7 @@ export function FolderTree({ root, hiddenIds = [], ...tree }: Props) {
 const styles = StyleSheet.create({
   line: { borderRadius: corner.md },
   chosen: { backgroundColor: palette.picked },
-  name: { minHeight: TOUCH_SIZE, gap: space.sm, paddingLeft: space.md, borderRadius: corner.md },
+  name: { minHeight: TOUCH_SIZE, gap: space.sm, paddingHorizontal: space.md, borderRadius: corner.md },
   fold: { width: TOUCH_SIZE, height: TOUCH_SIZE, borderRadius: corner.md },
   below: { paddingLeft: space.md },
 });

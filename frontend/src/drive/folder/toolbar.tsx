@@ -2,6 +2,7 @@ import type { Folder } from '@pabal/contract/drive/folders';
 import { itemSorts, type ItemSort } from '@pabal/contract/drive/items';
 import type { Share } from '@pabal/contract/drive/shares';
 import { router } from 'expo-router';
+import truncate from 'lodash/truncate';
 import { Fragment } from 'react';
 import { Button, IconButton } from '@/src/components/button';
 import { Icon } from '@/src/components/icon';
@@ -16,6 +17,8 @@ import { folderPath, wayTo } from '../places';
 import { useStrings } from './strings';
 import type { IconAction, ItemActions } from './use-item-actions';
 import type { Picked } from './use-picked';
+
+const LONGEST_CRUMB = 22;
 
 const radioIcon = (isChosen: boolean) => (isChosen ? 'radio-button-on' : 'radio-button-off');
 
@@ -40,7 +43,7 @@ export function Breadcrumbs({ folder }: { folder: Folder }) {
             <Button
               small
               kind="quiet"
-              label={name}
+              label={truncate(name, { length: LONGEST_CRUMB, omission: '…' })}
               onPress={() => router.push(folderPath({ ...folder, id }))}
             />
             <Icon name="chevron-forward" size={12} />
