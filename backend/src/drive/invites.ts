@@ -22,6 +22,7 @@ import type { Parties } from './parties';
 import { changingShare } from './shares';
 import { ONE_SHARE_RULE, shares } from './tables';
 import { tellPartner } from './tell';
+import { together } from './together';
 
 const invitesPerDay = rateLimit({
   name: 'share-invites',
@@ -105,7 +106,7 @@ export function invitePartners(ctx: Context, actor: Staff, input: ParsedInputOf<
   const emails = [...new Set(input.partnerEmails)].sort();
   return transaction(ctx, async (ctx) => {
     const now = ctx.clock.now();
-    const [access, ...people] = await Promise.all([
+    const [access, ...people] = await together([
       openAsHost(ctx, actor, folderId, 'folder'),
       ...emails.map((email) => addressee(ctx.db).execute({ folderId, email, now }).then(one)),
     ]);
@@ -131,7 +132,7 @@ export function invitePartners(ctx: Context, actor: Staff, input: ParsedInputOf<
     const sent = [];
     for (const invite of invites)
       sent.push({ ...invite, ...stored, mailId: await sendInvite(ctx, actor, invite) });
-    await Promise.all([
+    await together([
       ...sent.map((share) => openShare(ctx.db).execute(share).catch(refuseSecondShare(share.partnerEmail))),
       record(ctx, actor, folderId, invites.map(inviteEntry)),
     ]);

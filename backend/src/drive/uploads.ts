@@ -7,6 +7,7 @@ import { lockForUpload } from './locks';
 import { record, type Entry } from './log';
 import { nameKeyOf, settleName } from './names';
 import { notifyOfUpload } from './tell';
+import { together } from './together';
 import { items } from './tables';
 
 const touchItem = prepared((db) =>
@@ -25,7 +26,7 @@ export const folderUploads: FolderUploads = {
   admit: async (ctx, actor, target) => (await placeIn(ctx, actor, target)).access.root.orgId,
 
   async store(ctx, actor, target, upload) {
-    const [, { access, place }] = await Promise.all([
+    const [, { access, place }] = await together([
       lockForUpload(ctx, target.folderId, nameKeyOf(upload.name)),
       placeIn(ctx, actor, target),
     ]);
@@ -49,7 +50,7 @@ export const folderUploads: FolderUploads = {
       version,
       shareId: place.authorShareId,
     };
-    const [, partnerIds] = await Promise.all([
+    const [, partnerIds] = await together([
       own
         ? touchItem(ctx.db).execute({ id, size: blob.size, memberId, now: ctx.clock.now() })
         : addItem(ctx, actor, { ...place, id, kind: 'file', name, size: blob.size }),
