@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint } from './core/endpoint';
 import { id, timestamp } from './core/fields';
 
-export const receiptItemTypes = ['message', 'notice', 'document'] as const;
+const receiptItemTypes = ['message', 'notice', 'document'] as const;
 export type ReceiptItemType = (typeof receiptItemTypes)[number];
 
 /** Which of the two lists behind a "(read/total)" chip. */

@@ -4,7 +4,7 @@ import { id, nothing, requiredText, timestamp } from './core/fields';
 import { roles } from './core/roles';
 import { memberStatuses, orgKinds } from './people';
 
-export const org = z.object({
+const org = z.object({
   id,
   name: z.string(),
   bizNumber: z.string(),

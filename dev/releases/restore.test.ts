@@ -9,6 +9,7 @@ import { startPabal, unique } from '@pabal/backend/test/server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { ensureDatabase } from '../database';
 import { seedDemo } from '../demo/seed';
+import { standInCarriers } from '../stand-ins/carriers';
 import { backUp, restore } from './backup';
 import { readBack } from './read-back';
 
@@ -38,7 +39,7 @@ describe.skipIf(spawnSync('pg_dump', ['--version']).error)(
   { timeout: 240_000 },
   () => {
     test('a backup of the demo data restores whole', async () => {
-      const pabal = await startPabal();
+      const pabal = await startPabal({ handIn: ({ caught }) => ({ carriers: standInCarriers(caught) }) });
       onTestFinished(pabal.close);
       await seedDemo(pabal.ctx);
       await pabal.runJobs();

@@ -10,19 +10,20 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, prepared, transaction, violates } from '../core/db/database';
+import { together } from '../core/db/together';
 import { queueMail } from '../core/mail/queue';
 import { rateLimit } from '../core/rate-limit';
 import { fieldRefusal, refuseUnless } from '../core/refusal';
 import { members, users } from '../orgs/tables';
 import { isSharedFolder, openAsHost } from './access';
 import { inviteLetter } from './letters';
+import { lockForAdding } from './locks';
 import { aboutShare, record } from './log';
 import { shareState } from './policy';
 import type { Parties } from './parties';
 import { changingShare } from './shares';
 import { ONE_SHARE_RULE, shares } from './tables';
 import { tellPartner } from './tell';
-import { together } from './together';
 
 const invitesPerDay = rateLimit({
   name: 'share-invites',
@@ -106,7 +107,8 @@ export function invitePartners(ctx: Context, actor: Staff, input: ParsedInputOf<
   const emails = [...new Set(input.partnerEmails)].sort();
   return transaction(ctx, async (ctx) => {
     const now = ctx.clock.now();
-    const [access, ...people] = await together([
+    const [, access, ...people] = await together([
+      lockForAdding(ctx, folderId, emails.join()),
       openAsHost(ctx, actor, folderId, 'folder'),
       ...emails.map((email) => addressee(ctx.db).execute({ folderId, email, now }).then(one)),
     ]);

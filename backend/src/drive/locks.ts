@@ -4,8 +4,8 @@ import { prepared, transaction } from '../core/db/database';
 import { items, roots } from './tables';
 
 /*
- * Each organization's drive has one lock. Changes to its folders and shares take turns on it. Uploads hold it
- * together, so they run side by side, yet none lands in a folder that is being moved or a share being revoked.
+ * Each organization's drive has one lock. Changes to its folders and shares take turns on it. Uploads and
+ * invites hold it together, so they run side by side, yet none lands in a folder that is being moved or deleted.
  */
 
 export const lockKey = (text: string | SQLWrapper) => sql`hashtextextended(${text}::text, 0)`;
@@ -24,7 +24,7 @@ export function changingDrive<Result>(ctx: Context, itemId: string, work: (ctx: 
   });
 }
 
-const uploadLocks = prepared((db) =>
+const addingLocks = prepared((db) =>
   db
     .select({
       drive: sql`pg_advisory_xact_lock_shared(${driveKey})`,
@@ -33,9 +33,9 @@ const uploadLocks = prepared((db) =>
     .from(items)
     .innerJoin(roots, eq(roots.id, items.rootId))
     .where(eq(items.id, sql.placeholder('folderId')))
-    .prepare('drive_upload_locks'),
+    .prepare('drive_adding_locks'),
 );
 
 /** Uploads of one name into one folder take turns, so that the second becomes a version of the first. */
-export const lockForUpload = (ctx: Context, folderId: string, nameKey: string) =>
-  uploadLocks(ctx.db).execute({ folderId, path: `${folderId}/${nameKey}` });
+export const lockForAdding = (ctx: Context, folderId: string, nameKey: string) =>
+  addingLocks(ctx.db).execute({ folderId, path: `${folderId}/${nameKey}` });

@@ -1,13 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 import { prepared } from '../core/db/database';
+import { together } from '../core/db/together';
 import { addFileVersion, createFile } from '../files/service';
 import type { FolderUploads } from '../files/upload';
 import { addItem, placeIn } from './items';
-import { lockForUpload } from './locks';
+import { lockForAdding } from './locks';
 import { record, type Entry } from './log';
 import { nameKeyOf, settleName } from './names';
 import { notifyOfUpload } from './tell';
-import { together } from './together';
 import { items } from './tables';
 
 const touchItem = prepared((db) =>
@@ -27,7 +27,7 @@ export const folderUploads: FolderUploads = {
 
   async store(ctx, actor, target, upload) {
     const [, { access, place }] = await together([
-      lockForUpload(ctx, target.folderId, nameKeyOf(upload.name)),
+      lockForAdding(ctx, target.folderId, nameKeyOf(upload.name)),
       placeIn(ctx, actor, target),
     ]);
     // Only the side that added a file can add versions to it. Anyone else's is set beside it.

@@ -4,6 +4,7 @@ import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import { isAnyOf } from '../core/db/columns';
 import { one, prepared, transaction } from '../core/db/database';
+import { together } from '../core/db/together';
 import { found } from '../core/refusal';
 import { keepBlob, writeBlob, type WrittenBlob } from './blobs';
 import { guardFile, type FileUse, type Owner, type StoredFile } from './policy';
@@ -117,7 +118,7 @@ export async function linkFile(
 
 export function createFile(ctx: Context, uploadedBy: string, { name, blob }: Upload, owner: Owner) {
   return transaction(ctx, async (ctx) => {
-    const [id] = await Promise.all([
+    const [id] = await together([
       linkFile(ctx, uploadedBy, { name, blobId: blob.id }, owner),
       keepBlob(ctx, blob),
     ]);

@@ -38,10 +38,13 @@ test('a code is unreadable while it waits, and overtakes mail that was queued be
     ctx,
     Array.from({ length: 30 }, (_, index) => letterTo(`bulk${index}@test.example`)),
   );
-  await queueMail(ctx, letterTo('code@test.example', 'code 481516'), { holdsCode: true });
-  const { rows } = await ctx.db.execute(sql`select payload from graphile_worker._private_jobs`);
+  const mailId = await queueMail(ctx, letterTo('code@test.example', 'code 481516'), { holdsCode: true });
+  const { rows } = await ctx.db.execute(
+    sql`select payload from graphile_worker._private_jobs order by priority, run_at`,
+  );
+  expect(rows[0].payload.mailId).toBe(mailId);
   expect(JSON.stringify(rows)).not.toContain('code 481516');
 
   await pabal.runJobs();
-  expect(pabal.mailbox.caught.slice(-31, -20).map((mail) => mail.to)).toContain('code@test.example');
+  expect(pabal.mailTo('code@test.example')[0].text).toContain('code 481516');
 });

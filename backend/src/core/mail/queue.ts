@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { one, statement, transaction } from '../db/database';
+import { together } from '../db/together';
 import { enqueue } from '../jobs';
 import type { Announcement } from '../realtime/publish';
 import { mails } from '../tables';
@@ -43,7 +44,7 @@ export function queueMails(ctx: Context, letters: Letter[], { holdsCode, onRefus
       })),
     );
     const ids = queued.map((mail) => mail.mailId);
-    await Promise.all([
+    await together([
       addMails(ctx, { ids, recipients: letters.map((letter) => letter.to), now: ctx.clock.now() }),
       enqueue(ctx, { name: SEND_MAIL, priority: holdsCode ? -10 : 0, attempts: 12 }, queued),
     ]);
