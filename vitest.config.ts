@@ -1,16 +1,30 @@
 import { defineConfig } from 'vitest/config';
 
+const limits = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 10_000 }, requireAssertions: true },
+};
+
+// These spy on a module or need readers of their own. The others share one load of the server's modules.
+const isolated = ['backend/src/auth/passwords.test.ts', 'backend/src/files/readers/{fonts,limits}.test.ts'];
+
 export default defineConfig({
   test: {
-    include: ['{contract,backend,dev}/**/*.test.ts'],
-    exclude: ['**/node_modules', 'dev/app'],
     globalSetup: 'backend/test/global-setup.ts',
     // Each worker holds up to twenty connections, and PostgreSQL allows a hundred by default.
     maxWorkers: 3,
-    // Each file has a server and a database of its own, so the modules need loading only once.
-    isolate: false,
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    expect: { poll: { timeout: 10_000 }, requireAssertions: true },
+    projects: [
+      { test: { ...limits, name: 'isolated', include: isolated } },
+      {
+        test: {
+          ...limits,
+          name: 'server',
+          isolate: false,
+          include: ['{contract,backend,dev}/**/*.test.ts'],
+          exclude: ['**/node_modules', 'dev/app', ...isolated],
+        },
+      },
+    ],
   },
 });

@@ -5,7 +5,9 @@ import {
   type ParsedInputOf,
   type ResultOf,
 } from '@pabal/contract/core/endpoint';
-import { Router, type Request, type Response } from 'express';
+import { Router, type Request, type RequestHandler, type Response } from 'express';
+import once from 'lodash/once.js';
+import * as z from 'zod';
 import type { Actor, FindActor, Staff } from '../actor';
 import type { Context } from '../context';
 import type { Job } from '../jobs';
@@ -51,21 +53,24 @@ export const route = <E extends Endpoint>(endpoint: E, handle: Handler<E, Answer
 
 const parameterCount = ({ endpoint }: Route) => endpoint.path.split(':').length;
 
+function handlerOf(ctx: Context, findActor: FindActor, bound: Route): RequestHandler {
+  const { endpoint } = bound;
+  const output = once(() => z.compile(endpoint.output));
+  return async (req, res) => {
+    const actor = await authenticate(ctx, findActor, endpoint, req);
+    const given = hasJsonBody(endpoint) ? (req.body as object) : req.query;
+    const input = parseInput(endpoint.input, { ...given, ...req.params });
+    const result = await bound.handle(ctx, actor, input, { req, res });
+    if (endpoint.output !== bytes) res.json(output().parse(result ?? {}));
+  };
+}
+
 export function bindRoutes(ctx: Context, findActor: FindActor, routes: Route[]) {
   const router = Router();
   // Fixed paths come first, so that `/documents/:id` never swallows `/documents/tags`.
   for (const bound of routes.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
-    const { endpoint } = bound;
-    router[endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>](
-      endpoint.path,
-      async (req, res) => {
-        const actor = await authenticate(ctx, findActor, endpoint, req);
-        const given = hasJsonBody(endpoint) ? (req.body as object) : req.query;
-        const input = parseInput(endpoint.input, { ...given, ...req.params });
-        const result = await bound.handle(ctx, actor, input, { req, res });
-        if (endpoint.output !== bytes) res.json(endpoint.output.parse(result ?? {}));
-      },
-    );
+    const { method, path } = bound.endpoint;
+    router[method.toLowerCase() as Lowercase<typeof method>](path, handlerOf(ctx, findActor, bound));
   }
   return router;
 }
