@@ -28,6 +28,7 @@ async function expectToOpenWhole(backup) {
   await migrateDatabase(environment.DATABASE_URL);
   const restored = await startPabal({ environment });
   onTestFinished(restored.close);
+  restored.clock.advance({ days: 3650 });
 
   const { files, lists } = JSON.parse(await readFile(path.join(backup, 'contents.json'), 'utf8'));
   expect(await verifyStorage(restored.ctx)).toEqual({ checked: files, faults: [] });
