@@ -19,6 +19,7 @@ const page = (caught: Caught[], tools: string) => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width">
+<link rel="icon" href="data:,">
 <title>Pabal dev mailbox</title>
 <style>
   body { max-width: 720px; margin: 0 auto; padding: 16px; font: 14px/1.5 system-ui; background: #07070f; color: #fff }

@@ -1,5 +1,7 @@
 import { createElement } from 'react';
-import { ErrorState } from '@/src/components/states';
+import { View } from 'react-native';
+import { ErrorState, Skeleton } from '@/src/components/states';
+import { space } from '@/src/theme';
 import { onDemand } from '@/src/utils/on-demand';
 import type * as Screens from './office-screens';
 
@@ -9,5 +11,10 @@ const { useModule } = onDemand('office-screens', () => import('./office-screens'
 export const officeScreen = (name: keyof typeof Screens) =>
   function OfficeScreen() {
     const { data, error, refetch } = useModule();
-    return data ? createElement(data[name]) : error && <ErrorState error={error} onRetry={refetch} />;
+    if (data) return createElement(data[name]);
+    return (
+      <View style={{ padding: space.lg }}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+      </View>
+    );
   };
