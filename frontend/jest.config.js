@@ -6,4 +6,4 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 60_000 };

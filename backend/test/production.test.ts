@@ -19,7 +19,7 @@ const standInTraces = {
   'dev/stand-ins/mailbox.ts': 'No such user',
   'dev/stand-ins/mailbox-page.ts': 'Dev mailbox',
   'dev/stand-ins/carriers.ts': '+82707',
-  'dev/app/system-tray.ts': 'shouldShowBanner:',
+  'dev/app/local-push-gateway.ts': 'localPushGateway',
   'dev/database.ts': 'pabal_dev',
 };
 const traces = [

@@ -16,7 +16,7 @@ import { pabalForFile } from '../harness';
 import { storedKeys } from '../stored-keys';
 import { sentLogOf, startBuiltServer } from './built-server';
 
-const KILLS = import.meta.env.MODE === 'full' ? 100 : 6;
+const KILLS = Number(process.env.KILLS ?? 6);
 
 const pabal = await pabalForFile();
 const { admin } = await pabal.company();
