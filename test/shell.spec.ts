@@ -83,6 +83,26 @@ test('a failing server looks like a failure, and Retry recovers', async ({ pabal
   await expect(shown(page, 'No notices yet')).toBeVisible();
 });
 
+test('a list shows what arrived while its first page was on the way', async ({ pabal, open }) => {
+  const { admin, hire } = await pabal.company();
+  const colleague = await hire();
+  const page = await open(admin, '/more');
+  await page.waitForLoadState('networkidle');
+  await page.route(
+    /\/api\/messages/,
+    async (route) => {
+      const response = await route.fetch();
+      await colleague.call(messagesApi.send, { memberIds: [admin.id], subject: 'Lunch' });
+      await expect(tab(page, 'Messages')).toContainText('1');
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+
+  await tab(page, 'Messages').click();
+  await expect(button(page, /^Lunch/)).toBeVisible();
+});
+
 test('Home counts what arrives while it is open, and its lines open their records', async ({
   pabal,
   open,

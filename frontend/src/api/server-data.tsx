@@ -2,7 +2,7 @@ import type { EventName } from '@pabal/contract/core/events';
 import {
   focusManager,
   QueryCache,
-  QueryClient,
+  type QueryClient,
   QueryClientProvider,
   type Query,
 } from '@tanstack/react-query';
@@ -13,12 +13,13 @@ import { AppState } from 'react-native';
 import { hasStatus } from './api-error';
 import { persistCache } from './cache-persistence';
 import { online } from './connection';
+import { RereadingClient } from './rereading-client';
 import { keepSocketOpen } from './socket';
 
 const EVENT_BURST_MS = 250;
 
 const createQueryClient = (gcTime: number) =>
-  new QueryClient({
+  new RereadingClient({
     queryCache: new QueryCache({
       // The cache stands in for an unreachable server, never for one that says no.
       onError(error, query) {

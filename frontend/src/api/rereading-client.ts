@@ -1,0 +1,17 @@
+import { QueryClient, type InvalidateOptions, type InvalidateQueryFilters } from '@tanstack/react-query';
+
+/**
+ * React Query lets a first load that is under way stand in for an invalidation, though it may have been answered
+ * before the change. This client reads such a list or record once more.
+ */
+export class RereadingClient extends QueryClient {
+  override async invalidateQueries(filters?: InvalidateQueryFilters, options?: InvalidateOptions) {
+    const firstLoads = this.getQueryCache()
+      .findAll({ ...filters, fetchStatus: 'fetching' })
+      .filter(({ meta = {}, state }) => 'refreshOn' in meta && state.data === undefined);
+    await super.invalidateQueries(filters, options);
+
+    const loaded = firstLoads.filter(({ state }) => state.data !== undefined);
+    await super.invalidateQueries({ predicate: (query) => loaded.includes(query) }, options);
+  }
+}
