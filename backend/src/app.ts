@@ -46,6 +46,7 @@ import { orgsFeature } from './orgs/routes';
 import { receiptsFeature } from './receipts/routes';
 import { scheduleFeature } from './schedule/routes';
 import { tasksFeature } from './tasks/routes';
+import { corrections } from './transfers/corrections';
 import { guardTransferFile } from './transfers/file-guard';
 import { findTransferLink } from './transfers/link';
 import { transferMailChecks } from './transfers/mail-check';
@@ -97,6 +98,7 @@ const links: Omit<Links, 'carriers'> = {
   },
   mailedLinks: { share: findShareLink, transfer: findTransferLink, community: findCommunityLink },
   mailChecks: transferMailChecks,
+  corrections,
   folderUploads,
   isFileRoomFolder,
   holdsAnything,

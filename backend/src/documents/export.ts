@@ -20,7 +20,8 @@ async function render(
 ) {
   const language = input.language ?? actor.language;
   const pages = await renderAsPdf(ctx, document.file, { language });
-  if (pages && !input.recordSheet && !document.isVoid) return pages;
+  const needsWarning = document.isVoid || document.isSuperseded;
+  if (pages && !input.recordSheet && !needsWarning) return pages;
 
   const history = await loadVersions(ctx, document.id, 1, document.latestVersion);
   const sheet = await drawRecordSheet(
@@ -30,8 +31,7 @@ async function render(
     { at: ctx.clock.now(), isAlone: !pages },
   );
   if (!pages) return sheet;
-  // The sheet that says a document is void goes on top.
-  return joinPdfs(document.isVoid ? [sheet, pages] : [pages, sheet]);
+  return joinPdfs(needsWarning ? [sheet, pages] : [pages, sheet]);
 }
 
 export async function exportDocument(ctx: Context, actor: Staff, input: ExportInput, { req, res }: Http) {

@@ -1,3 +1,4 @@
+import type { Correction } from '@pabal/contract/documents/records';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
@@ -9,6 +10,16 @@ import { documentActions, isReadableBy, type DocumentRow } from './policy';
 import { detailsIndex } from './search/tables';
 import { documents } from './tables';
 import { loadVersion, textStateOf } from './version-store';
+
+declare module '../core/context' {
+  interface Links {
+    /** About documents that came by a transfer which its sender has since replaced. */
+    corrections: {
+      supersededAmong(ctx: Context, ids: string[]): Promise<string[]>;
+      of(ctx: Context, actor: Staff, id: string): Promise<(Omit<Correction, 'at'> & { at: Date }) | null>;
+    };
+  }
+}
 
 const selectReadable = (ctx: Context, actor: Staff, id: string) =>
   ctx.db
@@ -82,11 +93,14 @@ export async function readDocument(ctx: Context, actor: Staff, input: { id: stri
       .where(and(eq(documents.id, input.id), isReadableBy(actor))),
   );
   const version = await loadVersion(ctx, document.id, input.version ?? document.latestVersion);
+  const correction = await ctx.links.corrections.of(ctx, actor, document.id);
   return {
     ...version,
     ...document,
     ...standingOf(document),
     author,
+    correction,
+    isSuperseded: correction !== null,
     textState: version.version === document.latestVersion ? indexedState : version.file.textState,
     readers: await readersOf(ctx, document),
     voided: document.voidedAt && { at: document.voidedAt, by: voidedBy, reason: document.voidReason ?? '' },

@@ -28,12 +28,13 @@ const words = {
   permanent: { en: 'Permanent', ko: '영구' },
   version: { en: 'Version', ko: '버전' },
   current: { en: 'current', ko: '현재 버전' },
-  superseded: { en: 'an earlier version', ko: '이전 버전' },
+  earlier: { en: 'an earlier version', ko: '이전 버전' },
   file: { en: 'Main file', ko: '본문 파일' },
   attachment: { en: 'Attachment', ko: '첨부파일' },
   history: { en: 'Version history', ko: '버전 이력' },
   restored: { en: 'Restored from version', ko: '복원한 버전:' },
   void: { en: 'This document is void', ko: '무효 처리된 문서입니다' },
+  superseded: { en: 'The sender has replaced this with a correction', ko: '정정 문서로 대체된 문서입니다' },
   printed: { en: 'Printed', ko: '출력' },
   alone: {
     en: "The file's contents cannot be printed here. Download it and open it in its own program.",
@@ -62,6 +63,11 @@ function drawLines(pdf: PDFKit.PDFDocument, lines: Line[]) {
   pdf.moveDown(1.5);
 }
 
+function drawWarning(pdf: PDFKit.PDFDocument, heading: string, text: string) {
+  pdf.font('bold').fontSize(14).fillColor(inks.warning).text(heading);
+  pdf.font('regular').fontSize(10).text(text).moveDown();
+}
+
 /** A sheet that says what a printout is: its number, details, hashes and history. */
 export function drawRecordSheet(
   document: Document,
@@ -73,12 +79,12 @@ export function drawRecordSheet(
   const signed = (name: string, instant: Date) =>
     `${name} · ${dayjs(instant).tz(reader.timeZone).format('YYYY-MM-DD HH:mm')}`;
   const described = ({ name, sha256 }: Version['file']) => `${name}\nSHA-256 ${sha256}`;
-  const { received, voided, version, latestVersion } = document;
+  const { received, voided, correction, version, latestVersion } = document;
 
   const details: Line[] = [
     [received ? t.intakeNumber : t.number, document.docNumber],
     [t.title, document.title],
-    [t.version, `${version} / ${latestVersion} (${version === latestVersion ? t.current : t.superseded})`],
+    [t.version, `${version} / ${latestVersion} (${version === latestVersion ? t.current : t.earlier})`],
     [t.type, document.type],
     [t.date, document.date],
     [t.tags, document.tags.join(', ')],
@@ -102,14 +108,8 @@ export function drawRecordSheet(
     pdf.fontSize(10).fillColor(inks.label).text(reader.orgName);
     pdf.font('bold').fontSize(20).fillColor(inks.text).text(t.heading);
     pdf.font('regular').fontSize(9).fillColor(inks.label).text(printedBy).moveDown();
-    if (voided) {
-      pdf.font('bold').fontSize(14).fillColor(inks.warning).text(t.void);
-      pdf
-        .font('regular')
-        .fontSize(10)
-        .text(`${voided.reason}\n${signed(voided.by.name, voided.at)}`)
-        .moveDown();
-    }
+    if (voided) drawWarning(pdf, t.void, `${voided.reason}\n${signed(voided.by.name, voided.at)}`);
+    if (correction) drawWarning(pdf, t.superseded, signed(correction.senderName, correction.at));
     if (isAlone) pdf.font('regular').fontSize(10).fillColor(inks.text).text(t.alone).moveDown();
 
     drawLines(pdf, details);

@@ -50,6 +50,11 @@ export const isAddressedTo = (actor: Actor) => or(...Object.values(addressesOf(r
 export const isLive = isNull(recipients.recalledAt);
 export const isAwaited = and(isLive, isNull(recipients.readAt));
 
+/** Over `transfers`. */
+export const wasReceivedBy = (actor: Actor) => sql<boolean>`exists (
+  select from ${recipients}
+  where ${recipients.transferId} = ${transfers.id} and ${isLive} and ${isAddressedTo(actor)})`;
+
 const selectSent = (ctx: Context, actor: Actor, id: string) =>
   ctx.db
     .select({ ...getTableColumns(transfers), document: documents })

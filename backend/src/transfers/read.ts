@@ -5,7 +5,7 @@ import type { Context } from '../core/context';
 import { one } from '../core/db/database';
 import { documents } from '../documents/tables';
 import { attachmentsOf } from '../files/attachments';
-import { isAddressedTo, isLive, isOnSendersSide, sidesOf, wasRemindedToday } from './policy';
+import { isLive, isOnSendersSide, sidesOf, wasReceivedBy, wasRemindedToday } from './policy';
 import { canBeReminded, isRefused } from './recipients';
 import { envelopeOf } from './summary';
 import { transferRecipients as recipients, transfers, type RecipientRow, type TransferRow } from './tables';
@@ -13,9 +13,6 @@ import { transferRecipients as recipients, transfers, type RecipientRow, type Tr
 type Relation = Transfer['related'][number]['relation'];
 
 function relatedTo(ctx: Context, actor: Actor, { id, supersedesId, replyToId }: TransferRow) {
-  const wasReceived = sql`exists (
-    select from ${recipients}
-    where ${recipients.transferId} = ${transfers.id} and ${isLive} and ${isAddressedTo(actor)})`;
   return ctx.db
     .select({
       id: transfers.id,
@@ -37,7 +34,7 @@ function relatedTo(ctx: Context, actor: Actor, { id, supersedesId, replyToId }: 
           eq(transfers.supersedesId, id),
           eq(transfers.replyToId, id),
         ),
-        or(isOnSendersSide(actor), wasReceived),
+        or(isOnSendersSide(actor), wasReceivedBy(actor)),
       ),
     )
     .orderBy(transfers.sentAt);

@@ -50,13 +50,10 @@ export async function previewTransfer(ctx: Context, actor: Staff, input: NewTran
   };
 }
 
-async function supersede(ctx: Context, actor: Staff, id: string) {
+async function supersede(ctx: Context, actor: Staff, id: string, supersededAt: Date) {
   const earlier = await lockSent(ctx, actor, id);
   refuseUnless(!earlier.supersededAt, transferErrors.superseded);
-  await ctx.db
-    .update(transfers)
-    .set({ supersededAt: ctx.clock.now(), remindAt: null })
-    .where(eq(transfers.id, id));
+  await ctx.db.update(transfers).set({ supersededAt, remindAt: null }).where(eq(transfers.id, id));
   const recipients = await ctx.db
     .select()
     .from(transferRecipients)
@@ -85,11 +82,11 @@ export function sendTransfer(ctx: Context, actor: Staff, input: NewTransfer) {
   const { documentId, openBy, supersedesId } = input;
   return transaction(ctx, async (ctx) => {
     const { document, addressees } = await planTransfer(ctx, actor, input);
-    if (supersedesId) await supersede(ctx, actor, supersedesId);
+    const sentAt = ctx.clock.now();
+    if (supersedesId) await supersede(ctx, actor, supersedesId, sentAt);
     await markSent(ctx, documentId);
 
     const { title, docNumber } = document;
-    const sentAt = ctx.clock.now();
     const transfer = one(
       await ctx.db
         .insert(transfers)

@@ -31,6 +31,8 @@ const documentRecord = documentLink.extend({
   textState,
   isRestricted: z.boolean(),
   isVoid: z.boolean(),
+  /** It came by a transfer that the sender has since replaced with a correction. */
+  isSuperseded: z.boolean(),
   /** Set on a document that another organization sent. Its `docNumber` is then the intake number. */
   received: z.object({ transferId: id, senderName: z.string(), senderNumber: z.string() }).nullable(),
 });
@@ -44,6 +46,15 @@ export type DocumentHit = z.output<typeof documentHit>;
 
 const named = z.object({ id, name: z.string() });
 
+const correction = z.object({
+  at: timestamp,
+  senderName: z.string(),
+  /** The newest correction that the caller can open, if any: in the archive, or else in the Inbox. */
+  documentId: id.optional(),
+  transferId: id.optional(),
+});
+export type Correction = z.output<typeof correction>;
+
 /** A document as one of its versions describes it. */
 export const documentDetail = documentRecord.extend({
   latestVersion: z.number(),
@@ -56,6 +67,7 @@ export const documentDetail = documentRecord.extend({
     members: z.array(named),
   }),
   voided: z.object({ at: timestamp, by: person, reason: z.string() }).nullable(),
+  correction: correction.nullable(),
   actions: z.array(z.enum(['edit', 'setReaders', 'send', 'trackSent', 'openTransfer', 'void'])),
 });
 export type DocumentDetail = z.output<typeof documentDetail>;

@@ -7,6 +7,7 @@ export function DocumentCapsules({ document }: { document: DocumentHit | Documen
   return (
     <>
       {document.isVoid && <Capsule tone="red" label={t('void')} />}
+      {document.isSuperseded && <Capsule tone="red" label={t('superseded')} />}
       <Capsule tone="blue" label={document.type} />
       {document.version > 1 && <Capsule label={`v${document.version}`} />}
       {document.received && <Capsule tone="green" label={t('received')} />}

@@ -4,12 +4,10 @@ import { router } from 'expo-router';
 import { useApi } from '@/src/api/queries';
 import { Tabs } from '@/src/components/inputs/chips';
 import { DetailScreen } from '@/src/components/screens/screen';
-import { Banner } from '@/src/components/states';
 import { FileViewer } from '@/src/files/viewer/file-viewer';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useUrlChoice } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
-import { useFormat } from '@/src/i18n/format';
 import { DocumentRecord } from './document-record';
 import { useStrings } from './strings';
 import { VersionFiles } from './version-files';
@@ -44,19 +42,10 @@ function Panes({ document }: Props) {
 }
 
 function Detail({ document }: Props) {
-  const t = useStrings();
   const common = useCommon();
-  const format = useFormat();
-  const { id, voided, actions } = document;
+  const { id, actions } = document;
   return (
     <>
-      {voided && (
-        <Banner
-          tone="red"
-          icon="ban-outline"
-          text={t('voidedBy', { name: voided.by.name, date: format.date(voided.at), reason: voided.reason })}
-        />
-      )}
       <VersionSummary
         document={document}
         action={

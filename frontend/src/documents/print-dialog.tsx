@@ -17,7 +17,7 @@ import { useStrings } from './strings';
 
 export function PrintDialog({ document, onClose }: { document: DocumentDetail; onClose: () => void }) {
   const t = useStrings();
-  const { id, version, file, isVoid } = document;
+  const { id, version, file, isVoid, isSuperseded } = document;
   const [recordSheet, setRecordSheet] = useState(false);
   const [busyWith, setBusyWith] = useState<'savePdf' | 'print'>();
   const previewKind = useApi(previewsApi.details, { id: file.id }).data?.preview.kind;
@@ -46,8 +46,8 @@ export function PrintDialog({ document, onClose }: { document: DocumentDetail; o
     >
       <Text variant="second">{dotted(file.name, t('version', { version }))}</Text>
       {previewKind === 'text' && <Banner text={t('printsText')} />}
-      {previewKind === 'none' || isVoid ? (
-        <Banner text={t(previewKind === 'none' ? 'printsSheet' : 'printsVoid')} />
+      {previewKind === 'none' || isVoid || isSuperseded ? (
+        <Banner text={t(previewKind === 'none' ? 'printsSheet' : 'printsWarning')} />
       ) : (
         <Toggle
           label={t('recordSheet')}

@@ -29,6 +29,7 @@ export const { useStrings, translate } = defineStrings('documents', {
   restricted: { en: 'Restricted', ko: '열람 제한' },
   received: { en: 'Received', ko: '수신' },
   void: { en: 'Void', ko: '무효' },
+  superseded: { en: 'Superseded', ko: '정정 전' },
 
   dates: { en: 'Date', ko: '기간' },
   from: { en: 'From', ko: '시작일' },
@@ -127,9 +128,9 @@ export const { useStrings, translate } = defineStrings('documents', {
     en: 'This file cannot be printed here, so you get the record sheet alone.',
     ko: '이 파일은 여기서 인쇄할 수 없어 문서 기록지만 나옵니다.',
   },
-  printsVoid: {
-    en: 'The record sheet comes first, to say that the document is void.',
-    ko: '무효 문서임을 알리는 문서 기록지가 맨 앞에 붙습니다.',
+  printsWarning: {
+    en: 'The record sheet comes first, to say that the document no longer stands.',
+    ko: '유효하지 않은 문서임을 알리는 문서 기록지가 맨 앞에 붙습니다.',
   },
 
   markVoid: { en: 'Mark as void', ko: '무효 처리' },
@@ -142,6 +143,15 @@ export const { useStrings, translate } = defineStrings('documents', {
     en: 'Marked void by {{name}} on {{date}}: {{reason}}',
     ko: '{{date}} {{name}} 님이 무효 처리했습니다. 사유: {{reason}}',
   },
+  correctedBy: {
+    en: '{{name}} replaced this with a correction on {{date}}.',
+    ko: '{{date}} {{name}}에서 이 문서를 정정 문서로 대체했습니다.',
+  },
+  askForCorrection: {
+    en: 'Ask a document handler or the sender for it.',
+    ko: '정정 문서는 문서 담당자나 발신처에 요청하세요.',
+  },
+  openCorrection: { en: 'Open it', ko: '정정본 보기' },
 
   editTitle: { en: 'Edit the document', ko: '문서 수정' },
   note: { en: 'What changed', ko: '변경 사유' },

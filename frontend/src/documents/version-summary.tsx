@@ -10,6 +10,7 @@ import { openViewer } from '@/src/files/attachment-list';
 import { useFormat } from '@/src/i18n/format';
 import { DocumentCapsules } from './document-capsules';
 import { PrintDialog } from './print-dialog';
+import { StandingBanners } from './standing-banners';
 import { useStrings } from './strings';
 
 /** One version's title and buttons, whether it is the current one or not. */
@@ -21,6 +22,7 @@ export function VersionSummary({ document, action }: { document: DocumentDetail;
 
   return (
     <>
+      <StandingBanners document={document} />
       <FeaturedCard
         headline={document.title}
         capsules={<DocumentCapsules document={document} />}

@@ -12,6 +12,7 @@ import { Labelled } from '@/src/components/inputs/labelled';
 import { Select } from '@/src/components/inputs/select';
 import { Banner } from '@/src/components/states';
 import { DocumentPicker } from '@/src/documents/document-picker';
+import { StandingBanners } from '@/src/documents/standing-banners';
 import type { Form } from '@/src/hooks/use-form';
 import { useSendStrings } from './send-strings';
 import type { SendValues } from './use-send-form';
@@ -44,7 +45,8 @@ export function DocumentFields({ form, corrected }: { form: Form<SendValues>; co
   const version = (versionField.value as number | undefined) ?? latest;
   const isSequel = Boolean(corrected ?? form.getValues('replyToId'));
 
-  const refusal = document && !document.actions.includes('send') ? t('mayNotSend') : undefined;
+  const refusal =
+    document && !document.isVoid && !document.actions.includes('send') ? t('mayNotSend') : undefined;
   const labels = { label: t('document'), error: failure ? messageOf(failure) : (refusal ?? idField.error) };
 
   function pick(picked: { id: string }) {
@@ -58,6 +60,7 @@ export function DocumentFields({ form, corrected }: { form: Form<SendValues>; co
         <FieldButton {...labels} icon="search" text={document?.title} onPress={() => setIsPicking(true)} />
       </Labelled>
       {isPicking && <DocumentPicker onClose={() => setIsPicking(false)} onPick={pick} />}
+      {document && <StandingBanners document={document} />}
       {latest > 1 && (
         <Select
           label={t('version')}

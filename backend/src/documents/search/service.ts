@@ -84,9 +84,15 @@ export async function searchDocuments(ctx: Context, actor: Staff, input: SearchI
   const ids = idsOf(found.slice(0, limit));
   const rows = await rowsInOrder(ctx.db).execute({ ids });
   const snippets = await snippetsFor(ctx, ids.slice(byDetails.length), words);
+  const superseded = await ctx.links.corrections.supersededAmong(ctx, ids);
   const last = found.length > limit ? found[limit - 1] : undefined;
   return {
-    items: rows.map((row) => Object.assign(row, standingOf(row), { snippet: snippets.get(row.id) ?? null })),
+    items: rows.map((row) =>
+      Object.assign(row, standingOf(row), {
+        snippet: snippets.get(row.id) ?? null,
+        isSuperseded: superseded.includes(row.id),
+      }),
+    ),
     nextCursor: last
       ? encodeCursor({ isInContents: byDetails.length < limit, date: last.date, serial: last.serial })
       : null,
