@@ -18,9 +18,17 @@ import type { Job } from './jobs';
 const QUICK_WORKERS = 4;
 const SLOW_WORKERS = 2;
 const RESTART_MS = 5000;
+const BURST_MS = 50;
 
-// Only in batches does the queue retry recording a job's outcome while the database is away.
-const retryingOutcomes = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+const inBatches = (workers = 1) => ({
+  worker: {
+    // Otherwise every job that is queued makes each lane ask the database for work.
+    localQueue: { size: workers + 1, refetchDelay: { durationMs: BURST_MS, threshold: workers } },
+    // Only in batches does the queue retry recording a job's outcome while the database is away.
+    completeJobBatchDelay: BURST_MS,
+    failJobBatchDelay: 0,
+  },
+});
 
 /** The queue gives up after a long outage, so it is started again until the returned function is called. */
 async function keepRunning(options: RunnerOptions) {
@@ -76,7 +84,7 @@ export function createJobRunner(ctx: Context, pgPool: Pool, jobs: Job[]) {
       const [slow, quick] = partition(jobs, 'slow');
       const lanes = [lane(quick, QUICK_WORKERS), lane(slow, SLOW_WORKERS)];
       const stops = await Promise.all(
-        lanes.map((options) => keepRunning({ ...options, events, preset: retryingOutcomes })),
+        lanes.map((options) => keepRunning({ ...options, events, preset: inBatches(options.concurrency) })),
       );
       const stopRecovery = await recoverJobs(ctx, poolIds);
       return () => Promise.all(stops.map((stop) => stop())).finally(stopRecovery);

@@ -1,6 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { createTransport } from 'nodemailer';
-import { transaction } from '../db/database';
+import { prepared, transaction } from '../db/database';
 import { defineJob } from '../jobs';
 import { publish } from '../realtime/publish';
 import { mails } from '../tables';
@@ -13,6 +13,21 @@ type SmtpError = Error & { responseCode?: number; command?: string };
 const isFinal = ({ responseCode = 0, command }: SmtpError) =>
   responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
 
+const given = sql.placeholder;
+const stillQueued = and(eq(mails.id, given('mailId')), eq(mails.state, 'queued'));
+
+const findQueued = prepared((db) =>
+  db.select({ id: mails.id }).from(mails).where(stillQueued).prepare('queued_mail'),
+);
+
+const settle = prepared((db) =>
+  db
+    .update(mails)
+    .set({ state: sql`${given('state')}`, error: sql`${given('error')}` })
+    .where(stillQueued)
+    .prepare('settle_mail'),
+);
+
 export function createMailer(smtpUrl: string, from: string) {
   const url = new URL(smtpUrl);
   url.searchParams.set('pool', 'true');
@@ -21,14 +36,13 @@ export function createMailer(smtpUrl: string, from: string) {
   const job = defineJob<QueuedMail>({
     name: SEND_MAIL,
     async run(ctx, { mailId, letter, onRefused }, attempt) {
-      const stillQueued = and(eq(mails.id, mailId), eq(mails.state, 'queued'));
-      if ((await ctx.db.$count(mails, stillQueued)) === 0) return;
+      if ((await findQueued(ctx.db).execute({ mailId })).length === 0) return;
 
       const opened =
         typeof letter === 'string' ? (JSON.parse(await ctx.tokens.unseal(letter)) as Letter) : letter;
       const { about } = opened;
       if (about && !(await ctx.links.mailChecks[about.check]?.(ctx, about.id))) {
-        return ctx.db.update(mails).set({ state: 'dropped' }).where(stillQueued);
+        return settle(ctx.db).execute({ mailId, state: 'dropped', error: null });
       }
       try {
         await transport.sendMail(renderLetter(opened));
@@ -36,11 +50,11 @@ export function createMailer(smtpUrl: string, from: string) {
         const error = thrown as SmtpError;
         if (!isFinal(error) && !attempt.isLast) throw error;
         return transaction(ctx, async (ctx) => {
-          await ctx.db.update(mails).set({ state: 'refused', error: error.message }).where(stillQueued);
+          await settle(ctx.db).execute({ mailId, state: 'refused', error: error.message });
           if (onRefused) await publish(ctx, onRefused);
         });
       }
-      await ctx.db.update(mails).set({ state: 'accepted' }).where(stillQueued);
+      await settle(ctx.db).execute({ mailId, state: 'accepted', error: null });
     },
   });
 
