@@ -83,10 +83,11 @@ type Invite = Parameters<typeof inviteLetter>[2] & Pick<Parties, 'folderId' | 'p
 /** Returns the mail's id. */
 async function sendInvite(ctx: Context, actor: Staff, invite: Invite) {
   const letter = inviteLetter(ctx, actor, invite);
-  await tellPartner(ctx, invite, letter.subject);
-  return queueMail(ctx, letter, {
-    onRefused: { event: 'share.updated', id: invite.id, to: [actor.memberId] },
-  });
+  const [mailId] = await together([
+    queueMail(ctx, letter, { onRefused: { event: 'share.updated', id: invite.id, to: [actor.memberId] } }),
+    tellPartner(ctx, invite, letter.subject),
+  ]);
+  return mailId;
 }
 
 const inviteEntry = (invite: Invite) =>
@@ -137,8 +138,8 @@ export function invitePartners(ctx: Context, actor: Staff, input: ParsedInputOf<
     await together([
       ...sent.map((share) => openShare(ctx.db).execute(share).catch(refuseSecondShare(share.partnerEmail))),
       record(ctx, actor, folderId, invites.map(inviteEntry)),
+      invitesPerDay.spend(ctx, orgId, invites.length),
     ]);
-    await invitesPerDay.spend(ctx, orgId, invites.length);
     return invites.map(({ id }) => id);
   });
 }

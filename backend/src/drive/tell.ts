@@ -43,7 +43,7 @@ export async function notifyOfUpload(
     kind: 'drive',
     text: {
       en: `${who} uploaded to “${root.name}”`,
-      ko: `${who}님이 ‘${root.name}’ 폴더에 파일을 올렸습니다`,
+      ko: `${who} 님이 ‘${root.name}’ 폴더에 파일을 올렸습니다`,
     },
     subjectId: root.id,
     link: `/drive/${folder.id}`,
