@@ -12,6 +12,7 @@ export class RereadingClient extends QueryClient {
     await super.invalidateQueries(filters, options);
 
     const loaded = firstLoads.filter(({ state }) => state.data !== undefined);
-    await super.invalidateQueries({ predicate: (query) => loaded.includes(query) }, options);
+    if (loaded.length > 0)
+      await super.invalidateQueries({ predicate: (query) => loaded.includes(query) }, options);
   }
 }
