@@ -33,10 +33,32 @@ test('two tabs that refresh at once both stay signed in', async () => {
   for (const tab of tabs) await expect(refresh(tab)).resolves.toHaveProperty('accessToken');
 });
 
-test('late reuse of a refresh token ends that sign-in, and no other', async () => {
+test('a refresh whose answer was lost can be made again, however late and often', async () => {
+  const { session } = await pabal.outsider();
+  for (const wait of [{ seconds: 31 }, { hours: 8 }]) {
+    await refresh(session);
+    pabal.clock.advance(wait);
+  }
+  const received = await refresh(session);
+  pabal.clock.advance({ hours: 1 });
+  await expect(refresh(received)).resolves.toHaveProperty('accessToken');
+});
+
+test('a stolen token that is passed off as such a retry ends the sign-in at its owner’s next refresh', async () => {
+  const { session } = await pabal.outsider();
+  const owners = await refresh(session);
+  pabal.clock.advance({ seconds: 31 });
+  const thiefs = await refresh(session);
+
+  await expect(refresh(owners)).rejects.toMatchObject(signedOut);
+  await expect(me(thiefs)).rejects.toMatchObject(signedOut);
+  await expect(refresh(thiefs)).rejects.toMatchObject(signedOut);
+});
+
+test('late reuse of a refresh token whose successor was used ends that sign-in, and no other', async () => {
   const { session, email } = await pabal.outsider();
   const otherDevice = await pabal.outsider({ email });
-  const rotated = await refresh(session);
+  const rotated = await refresh(await refresh(session));
   pabal.clock.advance({ seconds: 31 });
 
   await expect(refresh(session)).rejects.toMatchObject(signedOut);

@@ -1,5 +1,5 @@
 import { errors } from '@pabal/contract/core/errors';
-import { and, asc, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
@@ -11,7 +11,7 @@ import { members, orgs } from '../orgs/tables';
 import { refreshTokens, signIns } from './tables';
 
 export const IDLE_LIMIT_MS = 60 * 24 * 60 * 60 * 1000;
-// Tabs that refresh together present the same token; a thief presents it later.
+// Tabs that refresh together present the same token.
 const REUSE_GRACE_MS = 30_000;
 
 const idleDeadline = (ctx: Context) => new Date(ctx.clock.now().getTime() + IDLE_LIMIT_MS);
@@ -88,20 +88,35 @@ const holding = (ctx: Context, refreshToken: string) =>
 
 export const signOut = (ctx: Context, refreshToken: string) => endSignIns(ctx, holding(ctx, refreshToken));
 
+/**
+ * False for a token that two parties must hold. The one used last may come again, since its answer may have
+ * been lost. That spends what it was exchanged for, so a thief who does this is found out at the owner's next refresh.
+ */
+async function spendToken(ctx: Context, refreshToken: string) {
+  const now = ctx.clock.now();
+  const markUsed = (usedAt: Date, which?: SQL) => ctx.db.update(refreshTokens).set({ usedAt }).where(which);
+  const isThis = eq(refreshTokens.hash, ctx.tokens.hash(refreshToken));
+  const { hash, signInId, usedAt } = one(
+    await ctx.db
+      .update(refreshTokens)
+      .set({ usedAt: sql`coalesce(${refreshTokens.usedAt}, ${now})` })
+      .where(isThis)
+      .returning(),
+  );
+  if (!usedAt || now.getTime() - usedAt.getTime() <= REUSE_GRACE_MS) return true;
+
+  const isSibling = and(eq(refreshTokens.signInId, signInId), ne(refreshTokens.hash, hash));
+  if (await ctx.db.$count(refreshTokens, and(isSibling, gte(refreshTokens.usedAt, usedAt)))) return false;
+  await markUsed(usedAt, and(isSibling, isNull(refreshTokens.usedAt)));
+  await markUsed(now, isThis);
+  return true;
+}
+
 export function refreshSignIn(ctx: Context, refreshToken: string, memberId?: string) {
   return transaction(ctx, async (ctx) => {
-    const now = ctx.clock.now();
     const [signIn] = await ctx.db.select().from(signIns).where(holding(ctx, refreshToken)).for('update');
-    refuseUnless(signIn && signIn.expiresAt > now, errors.signedOut);
-
-    const { usedAt } = one(
-      await ctx.db
-        .update(refreshTokens)
-        .set({ usedAt: sql`coalesce(${refreshTokens.usedAt}, ${now})` })
-        .where(eq(refreshTokens.hash, ctx.tokens.hash(refreshToken)))
-        .returning(),
-    );
-    if (now.getTime() - Number(usedAt) > REUSE_GRACE_MS) {
+    refuseUnless(signIn && signIn.expiresAt > ctx.clock.now(), errors.signedOut);
+    if (!(await spendToken(ctx, refreshToken))) {
       throw new Refusal(errors.signedOut, { record: (ctx) => endSignIns(ctx, eq(signIns.id, signIn.id)) });
     }
 
