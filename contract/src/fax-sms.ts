@@ -130,6 +130,14 @@ export const faxSmsApi = {
     output: sendJob,
     refreshOn: ['sendjob.progress'],
   }),
+  stopJob: endpoint({
+    method: 'POST',
+    path: '/sendjobs/:id/stop',
+    summary: 'Fails the recipients that the carrier has not been given yet. The others cannot be taken back',
+    caller: 'staff',
+    input: byId,
+    output: z.object({ stopped: z.number() }),
+  }),
   inbox: endpoint({
     method: 'GET',
     path: '/inbound-faxes',

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { isLongSms } from '@pabal/contract/fax-sms/sms-length';
-import { and, eq, isNull, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
 import { defineJob } from '../core/jobs';
 import { files } from '../files/tables';
 import { sendOutcome, type SendOutcome } from './carriers';
-import { announceProgress, recordOutcome } from './outcomes';
+import { announceProgress, isWaiting, recordOutcome } from './outcomes';
 import { sendJobs, sendResults } from './tables';
 
 const CARRIER_PATIENCE_MS = 30_000;
@@ -40,13 +40,13 @@ async function prepareSend(ctx: Context, { result, job, faxBlobId }: Delivery): 
   return sms && ((signal) => sms.send({ ...numbers, text, isLong: isLongSms(text) }, signal));
 }
 
-/** Succeeds once for each recipient, however often it is tried. */
+/** Succeeds once for each recipient, however often it is tried, and never after a stop. */
 function claim(ctx: Context, { result, job }: Delivery) {
   return transaction(ctx, async (ctx) => {
     const claimed = await ctx.db
       .update(sendResults)
       .set({ claimedAt: ctx.clock.now() })
-      .where(and(eq(sendResults.id, result.id), isNull(sendResults.claimedAt)));
+      .where(and(eq(sendResults.id, result.id), isWaiting));
     const begun = await ctx.db
       .update(sendJobs)
       .set({ state: 'sending' })
@@ -76,7 +76,7 @@ export const sendToRecipient = defineJob<{ resultId: string }>({
   slow: true,
   async run(ctx, { resultId }, { isLast }) {
     const delivery = await readDelivery(ctx, resultId);
-    if (delivery.result.providerId) return;
+    if (delivery.result.providerId || delivery.result.status !== 'pending') return;
     try {
       // Storage is read before the claim, so that a failure there can be tried again.
       const send = await prepareSend(ctx, delivery);

@@ -6,6 +6,7 @@ import { route, type Feature, type Http } from '../core/http/route';
 import { listInboundFaxes, readInboundFax } from './inbound';
 import { giveUpOnReports, sendToRecipient } from './jobs';
 import { readLines } from './lines';
+import { stopSendJob } from './outcomes';
 import { prepareSendJob, queueSendJob, type SendRequest } from './queue';
 import { listSendJobs, readSendJob } from './send-jobs';
 import { unsupportedCharacters } from './sms-characters';
@@ -30,6 +31,7 @@ export const faxSmsFeature: Feature = {
     route(faxSmsApi.sendBulk, send),
     route(faxSmsApi.jobs, listSendJobs),
     route(faxSmsApi.job, readSendJob),
+    route(faxSmsApi.stopJob, stopSendJob),
     route(faxSmsApi.inbox, listInboundFaxes),
     route(faxSmsApi.inboundFax, readInboundFax),
   ],

@@ -1,13 +1,14 @@
 import type { PageInput } from '@pabal/contract/core/fields';
 import { isLongSms } from '@pabal/contract/fax-sms/sms-length';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import type { Staff } from '../core/actor';
+import { allowed, type Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
 import { attachmentsOf } from '../files/attachments';
 import { files } from '../files/tables';
 import { personOf } from '../orgs/people';
+import { isWaiting } from './outcomes';
 import { maySeeJob } from './policy';
 import { sendJobs, sendResults } from './tables';
 
@@ -36,8 +37,10 @@ export async function readSendJob(ctx: Context, actor: Staff, { id }: { id: stri
   const job = found(await selectJobs(ctx, actor, eq(sendJobs.id, id)));
   const [file = null] = await attachmentsOf(ctx, { kind: 'fax', id });
   const { claimedAt, position, ...resultColumns } = getTableColumns(sendResults);
+  const waiting = await ctx.db.$count(sendResults, and(eq(sendResults.jobId, id), isWaiting));
   return {
     ...job,
+    actions: allowed({ stop: waiting > 0 }),
     file,
     isLong: job.channel === 'sms' && isLongSms(job.body ?? ''),
     results: await ctx.db

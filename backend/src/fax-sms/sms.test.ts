@@ -171,6 +171,42 @@ test('a restart in mid-job sends to nobody twice', async () => {
   ]);
 });
 
+test('a stopped job reaches nobody new, and still settles those that the carrier has', async () => {
+  const job = await send(mobiles(3));
+  expect(job.actions).toEqual(['stop']);
+  sms.send.mockResolvedValueOnce({ status: 'pending', providerId: 'before-the-stop' });
+  await sendToRecipient.run(pabal.ctx, { resultId: job.results[0].id }, { isLast: false });
+
+  const stops = await Promise.all([1, 2].map(() => admin.call(api.stopJob, { id: job.id })));
+  expect(stops.map(({ stopped }) => stopped).sort()).toEqual([0, 2]);
+  await pabal.runJobs();
+  await sms.events.report({ providerId: 'before-the-stop', status: 'delivered' });
+
+  const stopped = { status: 'failed', error: null };
+  expect(sms.sent()).toHaveLength(1);
+  expect(await read(job)).toMatchObject({
+    state: 'done',
+    sent: 1,
+    failed: 2,
+    actions: [],
+    results: [{ status: 'delivered' }, stopped, stopped],
+  });
+});
+
+test('a stop in mid-run counts exactly those who were not sent to', async () => {
+  const job = await send(mobiles(100));
+  let stopping;
+  sms.send.mockImplementation(async ({ to }) => {
+    stopping ??= admin.call(api.stopJob, { id: job.id });
+    return { status: 'delivered', providerId: to };
+  });
+  await pabal.runJobs();
+
+  const { stopped } = await stopping;
+  expect(sms.sent()).toHaveLength(100 - stopped);
+  expect(await read(job)).toMatchObject({ state: 'done', sent: 100 - stopped, failed: stopped });
+});
+
 test('a carrier that throws or answers nonsense is not asked again, and nothing counts as delivered', async () => {
   sms.send.mockRejectedValueOnce(new Error('socket hang up')).mockResolvedValueOnce(undefined);
   const job = await send(mobiles(2));

@@ -24,12 +24,20 @@ interface NewMember {
 export const lockOrg = (ctx: Context, orgId: string) =>
   ctx.db.select({ id: orgs.id }).from(orgs).where(eq(orgs.id, orgId)).for('no key update');
 
-/** Tells an organization's screens that a member or a department changed. */
+/** Tells an organization's screens that it, a member or a department changed. */
 export const staffChanged = (orgId: string, id: string): Announcement => ({
   event: 'member.updated',
   id,
   to: [orgId],
 });
+
+export async function adminIdsOf(ctx: Context, orgId: string) {
+  const admins = await ctx.db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(isActiveIn(orgId), eq(members.role, 'admin')));
+  return admins.map((admin) => admin.id);
+}
 
 /** Call it in the transaction that demotes or removes the member. It takes the organization's lock. */
 export async function requireAnotherAdmin(ctx: Context, orgId: string, memberId: string) {

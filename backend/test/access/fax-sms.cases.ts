@@ -45,6 +45,7 @@ export const cases = [
   [api.sendBulk, connected(() => ({ input: bulk, openTo: ['otherAdmin'] }))],
   [api.jobs, withJob({ input: {}, openTo: anyStaff })],
   [api.job, withJob()],
+  [api.stopJob, withJob()],
   [api.inbox, withInboundFax(anyStaff)],
   [api.inboundFax, withInboundFax(['colleague'])],
 ];

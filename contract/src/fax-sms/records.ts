@@ -27,6 +27,7 @@ const sendResult = z.object({
   name: z.string().nullable(),
   status: z.enum(sendStatuses),
   providerId: z.string().nullable(),
+  /** A failure without one was stopped before it went out. */
   error: z.enum(sendErrors).nullable(),
 });
 export type SendResult = z.output<typeof sendResult>;
@@ -58,6 +59,7 @@ export const sendJob = sendJobSummary.extend({
   invalid: z.array(z.string()),
   duplicates: z.number(),
   results: z.array(sendResult),
+  actions: z.array(z.enum(['stop'])),
 });
 export type SendJob = z.output<typeof sendJob>;
 

@@ -1,13 +1,11 @@
-import { mayCall } from '@pabal/contract/core/endpoint';
 import { id } from '@pabal/contract/core/fields';
 import { bulkSend, faxSmsApi, faxSmsErrors, MAX_RECIPIENTS } from '@pabal/contract/fax-sms';
 import { channels, type Channel } from '@pabal/contract/fax-sms/records';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod';
 import { call } from '@/src/api/client';
-import { useIdentity } from '@/src/api/session';
 import { Card } from '@/src/components/card';
 import { ChoiceField, MultiPickerField, TextField } from '@/src/components/inputs/fields';
 import { keypads } from '@/src/components/inputs/text-box';
@@ -18,8 +16,9 @@ import { Text } from '@/src/components/text';
 import { useSchemaForm } from '@/src/hooks/use-form';
 import { useLanguage } from '@/src/i18n';
 import { useCommon } from '@/src/i18n/common';
+import { adminOnly } from '@/src/orgs/admin-only';
 import { FaxContent } from './fax-content';
-import { NotSetUp } from './not-set-up';
+import { NotSetUp, useLacksLine } from './not-set-up';
 import { SkippedNumbers } from './skipped-numbers';
 import { SmsField } from './sms-field';
 import { useStrings } from './strings';
@@ -63,6 +62,7 @@ function BulkForm() {
     name: ['channel', 'pickedIds', 'numbers'],
   });
   const recipients = useRecipients(channel, pickedIds, pasted);
+  const lacksLine = useLacksLine(channel);
 
   function send({ body, fileId }: z.input<typeof bulkForm>, idempotencyKey: string): Promise<{ id: string }> {
     return call(faxSmsApi.sendBulk, { channel, numbers: recipients.text, body, fileId }, { idempotencyKey });
@@ -72,7 +72,7 @@ function BulkForm() {
     const count = recipients.numbers.length;
     // A form that will be refused is submitted without the question, which shows its errors.
     const wouldGoOut =
-      count > 0 && count <= MAX_RECIPIENTS && form.holds.size === 0 && (await form.trigger());
+      !lacksLine && count > 0 && count <= MAX_RECIPIENTS && form.holds.size === 0 && (await form.trigger());
     const question = { title: t('confirmTitle', { count }), text: t('confirmText'), action: t('sendNow') };
     if (!wouldGoOut || (await confirm({ ...question, icon: 'paper-plane-outline' }))) form.submit();
   }
@@ -112,7 +112,4 @@ function BulkForm() {
   );
 }
 
-export function BulkFormScreen() {
-  const { member } = useIdentity();
-  return mayCall(member.role, faxSmsApi.sendBulk.caller) ? <BulkForm /> : <Redirect href={SENT} />;
-}
+export const BulkFormScreen = adminOnly(BulkForm, SENT);

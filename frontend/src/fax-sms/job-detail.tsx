@@ -2,14 +2,18 @@ import { faxSmsApi } from '@pabal/contract/fax-sms';
 import { sendStatuses, type SendJob, type SendResult } from '@pabal/contract/fax-sms/records';
 import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
 import { useApi } from '@/src/api/queries';
+import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { FeaturedCard } from '@/src/components/card';
 import { Choice } from '@/src/components/inputs/chips';
+import { confirm } from '@/src/components/overlays/prompts';
+import { toast } from '@/src/components/overlays/toasts';
 import { Row } from '@/src/components/row';
 import { ListScreen } from '@/src/components/screens/list-screen';
 import { Text } from '@/src/components/text';
 import { Tiles } from '@/src/components/tiles';
 import { FileRow } from '@/src/files/attachment-list';
+import { useAction } from '@/src/hooks/use-action';
 import { useUrlChoice } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { dotted, useFormat } from '@/src/i18n/format';
@@ -30,8 +34,32 @@ function ResultRow({ result: { to, name, status, error } }: { result: SendResult
     <Row
       {...statusLooks[status]}
       title={formatPhoneNumber(to)}
-      second={dotted(name, error && t(`error.${error}`))}
+      second={dotted(name, status === 'failed' && t(`error.${error ?? 'stopped'}`))}
       cells={<Capsule tone={statusLooks[status].tone} label={t(status)} />}
+    />
+  );
+}
+
+function StopButton({ id }: { id: string }) {
+  const t = useStrings();
+  const stop = useAction(faxSmsApi.stopJob, {
+    onDone: ({ stopped }) =>
+      stopped ? toast(t('stopped', { count: stopped })) : toast(t('tooLateToStop'), { tone: 'red' }),
+  });
+
+  async function askToStop() {
+    if (await confirm({ title: t('stopTitle'), text: t('stopText'), action: t('stop'), danger: true }))
+      stop.run({ id });
+  }
+
+  return (
+    <Button
+      kind="outline"
+      tone="red"
+      icon="stop-circle-outline"
+      label={t('stop')}
+      busy={stop.isPending}
+      onPress={askToStop}
     />
   );
 }
@@ -49,6 +77,7 @@ function JobSummary({ job }: { job: SendJob }) {
         </Text>
         {job.body ? <Text selectable>{job.body}</Text> : null}
       </FeaturedCard>
+      {job.actions.includes('stop') && <StopButton id={job.id} />}
       {job.file && <FileRow file={job.file} />}
       {total > 1 && (
         <Tiles

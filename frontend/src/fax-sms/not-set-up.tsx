@@ -4,9 +4,13 @@ import { useApi } from '@/src/api/queries';
 import { Banner } from '@/src/components/states';
 import { useStrings } from './strings';
 
-/** Shows nothing while the company has a number on this channel. */
-export function NotSetUp({ channel }: { channel: Channel }) {
+export const useLacksLine = (channel: Channel) => useApi(faxSmsApi.lines, {}).data?.[channel] === null;
+
+/** Shows nothing while the company has a number on this channel or, when none is named, on both. */
+export function NotSetUp({ channel }: { channel?: Channel }) {
   const t = useStrings();
-  const { data: lines } = useApi(faxSmsApi.lines, {});
-  return lines?.[channel] === null && <Banner text={t(`${channel}.notSetUp`)} />;
+  const fax = useLacksLine('fax') && channel !== 'sms';
+  const sms = useLacksLine('sms') && channel !== 'fax';
+  if (fax && sms) return <Banner text={t('notSetUp')} />;
+  return (fax || sms) && <Banner text={t(fax ? 'fax.notSetUp' : 'sms.notSetUp')} />;
 }

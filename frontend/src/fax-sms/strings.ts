@@ -9,6 +9,10 @@ export const { useStrings } = defineStrings('fax-sms', {
   ourNumber: { en: 'Your fax number: {{number}}', ko: '우리 회사 팩스 {{number}}' },
   sendFax: { en: 'Send a fax', ko: '팩스 보내기' },
   bulk: { en: 'Bulk send', ko: '대량 발송' },
+  notSetUp: {
+    en: 'Fax and SMS are not set up. Ask whoever runs this server to connect a carrier.',
+    ko: '팩스·문자 발송 설정이 되어 있지 않습니다. 서버 운영자에게 통신사 연결을 요청해 주세요.',
+  },
   'fax.notSetUp': {
     en: 'Fax sending and receiving is not set up. Ask whoever runs this server to connect a carrier.',
     ko: '팩스 송수신 설정이 되어 있지 않습니다. 서버 운영자에게 통신사 연결을 요청해 주세요.',
@@ -55,6 +59,7 @@ export const { useStrings } = defineStrings('fax-sms', {
     en: 'Not confirmed. It may have arrived, so ask before sending again',
     ko: '결과를 확인하지 못했습니다. 다시 보내기 전에 받았는지 확인해 주세요',
   },
+  'error.stopped': { en: 'Stopped before it was sent', ko: '발송을 중지하여 보내지 않았습니다' },
   'error.not_set_up': { en: 'Sending was not set up', ko: '발송 설정이 되어 있지 않았습니다' },
 
   faxNumber: { en: 'Fax number', ko: '받는 팩스 번호' },
@@ -104,6 +109,24 @@ export const { useStrings } = defineStrings('fax-sms', {
     enOne: 'Send to 1 recipient?',
     ko: '{{count}}명에게 보낼까요?',
   },
-  confirmText: { en: 'It cannot be stopped or taken back.', ko: '발송을 시작하면 취소할 수 없습니다.' },
+  confirmText: {
+    en: 'It starts at once, and what has gone out cannot be taken back.',
+    ko: '바로 발송되며, 이미 발송된 건은 취소할 수 없습니다.',
+  },
   sendNow: { en: 'Send now', ko: '지금 발송' },
+  stop: { en: 'Stop sending', ko: '발송 중지' },
+  stopTitle: { en: 'Stop sending?', ko: '발송을 중지할까요?' },
+  stopText: {
+    en: 'What the carrier already has still goes out.',
+    ko: '통신사에 이미 접수된 건은 그대로 발송됩니다.',
+  },
+  stopped: {
+    en: 'Stopped for {{count}} recipients',
+    enOne: 'Stopped for 1 recipient',
+    ko: '{{count}}건의 발송을 중지했습니다',
+  },
+  tooLateToStop: {
+    en: 'Too late: the carrier already has them all',
+    ko: '모두 통신사에 접수되어 중지할 수 없습니다',
+  },
 });

@@ -52,8 +52,7 @@ export function useBoxFrame(box: string) {
             { value: SENT, label: t('sent') },
           ]}
         />
-        <NotSetUp channel="fax" />
-        {box === SENT && <NotSetUp channel="sms" />}
+        <NotSetUp channel={box === INBOX ? 'fax' : undefined} />
       </>
     ),
   };
