@@ -2,8 +2,7 @@ import * as z from 'zod';
 import { endpoint } from './core/endpoint';
 import { refusal } from './core/errors';
 import { email, nothing, requiredText, rule, text } from './core/fields';
-import { personName } from './orgs';
-import { orgKinds } from './people';
+import { orgDetails, personName } from './orgs';
 import { session, useCookie } from './sessions';
 
 export const CODE_DIGITS = 6;
@@ -41,8 +40,8 @@ export const authErrors = {
     ko: `초대는 하루에 ${INVITES_PER_DAY}건까지 보낼 수 있습니다. 내일 다시 시도해 주세요`,
   }),
   badInvite: refusal(404, 'bad_invite', {
-    en: 'This invite is not valid, or has been used or has expired. Ask your admin for a new one',
-    ko: '유효하지 않거나 이미 사용 또는 만료된 초대입니다. 관리자에게 다시 요청해 주세요',
+    en: 'This invite is used, expired or not valid. If you have joined, just sign in. If not, ask your admin for a new one',
+    ko: '이미 사용했거나 유효하지 않은 초대입니다. 가입을 마쳤다면 로그인하고, 아니라면 관리자에게 다시 요청해 주세요',
   }),
   signInToAccept: refusal(403, 'sign_in_to_accept', {
     en: 'Sign in with the invited address to accept this invite',
@@ -69,11 +68,7 @@ export const companySignIn = z.object({
   password,
 });
 
-export const newOrg = z.object({
-  orgName: requiredText(80),
-  bizNumber: requiredText(30),
-  kind: z.enum(orgKinds).default('company'),
-});
+export const newOrg = orgDetails.extend({ kind: orgDetails.shape.kind.default('company') });
 export const newLogin = z.object({ email, password: newPassword });
 export const founder = newLogin.extend({ name: personName, code: mailedCode });
 

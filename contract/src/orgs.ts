@@ -4,7 +4,7 @@ import { refusal } from './core/errors';
 import { byId, email, id, nothing, pageInput, pageOf, requiredText, text, timestamp } from './core/fields';
 import { languages } from './core/language';
 import { roles } from './core/roles';
-import { memberStatuses } from './people';
+import { memberStatuses, orgKinds } from './people';
 import { member } from './sessions';
 
 export const INVITE_DAYS = 7;
@@ -52,6 +52,11 @@ export function isKoreanBizNumber(typed: string) {
   return (weighted + Math.floor(Number(digits[8]) / 2)) % 10 === 0;
 }
 
+export const orgDetails = z.object({
+  orgName: requiredText(80),
+  bizNumber: requiredText(30),
+  kind: z.enum(orgKinds),
+});
 export const personName = requiredText(50);
 export const staffRole = z.enum(roles).exclude(['external']);
 
@@ -105,6 +110,14 @@ export const orgsApi = {
     summary: 'Sets the language of the user’s mail',
     caller: 'member',
     input: z.object({ language: z.enum(languages) }),
+    output: nothing,
+  }),
+  updateOrg: endpoint({
+    method: 'PUT',
+    path: '/me/org',
+    summary: 'Corrects the organization’s name, business number and kind. Its code stays',
+    caller: 'admin',
+    input: orgDetails,
     output: nothing,
   }),
   listMembers: endpoint({

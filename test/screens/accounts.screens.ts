@@ -27,6 +27,7 @@ export async function screens({ pabal, demo }) {
     { name: 'more', as: admin, path: '/more' },
     { name: 'more-outsider', as: demo.outsider, path: '/more' },
     { name: 'profile', as: admin, path: '/more/profile' },
+    { name: 'organization', as: admin, path: '/more/organization' },
     { name: 'password', as: admin, path: '/more/password' },
     { name: 'notification-settings', as: admin, path: '/more/notifications' },
     { name: 'notifications', as: admin, path: '/notifications' },

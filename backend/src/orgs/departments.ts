@@ -13,7 +13,7 @@ import type { Context } from '../core/context';
 import { idArray } from '../core/db/columns';
 import { transaction } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
-import { found, refuseUnless } from '../core/refusal';
+import { fieldRefusal, found, refuseUnless } from '../core/refusal';
 import { lockOrg, staffChanged } from './members';
 import { departments, members } from './tables';
 
@@ -71,7 +71,7 @@ function place(tree: Department[], { id, name, parentId }: Pick<Department, 'id'
   refuseUnless(above.length + levels <= MAX_DEPARTMENT_DEPTH, orgErrors.departmentTooDeep);
 
   const hasTwin = tree.some((other) => other.id !== id && other.parentId === parentId && other.name === name);
-  refuseUnless(!hasTwin, orgErrors.departmentNameTaken);
+  if (hasTwin) throw fieldRefusal('name', orgErrors.departmentNameTaken);
   return above;
 }
 

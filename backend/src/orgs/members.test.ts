@@ -82,3 +82,16 @@ test('the switcher lists the external member only when it holds something or is 
   await outsider.call(communitiesApi.accept, link);
   expect(await roles()).toEqual(['employee', 'external']);
 });
+
+test('an admin corrects the details of their own organization, and its code stays', async () => {
+  const [own, other] = [await pabal.company(), await pabal.company()];
+  const details = { bizNumber: '123-45-67891', kind: 'association' };
+  await own.admin.call(orgsApi.updateOrg, { orgName: '다온금형협회', ...details });
+
+  expect((await own.admin.call(sessionsApi.me)).org).toMatchObject({
+    name: '다온금형협회',
+    code: own.code,
+    ...details,
+  });
+  expect((await other.admin.call(sessionsApi.me)).org.name).toBe(other.name);
+});

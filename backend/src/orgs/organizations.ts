@@ -1,6 +1,12 @@
 import { randomInt } from 'node:crypto';
+import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
+import type { orgsApi } from '@pabal/contract/orgs';
+import { eq } from 'drizzle-orm';
+import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
-import { one } from '../core/db/database';
+import { one, transaction } from '../core/db/database';
+import { publish } from '../core/realtime/publish';
+import { staffChanged } from './members';
 import { orgs } from './tables';
 
 // No 0, 1, I, L or O: people read these codes over the phone.
@@ -21,3 +27,16 @@ export async function createOrg(
       .returning(),
   );
 }
+
+export const updateOrg = (
+  ctx: Context,
+  { orgId }: Staff,
+  { orgName, ...details }: ParsedInputOf<typeof orgsApi.updateOrg>,
+) =>
+  transaction(ctx, async (ctx) => {
+    await ctx.db
+      .update(orgs)
+      .set({ ...details, name: orgName })
+      .where(eq(orgs.id, orgId));
+    await publish(ctx, staffChanged(orgId, orgId));
+  });

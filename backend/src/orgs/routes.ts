@@ -10,6 +10,7 @@ import {
   updateDepartment,
 } from './departments';
 import { listMembers, readMember, updateMember } from './member-admin';
+import { updateOrg } from './organizations';
 import { readDirectory } from './people';
 import { listMemberships, setLanguage, updateProfile } from './profile';
 
@@ -19,6 +20,7 @@ export const orgsFeature: Feature = {
     route(orgsApi.memberships, listMemberships),
     route(orgsApi.updateProfile, updateProfile),
     route(orgsApi.setLanguage, setLanguage),
+    route(orgsApi.updateOrg, updateOrg),
     route(orgsApi.listMembers, listMembers),
     route(orgsApi.readMember, readMember),
     route(orgsApi.updateMember, updateMember),

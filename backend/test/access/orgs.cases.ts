@@ -27,6 +27,14 @@ export const cases = [
   [orgsApi.updateProfile, onOneself({ name: 'Renamed' })],
   [orgsApi.setLanguage, onOneself({ language: 'ko' })],
   [
+    orgsApi.updateOrg,
+    ({ host }) => ({
+      as: host.admin,
+      input: { orgName: 'Renamed', bizNumber: '123-45-67891', kind: 'union' },
+      openTo: ['otherAdmin'],
+    }),
+  ],
+  [
     orgsApi.listMembers,
     ({ host }) => ({ as: host.admin, openTo: ['otherAdmin'], secrets: [host.admin.email] }),
   ],

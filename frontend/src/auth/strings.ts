@@ -41,17 +41,6 @@ export const { useStrings, translate } = defineStrings('auth', {
     ko: '조직을 만든 분이 관리자가 되어 동료를 초대합니다.',
   },
   create: { en: 'Create', ko: '만들기' },
-  orgName: { en: 'Organization name', ko: '조직 이름' },
-  bizNumber: { en: 'Business number', ko: '사업자등록번호' },
-  bizNumberDoubt: {
-    en: 'This may be mistyped: it is not a valid Korean business number. You can still use it.',
-    ko: '사업자등록번호를 잘못 입력하지 않았는지 확인해 주세요. 그대로 진행할 수도 있습니다.',
-  },
-  kind: { en: 'Kind', ko: '조직 유형' },
-  company: { en: 'Company', ko: '회사' },
-  association: { en: 'Association', ko: '협회' },
-  union: { en: 'Union', ko: '조합' },
-  consultancy: { en: 'Consultancy', ko: '자문 기관' },
   yourName: { en: 'Your name', ko: '내 이름' },
 
   resetPassword: { en: 'Set a new password', ko: '비밀번호 재설정' },
@@ -67,6 +56,7 @@ export const { useStrings, translate } = defineStrings('auth', {
     ko: '초대 메일에 있는 코드나 링크를 붙여 넣으세요.',
   },
   inviteCode: { en: 'Invite code', ko: '초대 코드' },
+  organization: { en: 'Organization', ko: '조직' },
   join: { en: 'Join', ko: '참여하기' },
   signInAndJoin: { en: 'Sign in and join', ko: '로그인하고 참여하기' },
   hasAccount: {

@@ -29,6 +29,7 @@ const menus = {
   administration: [
     { name: 'members', href: '/members', icon: 'people-outline', for: 'admin' },
     { name: 'departments', href: '/departments', icon: 'git-network-outline', for: 'admin' },
+    { name: 'organization', href: '/more/organization', icon: 'business-outline', for: 'admin' },
   ],
   account: [
     { name: 'profile', href: '/more/profile', icon: 'person-outline', for: 'member' },
@@ -79,7 +80,7 @@ function OrgCodeCard({ code, loginId }: { code: string; loginId: string }) {
 }
 
 // Whoever signs in next starts at Home, not here.
-const leave = async () => (await signOutSafely()) && router.replace('/sign-in');
+const leave = async () => (await signOutSafely()) && router.dismissTo('/sign-in');
 
 export function MoreScreen() {
   const t = useStrings();

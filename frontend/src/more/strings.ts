@@ -25,6 +25,8 @@ export const { useStrings } = defineStrings('more', {
   membersHint: { en: 'Invite people and set their roles', ko: '초대, 권한 변경, 내보내기' },
   departments: { en: 'Departments', ko: '부서' },
   departmentsHint: { en: 'Arrange the organization’s teams', ko: '부서 추가, 이동, 삭제' },
+  organization: { en: 'Organization details', ko: '조직 정보' },
+  organizationHint: { en: 'Its name and business number', ko: '조직 이름과 사업자등록번호' },
   profile: { en: 'Profile and language', ko: '내 정보와 언어' },
   profileHint: { en: 'Name, phone, 한국어 or English', ko: '이름, 전화번호, 한국어·English' },
   password: { en: 'Password', ko: '비밀번호' },

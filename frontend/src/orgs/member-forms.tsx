@@ -10,6 +10,7 @@ import { FormLoader, FormScreen } from '@/src/components/screens/form-screen';
 import { goBack } from '@/src/components/screens/screen-head';
 import { useApiForm, type Form } from '@/src/hooks/use-form';
 import { useUrlState } from '@/src/hooks/use-url-state';
+import { adminOnly } from './admin-only';
 import { DepartmentField } from './department-field';
 import { useStrings } from './strings';
 
@@ -31,7 +32,7 @@ function PositionCard<Values extends FieldValues>({ form }: { form: Form<Values>
   );
 }
 
-export function InviteMemberScreen() {
+function InviteForm() {
   const t = useStrings();
   const form = useApiForm(orgsApi.invite, {
     defaultValues: { name: '', email: '', role: 'employee', deptId: null, handlesDocuments: false },
@@ -55,6 +56,8 @@ export function InviteMemberScreen() {
     </FormScreen>
   );
 }
+
+export const InviteMemberScreen = adminOnly(InviteForm, '/more');
 
 function EditMemberForm({ id, name, role, deptId, handlesDocuments }: ManagedMember) {
   const t = useStrings();

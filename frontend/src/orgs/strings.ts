@@ -23,6 +23,19 @@ export const { useStrings } = defineStrings('orgs', {
     ko: '직원 권한에 더해 커뮤니티의 자문 요청에 답변합니다.',
   },
 
+  organization: { en: 'Organization details', ko: '조직 정보' },
+  orgName: { en: 'Organization name', ko: '조직 이름' },
+  bizNumber: { en: 'Business number', ko: '사업자등록번호' },
+  bizNumberDoubt: {
+    en: 'This may be mistyped: it is not a valid Korean business number. You can still use it.',
+    ko: '사업자등록번호를 잘못 입력하지 않았는지 확인해 주세요. 그대로 진행할 수도 있습니다.',
+  },
+  kind: { en: 'Kind', ko: '조직 유형' },
+  company: { en: 'Company', ko: '회사' },
+  association: { en: 'Association', ko: '협회' },
+  union: { en: 'Union', ko: '조합' },
+  consultancy: { en: 'Consultancy', ko: '자문 기관' },
+
   noCompany: { en: 'No company', ko: '개인 (소속 없음)' },
   switchCompany: { en: 'Switch organization', ko: '조직 전환' },
   switchFrom: { en: '{{name}}, switch organization', ko: '{{name}}, 조직 전환' },

@@ -11,3 +11,4 @@ export { RemoveMemberScreen } from '@/src/handover/remove-member-screen';
 export { DepartmentsScreen } from '@/src/orgs/departments-screen';
 export { EditMemberScreen, InviteMemberScreen } from '@/src/orgs/member-forms';
 export { MembersScreen } from '@/src/orgs/members-screen';
+export { OrganizationScreen } from '@/src/orgs/organization-screen';

@@ -1,0 +1,3 @@
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('OrganizationScreen');
