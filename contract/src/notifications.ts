@@ -37,11 +37,11 @@ export const notificationsApi = {
   list: endpoint({
     method: 'GET',
     path: '/notifications',
-    summary: 'The member’s notifications, newest first, and how many are unread',
+    summary: 'The member’s notifications of the last 90 days, newest first, and how many are unread',
     caller: 'member',
     input: pageInput,
     output: pageOf(notification).extend({ unread: z.number() }),
-    refreshOn: ['notification.new'],
+    refreshOn: ['notification.new', 'notice.updated'],
   }),
   markRead: endpoint({
     method: 'POST',
@@ -54,9 +54,9 @@ export const notificationsApi = {
   markAllRead: endpoint({
     method: 'POST',
     path: '/notifications/read',
-    summary: 'Marks all as read',
+    summary: 'Marks all as read, or with `subjectId` all that lead to that record',
     caller: 'member',
-    input: nothing,
+    input: z.object({ subjectId: id.optional() }),
     output: nothing,
   }),
   settings: endpoint({

@@ -15,7 +15,7 @@ export const localPushGateway: PushGateway = {
   },
 
   onNotification(handler) {
-    const tray = openTray((link) => handler({ link }));
+    const tray = openTray(handler);
     const newsIn = createNewsFilter();
 
     async function showNews() {

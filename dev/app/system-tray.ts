@@ -13,8 +13,8 @@ Notifications.setNotificationHandler({
 });
 
 export const openTray: OpenTray = (onOpen) => {
-  const taps = Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-    onOpen(String(notification.request.content.data?.link)),
+  const taps = Notifications.addNotificationResponseReceivedListener(({ notification: { request } }) =>
+    onOpen({ id: request.identifier, link: String(request.content.data?.link) }),
   );
   return {
     show: ({ id, title, body, link }) =>

@@ -9,7 +9,7 @@ export const openTray: OpenTray = (onOpen) => {
       notification.onclick = () => {
         window.focus();
         notification.close();
-        onOpen(link);
+        onOpen({ id, link });
       };
       showing.push(notification);
     },

@@ -1,6 +1,11 @@
-/** The operating system's notifications. `onOpen` gets the link of the one that was tapped. */
-export type OpenTray = (onOpen: (link: string) => void) => {
-  show(notification: { id: string; title: string; body: string; link: string }): unknown;
+interface Tapped {
+  id: string;
+  link: string;
+}
+
+/** The operating system's notifications. */
+export type OpenTray = (onOpen: (notification: Tapped) => void) => {
+  show(notification: Tapped & { title: string; body: string }): unknown;
   /** Takes down what is still showing. */
   close(): void;
 };

@@ -1,6 +1,6 @@
 import type { PageInput } from '@pabal/contract/core/fields';
 import { MOST_UNREAD_COUNTED } from '@pabal/contract/notifications';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, like, sql } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import { keyset } from '../core/db/keyset';
@@ -37,6 +37,10 @@ export async function markRead(ctx: Context, actor: Actor, { id }: { id: string 
   );
 }
 
-export async function markAllRead(ctx: Context, actor: Actor) {
-  await ctx.db.update(notifications).set({ readAt: ctx.clock.now() }).where(isUnreadBy(actor));
+export async function markAllRead(ctx: Context, actor: Actor, { subjectId }: { subjectId?: string }) {
+  const leadsToSubject = subjectId ? like(notifications.link, `%/${subjectId}`) : undefined;
+  await ctx.db
+    .update(notifications)
+    .set({ readAt: ctx.clock.now() })
+    .where(and(isUnreadBy(actor), leadsToSubject));
 }

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { notificationsApi } from '@pabal/contract/notifications';
 import { sessionsApi } from '@pabal/contract/sessions';
 import { expect, test } from 'vitest';
 import { pabalForFile } from '../../test/harness';
+import { pruneNotifications } from './jobs';
 import { notify } from './notify';
 import { devices } from './tables';
 
@@ -33,6 +35,25 @@ test('notifications are listed newest first, and stay unread until marked', asyn
   expect(await unread(member)).toBe(2);
   await member.call(notificationsApi.markAllRead);
   expect([await unread(member), await unread(other)]).toEqual([0, 3]);
+});
+
+test('marking by subject reads every notification that leads to it, and no other', async () => {
+  const member = await pabal.outsider();
+  const [opened, other] = [randomUUID(), randomUUID()];
+  for (const id of [opened, opened, other]) await tell([member], id, { link: `/tasks/${id}` });
+
+  await member.call(notificationsApi.markAllRead, { subjectId: opened });
+  const { items } = await member.call(notificationsApi.list);
+  expect(items.filter(({ readAt }) => !readAt)).toMatchObject([{ link: `/tasks/${other}` }]);
+});
+
+test('a notification is kept for ninety days', async () => {
+  const member = await pabal.outsider();
+  await tell([member], 'old');
+  await tell([member], 'a second newer');
+  pabal.clock.advance({ days: 90 });
+  await pabal.runJobs(pruneNotifications);
+  expect(await heardBy(member)).toEqual(['a second newer']);
 });
 
 test('a kind that a member turned off is neither stored nor announced, for that member alone', async () => {

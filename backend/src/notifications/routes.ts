@@ -1,6 +1,7 @@
 import { notificationsApi } from '@pabal/contract/notifications';
 import { route, type Feature } from '../core/http/route';
 import { listNotifications, markAllRead, markRead } from './inbox';
+import { pruneNotifications } from './jobs';
 import { readMutedKinds, registerDevice, setKind } from './settings';
 
 export const notificationsFeature: Feature = {
@@ -12,4 +13,5 @@ export const notificationsFeature: Feature = {
     route(notificationsApi.setKind, setKind),
     route(notificationsApi.registerDevice, registerDevice),
   ],
+  jobs: [pruneNotifications],
 };

@@ -4,7 +4,7 @@ export interface PushGateway {
   /** Makes pushes for the signed-in member reach this device. */
   register(token: string): Promise<void>;
   /** Calls back when a push is opened. Returns the way to stop. */
-  onNotification(handler: (notification: { link: string }) => void): () => void;
+  onNotification(handler: (notification: { id: string; link: string }) => void): () => void;
 }
 
 /** What an entry point hands to `start`. */

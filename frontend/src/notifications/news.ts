@@ -5,10 +5,16 @@ export const LATEST = { limit: 10 };
 
 /** Makes a filter that lets each unread notification through once, oldest first. Its first list is not news. */
 export function createNewsFilter() {
-  let seen: Set<string> | undefined;
+  let previous: AppNotification[] | undefined;
   return (latest: AppNotification[]) => {
-    const news = latest.filter(({ id, readAt }) => seen && !seen.has(id) && !readAt);
-    seen = new Set(latest.map(({ id }) => id));
-    return news.reverse();
+    const seen = previous ?? latest;
+    previous = latest;
+    // When one is deleted, an older one moves up into the page.
+    const since = seen.at(-1)?.createdAt ?? '';
+    return latest
+      .filter(
+        ({ id, createdAt, readAt }) => !readAt && createdAt >= since && !seen.some((old) => old.id === id),
+      )
+      .reverse();
   };
 }

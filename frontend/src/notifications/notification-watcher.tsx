@@ -8,11 +8,13 @@ import { createNewsFilter, LATEST } from './news';
 import { translate } from './strings';
 import { useOpenNotification } from './use-open-notification';
 import { usePush } from './use-push';
+import { useReadOnOpening } from './use-read-on-opening';
 
 /** Keeps the signed-in member reachable: by toast, by push, and by mail in their language. */
 export function NotificationWatcher() {
   usePush();
   useMailLanguage();
+  useReadOnOpening();
   const open = useOpenNotification();
   const [newsIn] = useState(createNewsFilter);
   const { data, isFetchedAfterMount } = useApi(notificationsApi.list, LATEST);

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
 import { useIsOnline } from '@/src/api/connection';
 import { useServices } from '@/src/api/services';
 import { newId } from '@/src/utils/new-id';
 import { askPermission } from './permission';
-import { openSubject } from './use-open-notification';
+import { useOpenNotification } from './use-open-notification';
 
 const TOKEN_KEY = 'pabal:push-token';
 
@@ -22,9 +23,13 @@ const carryOn = () => {};
 export function usePush() {
   const { pushGateway } = useServices();
   const isOnline = useIsOnline();
+  const open = useEffectEvent(useOpenNotification());
 
-  useEffect(() => void askPermission().catch(carryOn), []);
-  useEffect(() => pushGateway?.onNotification((opened) => void openSubject(opened)), [pushGateway]);
+  useEffect(() => {
+    // A partner who came for one file should not be asked for a permission that nothing uses.
+    if (pushGateway || Platform.OS !== 'web') askPermission().catch(carryOn);
+  }, [pushGateway]);
+  useEffect(() => pushGateway?.onNotification((opened) => void open(opened)), [pushGateway]);
   useEffect(() => {
     if (pushGateway && isOnline)
       deviceToken()

@@ -11,6 +11,9 @@ const newDevice = () => ({
   allows: { camera: true, notifications: true },
   wasAskedAboutNotifications: false,
   hasNotificationChannel: false,
+  /** The system's notifications that are showing. */
+  tray: [],
+  tapListeners: new Set(),
 });
 
 export const device = newDevice();
@@ -98,4 +101,14 @@ export const notifications = {
     device.wasAskedAboutNotifications ||= Platform.OS === 'ios' || device.hasNotificationChannel;
     return notifications.getPermissionsAsync();
   },
+  setNotificationHandler() {},
+  scheduleNotificationAsync: async (request) => device.tray.push(request),
+  dismissAllNotificationsAsync: async () => void (device.tray = []),
+  addNotificationResponseReceivedListener(listener) {
+    device.tapListeners.add(listener);
+    return { remove: () => device.tapListeners.delete(listener) };
+  },
 };
+
+export const tapInTray = (request) =>
+  device.tapListeners.forEach((listener) => listener({ notification: { request } }));
