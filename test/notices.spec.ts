@@ -64,4 +64,10 @@ test('an admin posts a formatted notice, sees who reads it, and edits it @both-w
   await button(page, 'Save').click();
   await expect(shown(reader, 'Put off until Monday')).toBeVisible();
   await expect(shown(reader, 'seats.txt')).toBeHidden();
+
+  await button(page, 'Delete').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(page).toHaveURL('/notices');
+  await expect(shown(page, 'No notices yet')).toBeVisible();
+  await expect(shown(reader, 'Put off until Monday')).toBeHidden();
 });

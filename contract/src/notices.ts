@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './core/endpoint';
-import { byId, id, pageInput, pageOf, requiredText, timestamp } from './core/fields';
+import { byId, id, nothing, pageInput, pageOf, requiredText, timestamp } from './core/fields';
 import { attachmentIds, fileRecord } from './files';
 import { person } from './people';
 import { confirmation, confirmationState } from './receipts';
@@ -28,7 +28,7 @@ const notice = noticeSummary.extend({
   attachments: z.array(fileRecord),
   /** For admins: how many of today's members have read it, the author aside. */
   readers: z.object({ read: z.number(), total: z.number() }).nullable(),
-  actions: z.array(z.enum(['edit'])),
+  actions: z.array(z.enum(['edit', 'delete'])),
 });
 export type Notice = z.output<typeof notice>;
 
@@ -71,6 +71,14 @@ export const noticesApi = {
       attachmentIds: attachmentIds.unwrap().optional(),
     }),
     output: notice,
+  }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/notices/:id',
+    summary: 'Deletes a notice with its attachments, receipts and notifications',
+    caller: 'admin',
+    input: byId,
+    output: nothing,
   }),
   recipients: endpoint({
     method: 'GET',

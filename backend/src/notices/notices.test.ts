@@ -101,3 +101,23 @@ test('an edit changes only what it names, and a removed attachment is gone', asy
   });
   expect((await admin.request(filesApi.download, { id: a.id })).status).toBe(404);
 });
+
+test('a deleted notice leaves no attachment, notification or count behind, even while it is being opened', async () => {
+  const { admin, hire } = await pabal.company();
+  const [reader, latecomer] = [await hire(), await hire()];
+  const kept = await admin.call(noticesApi.create, { title: 'Kept' });
+  const file = await admin.upload('salaries.txt', 'posted by mistake');
+  const mistake = await admin.call(noticesApi.create, { title: 'Mistake', attachmentIds: [file.id] });
+  await open(reader, mistake);
+
+  const [opening] = await Promise.all([
+    latecomer.request(receiptsApi.open, { itemType: 'notice', itemId: mistake.id }),
+    admin.call(noticesApi.delete, { id: mistake.id }),
+  ]);
+  expect([200, 404]).toContain(opening.status);
+  expect(titlesOf((await reader.call(noticesApi.list)).items)).toEqual(['Kept']);
+  expect((await reader.request(filesApi.download, { id: file.id })).status).toBe(404);
+  expect((await reader.call(notificationsApi.list)).items).toMatchObject([{ link: `/notices/${kept.id}` }]);
+  const unread = [admin, reader, latecomer].map(({ actor }) => countUnreadNotices(pabal.ctx, actor));
+  expect(await Promise.all(unread)).toEqual([0, 1, 1]);
+});

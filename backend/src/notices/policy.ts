@@ -13,10 +13,15 @@ export const maySeeNotice = ({ orgId }: { orgId: Actor['orgId'] | SQLWrapper }) 
 export const isAddressedBy = ({ orgId, authorId }: { orgId: string; authorId: string }) =>
   and(isActiveIn(orgId), ne(members.id, authorId));
 
+const selectNotice = (ctx: Context, actor: Actor, id: string) =>
+  ctx.db
+    .select({ id: notices.id, orgId: notices.orgId, authorId: notices.authorId })
+    .from(notices)
+    .where(and(eq(notices.id, id), maySeeNotice(actor)));
+
 export const requireNotice = async (ctx: Context, actor: Actor, id: string) =>
-  found(
-    await ctx.db
-      .select({ id: notices.id, orgId: notices.orgId, authorId: notices.authorId })
-      .from(notices)
-      .where(and(eq(notices.id, id), maySeeNotice(actor))),
-  );
+  found(await selectNotice(ctx, actor, id));
+
+/** Makes a deletion and a new receipt take turns. */
+export const lockNotice = async (ctx: Context, actor: Actor, id: string, strength: 'update' | 'key share') =>
+  found(await selectNotice(ctx, actor, id).for(strength));

@@ -7,11 +7,13 @@ import { one, transaction } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
 import { found } from '../core/refusal';
 import { attachFiles, replaceAttachments } from '../files/attachments';
-import { notify } from '../notifications/notify';
+import { notify, retract } from '../notifications/notify';
 import { members } from '../orgs/tables';
 import { toSafeHtml } from '../rich-text/sanitize';
-import { isAddressedBy, maySeeNotice } from './policy';
+import { isAddressedBy, lockNotice, maySeeNotice } from './policy';
 import { noticeReceipts, notices } from './tables';
+
+const linkTo = (id: string) => `/notices/${id}`;
 
 export function postNotice(ctx: Context, actor: Staff, input: ParsedInputOf<typeof noticesApi.create>) {
   const { title, pinned, attachmentIds } = input;
@@ -39,7 +41,7 @@ export function postNotice(ctx: Context, actor: Staff, input: ParsedInputOf<type
       kind: 'notice',
       text: { en: `New notice: ${title}`, ko: `새 공지사항: ${title}` },
       subjectId: id,
-      link: `/notices/${id}`,
+      link: linkTo(id),
     });
     return id;
   });
@@ -59,3 +61,13 @@ export function editNotice(ctx: Context, actor: Staff, input: ParsedInputOf<type
     await publish(ctx, { event: 'notice.updated', id, to: [actor.orgId] });
   });
 }
+
+export const deleteNotice = (ctx: Context, actor: Staff, { id }: { id: string }) =>
+  transaction(ctx, async (ctx) => {
+    await lockNotice(ctx, actor, id, 'update');
+    await replaceAttachments(ctx, actor, [], { kind: 'notice', id });
+    await ctx.db.delete(noticeReceipts).where(eq(noticeReceipts.noticeId, id));
+    await ctx.db.delete(notices).where(eq(notices.id, id));
+    await retract(ctx, actor.orgId, linkTo(id));
+    await publish(ctx, { event: 'notice.updated', id, to: [actor.orgId] });
+  });

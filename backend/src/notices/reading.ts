@@ -52,7 +52,7 @@ export async function readNotice(ctx: Context, actor: Staff, { id }: { id: strin
     attachments,
     attachmentIds: attachments.map((file) => file.id),
     readers: isAdmin ? await countReaders(ctx, notice) : null,
-    actions: allowed({ edit: isAdmin }),
+    actions: allowed({ edit: isAdmin, delete: isAdmin }),
   };
 }
 

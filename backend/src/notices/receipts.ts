@@ -6,10 +6,10 @@ import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { publish } from '../core/realtime/publish';
-import { isActiveIn } from '../orgs/people';
+import { adminIdsOf } from '../orgs/members';
 import { departments, members } from '../orgs/tables';
 import type { OpenItem } from '../receipts/routes';
-import { isAddressedBy, requireNotice } from './policy';
+import { isAddressedBy, lockNotice, requireNotice } from './policy';
 import { noticeReceipts } from './tables';
 
 type Notice = Awaited<ReturnType<typeof requireNotice>>;
@@ -19,7 +19,7 @@ const isReceiptOf = (noticeId: string, memberId: string | typeof members.id) =>
 
 export const openNotice: OpenItem = (ctx, actor, id) =>
   transaction(ctx, async (ctx) => {
-    const { orgId } = await requireNotice(ctx, actor, id);
+    const { orgId } = await lockNotice(ctx, actor, id, 'key share');
     const [first] = await ctx.db
       .insert(noticeReceipts)
       .values({ noticeId: id, recipientId: actor.memberId, readAt: ctx.clock.now() })
@@ -28,14 +28,10 @@ export const openNotice: OpenItem = (ctx, actor, id) =>
     if (!first)
       return one(await ctx.db.select().from(noticeReceipts).where(isReceiptOf(id, actor.memberId))).readAt;
 
-    const admins = await ctx.db
-      .select({ id: members.id })
-      .from(members)
-      .where(and(isActiveIn(orgId), eq(members.role, 'admin')));
     await publish(ctx, {
       event: 'receipt.updated',
       id,
-      to: [actor.memberId, ...admins.map((admin) => admin.id)],
+      to: [actor.memberId, ...(await adminIdsOf(ctx, orgId))],
     });
     return first.readAt;
   });

@@ -1,7 +1,7 @@
 import { noticesApi } from '@pabal/contract/notices';
 import { creatingRoute } from '../core/http/idempotency';
 import { route, type Feature } from '../core/http/route';
-import { editNotice, postNotice } from './posting';
+import { deleteNotice, editNotice, postNotice } from './posting';
 import { listNotices, readNotice } from './reading';
 import { listReaders } from './receipts';
 
@@ -14,6 +14,7 @@ export const noticesFeature: Feature = {
       await editNotice(ctx, actor, input);
       return readNotice(ctx, actor, input);
     }),
+    route(noticesApi.delete, deleteNotice),
     route(noticesApi.recipients, listReaders),
   ],
 };

@@ -22,6 +22,7 @@ export const cases = [
   [noticesApi.read, withNotice(({ id }) => ({ id }), ['colleague'])],
   [noticesApi.create, withNotice(({ attachmentIds }) => ({ title: 'Copy', attachmentIds }))],
   [noticesApi.update, withNotice(({ id }) => ({ id, pinned: true }))],
+  [noticesApi.delete, withNotice(({ id }) => ({ id }))],
   [noticesApi.recipients, withNotice(({ id }) => ({ id, state: 'not-confirmed' }))],
   [receiptsApi.open, withNotice(({ id }) => ({ itemType: 'notice', itemId: id }), ['colleague'])],
   [filesApi.download, withNotice(({ attachmentIds: [id] }) => ({ id }), ['colleague'])],

@@ -1,13 +1,16 @@
 import { noticesApi, type Notice } from '@pabal/contract/notices';
 import { router } from 'expo-router';
 import { useApi } from '@/src/api/queries';
+import { useIdentity } from '@/src/api/session';
 import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { FeaturedCard } from '@/src/components/card';
 import { Facts } from '@/src/components/facts';
+import { confirm } from '@/src/components/overlays/prompts';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { Text } from '@/src/components/text';
 import { AttachmentList } from '@/src/files/attachment-list';
+import { useAction } from '@/src/hooks/use-action';
 import { useCommon } from '@/src/i18n/common';
 import { dotted, useFormat } from '@/src/i18n/format';
 import { ReceiptChip } from '@/src/receipts/receipt-chip';
@@ -20,7 +23,17 @@ function OpenNotice({ notice }: { notice: Notice }) {
   const common = useCommon();
   const format = useFormat();
   const { id, readAt, editedAt, readers } = notice;
+  const isAuthor = useIdentity().member.id === notice.authorId;
   useReceipt('notice', notice);
+  const remove = useAction(noticesApi.delete, {
+    success: t('deleted'),
+    onDone: () => router.dismissTo('/notices'),
+  });
+
+  async function askToDelete() {
+    const question = { title: t('deleteTitle'), text: t('deleteText'), action: common('delete') };
+    if (await confirm({ ...question, danger: true })) remove.run({ id });
+  }
 
   return (
     <>
@@ -33,7 +46,7 @@ function OpenNotice({ notice }: { notice: Notice }) {
           {dotted(
             notice.author.name,
             editedAt && t('edited', { time: format.recent(editedAt) }),
-            readAt && t('readAt', { time: format.recent(readAt) }),
+            !isAuthor && readAt && t('readAt', { time: format.recent(readAt) }),
           )}
         </Text>
       </FeaturedCard>
@@ -50,6 +63,16 @@ function OpenNotice({ notice }: { notice: Notice }) {
           icon="create-outline"
           label={common('edit')}
           onPress={() => router.push(`/notices/${id}/edit`)}
+        />
+      )}
+      {notice.actions.includes('delete') && (
+        <Button
+          kind="outline"
+          tone="red"
+          icon="trash-outline"
+          label={common('delete')}
+          busy={remove.isPending}
+          onPress={askToDelete}
         />
       )}
     </>

@@ -19,6 +19,7 @@ import { DraftFilesField, type Attachments } from '@/src/offline/draft-files-fie
 import { DraftFormScreen } from '@/src/offline/draft-form-screen';
 import { useDraftForm } from '@/src/offline/use-draft-form';
 import { useDraftSlot, type FormSlot } from '@/src/offline/use-drafts';
+import { adminOnly } from '@/src/orgs/admin-only';
 import { RichTextField } from '@/src/rich-text/rich-text-field';
 import { TitleField } from '@/src/rich-text/title-field';
 import { useStrings } from './strings';
@@ -59,7 +60,7 @@ function NewNoticeForm({ slot }: { slot: FormSlot }) {
   );
 }
 
-export function NewNoticeScreen() {
+function NewNotice() {
   const slot = useDraftSlot(NOTICE_DRAFT);
   return slot && <NewNoticeForm key={slot.id} slot={slot} />;
 }
@@ -90,7 +91,7 @@ function EditNoticeForm({ notice }: { notice: Notice }) {
   );
 }
 
-export function EditNoticeScreen() {
+function EditNotice() {
   const t = useStrings();
   const [id] = useUrlState('id');
   return (
@@ -99,3 +100,6 @@ export function EditNoticeScreen() {
     </FormLoader>
   );
 }
+
+export const NewNoticeScreen = adminOnly(NewNotice, '/notices');
+export const EditNoticeScreen = adminOnly(EditNotice, '/notices');

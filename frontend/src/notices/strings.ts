@@ -21,7 +21,13 @@ export const { useStrings } = defineStrings('notices', {
   unread: { en: 'Unread', ko: '안 읽음' },
   post: { en: 'Post', ko: '게시' },
   posted: { en: 'The notice is posted', ko: '공지를 게시했습니다' },
+  deleteTitle: { en: 'Delete this notice?', ko: '공지를 삭제할까요?' },
+  deleteText: {
+    en: 'Its attachments and receipts go too. This cannot be undone.',
+    ko: '첨부파일과 읽음 기록도 함께 삭제되며 되돌릴 수 없습니다.',
+  },
+  deleted: { en: 'Notice deleted', ko: '공지를 삭제했습니다' },
   edited: { en: 'Edited {{time}}', ko: '{{time}} 수정' },
-  readAt: { en: 'You read it {{time}}', ko: '{{time}} 읽음' },
+  readAt: { en: 'You read it {{time}}', ko: '내가 읽은 시각 {{time}}' },
   readBy: { en: 'Read by', ko: '읽은 사람' },
 });
