@@ -1,9 +1,8 @@
+const { ios: english } = require('./locales/en.json');
+
 const page = '#07070F';
 // Also right from `dev/app`, which shares this config.
 const file = (projectRoot, name) => require('node:path').relative(projectRoot, require.resolve(`./${name}`));
-
-const camera = 'Pabal uses the camera to photograph documents that you upload.';
-const photos = 'Pabal opens your photos so that you can choose some to upload.';
 
 const serverUrl = process.env.PABAL_SERVER_URL;
 // Both systems hand only https links to an app.
@@ -11,6 +10,7 @@ const linkHost = serverUrl?.startsWith('https:') ? new URL(serverUrl).hostname :
 const mailedPaths = ['/invite/', '/open/', '/transfers/', '/communities/'];
 
 const unusedPermissions = [
+  'ACCESS_WIFI_STATE',
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'READ_EXTERNAL_STORAGE',
   'RECEIVE_BOOT_COMPLETED',
@@ -28,13 +28,15 @@ module.exports = ({ projectRoot }) => ({
   userInterfaceStyle: 'dark',
   backgroundColor: page,
   icon: file(projectRoot, 'assets/icon.png'),
-  locales: { ko: file(projectRoot, 'locales/ko.json') },
+  locales: { en: file(projectRoot, 'locales/en.json'), ko: file(projectRoot, 'locales/ko.json') },
   ios: {
     bundleIdentifier: 'kr.pabal.app',
     supportsTablet: true,
     associatedDomains: linkHost && [`applinks:${linkHost}`],
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      // Without it, "Save Image" in the share sheet ends the app.
+      NSPhotoLibraryAddUsageDescription: english.NSPhotoLibraryAddUsageDescription,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -61,7 +63,11 @@ module.exports = ({ projectRoot }) => ({
     ],
     [
       'expo-image-picker',
-      { cameraPermission: camera, photosPermission: photos, microphonePermission: false },
+      {
+        cameraPermission: english.NSCameraUsageDescription,
+        photosPermission: english.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['ko', 'en'] }],

@@ -37,7 +37,11 @@ if (Platform.OS === 'ios') {
 
   test('it asks only for the camera and photos, and says why in both languages', () => {
     const reasons = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-    expect(reasons.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(reasons.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
     for (const key of reasons) {
       expect(ios.infoPlist[key]).toMatch(/^Pabal /);
       expect(korean.ios[key]).toMatch(/[가-힣]/);
@@ -65,7 +69,6 @@ if (Platform.OS === 'ios') {
     }
     expect([...kept].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
-      'ACCESS_WIFI_STATE',
       'CAMERA',
       'INTERNET',
       'POST_NOTIFICATIONS',
