@@ -2,11 +2,12 @@ import type { InputOf } from '@pabal/contract/core/endpoint';
 import { MAX_SUBJECT_LENGTH, messagesApi, type Message } from '@pabal/contract/messages';
 import { router } from 'expo-router';
 import { useApi } from '@/src/api/queries';
-import { Card } from '@/src/components/card';
+import { Card, Section } from '@/src/components/card';
 import { MultiPickerField, TextField } from '@/src/components/inputs/fields';
 import type { PickerOption } from '@/src/components/inputs/picker';
 import { toast } from '@/src/components/overlays/toasts';
 import { FormLoader } from '@/src/components/screens/form-screen';
+import { Text } from '@/src/components/text';
 import { useCommunityMembers, usePartialListHint } from '@/src/communities/use-community-members';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
@@ -44,14 +45,14 @@ const replyTo = ({ id, sender, subject }: Message): MessageValues => ({
 
 const showSent = () => router.dismissTo('/messages?box=sent');
 
-function ComposeForm({ slot, defaultValues }: { slot: FormSlot; defaultValues: MessageValues }) {
+function ComposeForm({ slot, original }: { slot: FormSlot; original?: Message }) {
   const t = useStrings();
   const common = useCommon();
   const { colleagues, departments } = useDirectory();
   const known = [...colleagues, ...useCommunityMembers()];
   const partialListHint = usePartialListHint();
   const form = useDraftForm<MessageValues>(slot, messagesApi.send.input, {
-    defaultValues,
+    defaultValues: original ? replyTo(original) : blank,
     callFor: ({ files, answered, ...input }) => queuedCall(messagesApi.send, input, { files }),
     onSent() {
       toast(t('wasSent'));
@@ -93,13 +94,20 @@ function ComposeForm({ slot, defaultValues }: { slot: FormSlot; defaultValues: M
         <TextField multiline form={form} name="body" label={t('body')} style={{ minHeight: 180 }} />
         <DraftFilesField form={form} />
       </Card>
+      {original?.body ? (
+        <Section title={t('received')}>
+          <Card>
+            <Text selectable>{original.body}</Text>
+          </Card>
+        </Section>
+      ) : null}
     </DraftFormScreen>
   );
 }
 
 export function NewMessageScreen() {
   const slot = useDraftSlot(MESSAGE_DRAFT);
-  return slot && <ComposeForm key={slot.id} slot={slot} defaultValues={blank} />;
+  return slot && <ComposeForm key={slot.id} slot={slot} />;
 }
 
 export function ReplyScreen() {
@@ -108,7 +116,7 @@ export function ReplyScreen() {
   const slot = useDraftSlot(MESSAGE_DRAFT);
   return (
     <FormLoader title={t('reply')} back={`/messages/${id}`} query={useApi(messagesApi.read, { id })}>
-      {(original) => slot && <ComposeForm key={slot.id} slot={slot} defaultValues={replyTo(original)} />}
+      {(original) => slot && <ComposeForm key={slot.id} slot={slot} original={original} />}
     </FormLoader>
   );
 }
