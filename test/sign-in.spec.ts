@@ -37,6 +37,11 @@ test('acceptance 1: a founder signs up to an empty Home, and returns by company 
 
   await page.getByRole('link', { name: 'More', exact: true }).click();
   await expect(shown(page, `Daon Tools · ${email}`)).toBeVisible();
+  await button(page, /^Organization details/).click();
+  await expect(field(page, 'Business number')).toHaveValue('123-45-67890');
+  await field(page, 'Organization name').fill('Daon Molds');
+  await page.keyboard.press('Enter');
+  await expect(shown(page, `Daon Molds · ${email}`)).toBeVisible();
   await button(page, 'Copy').click();
   await expect(shown(page, 'Copied')).toBeVisible();
   const orgCode = await page.evaluate(() => navigator.clipboard.readText());
@@ -67,7 +72,7 @@ test('a forgotten password is reset on the way to a deep link, and other devices
   await expect(shown(page, 'These sign-in details do not match')).toBeVisible();
   await button(page, 'Forgot your password?').click();
   await field(page, 'New password').fill(password);
-  await field(page, 'E-mail').fill(admin.email);
+  await expect(field(page, 'E-mail')).toHaveValue(admin.email);
   await proveAddress(page, pabal, admin.email);
   await expect(page).toHaveURL('/members?status=invited');
 

@@ -2,7 +2,7 @@ import { authApi, newLogin, passwordSignIn } from '@pabal/contract/auth';
 import { router } from 'expo-router';
 import { useApi } from '@/src/api/queries';
 import { signIn, useSignIn } from '@/src/api/session';
-import { Row } from '@/src/components/row';
+import { Facts } from '@/src/components/facts';
 import { FormButtons } from '@/src/components/screens/form-screen';
 import { Loaded } from '@/src/components/states';
 import { Text } from '@/src/components/text';
@@ -63,7 +63,7 @@ function JoinWithAccount({ code, email }: Invite) {
       <Text>{t('hasAccount')}</Text>
       <PasswordField form={form} name="password" />
       <FormButtons form={form} submitLabel={t('signInAndJoin')} />
-      <ForgotPassword next={`/invite/${code}`} />
+      <ForgotPassword next={`/invite/${code}`} email={email} />
     </>
   );
 }
@@ -82,7 +82,13 @@ export function InviteScreen() {
       <Loaded query={useApi(authApi.readInvite, { code })}>
         {({ orgName, name, email, hasPassword }) => (
           <>
-            <Row icon="business-outline" title={orgName} second={`${name} · ${email}`} />
+            <Facts
+              facts={[
+                [t('organization'), orgName],
+                [t('yourName'), name],
+                [t('email'), email],
+              ]}
+            />
             <Join code={code} email={email} hasPassword={hasPassword} />
           </>
         )}

@@ -9,7 +9,7 @@ export function useNextPath() {
   return APP_PATH.test(next) ? next : '/';
 }
 
-export const withNext = (pathname: string, next: string) => ({
+export const withNext = (pathname: string, next: string, params = {}) => ({
   pathname,
-  params: next === '/' ? {} : { next },
+  params: next === '/' ? params : { ...params, next },
 });

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useSignIn } from '@/src/api/session';
 import { Button } from '@/src/components/button';
 import { toast } from '@/src/components/overlays/toasts';
+import { useUrlState } from '@/src/hooks/use-url-state';
 import { ProvenByCode } from './code-step';
 import { EmailField, PasswordField } from './fields';
 import { useNextPath, withNext } from './next-path';
@@ -11,9 +12,10 @@ import { PublicPage, WayBack } from './public-page';
 import { signInWith } from './sign-in-and-out';
 import { useStrings } from './strings';
 
-export const goResetPassword = (next: string) => router.push(withNext('/reset-password', next));
+export const goResetPassword = (next: string, email?: string) =>
+  router.push(withNext('/reset-password', next, email ? { email } : {}));
 
-export function ForgotPassword({ next }: { next: string }) {
+export function ForgotPassword({ next, email }: { next: string; email?: string }) {
   const t = useStrings();
   return (
     <Button
@@ -21,7 +23,7 @@ export function ForgotPassword({ next }: { next: string }) {
       kind="quiet"
       tone="grey"
       label={t('forgotPassword')}
-      onPress={() => goResetPassword(next)}
+      onPress={() => goResetPassword(next, email)}
     />
   );
 }
@@ -29,7 +31,8 @@ export function ForgotPassword({ next }: { next: string }) {
 export function ResetPasswordScreen() {
   const t = useStrings();
   const next = useNextPath();
-  const email = useSignIn()?.member.email ?? '';
+  const [typedBefore] = useUrlState('email');
+  const email = useSignIn()?.member.email ?? typedBefore;
 
   async function finish(values: InputOf<typeof authApi.resetPassword>) {
     await signInWith(authApi.resetPassword, values);

@@ -1,6 +1,7 @@
 import { authApi, companySignIn, passwordSignIn } from '@pabal/contract/auth';
 import type { InputOf } from '@pabal/contract/core/endpoint';
 import { Redirect, router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { useSignIn } from '@/src/api/session';
 import { Button } from '@/src/components/button';
 import { Tabs } from '@/src/components/inputs/chips';
@@ -19,22 +20,24 @@ import { useStrings } from './strings';
 
 const logIn = (typed: InputOf<typeof authApi.login>) => signInWith(authApi.login, typed);
 
-function ByPassword() {
+function ByPassword({ next }: { next: string }) {
   const t = useStrings();
   const form = useSchemaForm(passwordSignIn, (typed) => logIn(typed), {
     defaultValues: { email: '', password: '' },
     asksBeforeLeaving: false,
   });
+  const email = useWatch({ control: form.control, name: 'email' });
   return (
     <>
       <EmailField form={form} name="email" />
       <PasswordField form={form} name="password" />
       <FormButtons form={form} submitLabel={t('signIn')} />
+      <ForgotPassword next={next} email={email} />
     </>
   );
 }
 
-function ByCompany() {
+function ByCompany({ next }: { next: string }) {
   const t = useStrings();
   const form = useSchemaForm(companySignIn, (typed) => logIn(typed), {
     defaultValues: { orgCode: '', loginId: '', password: '' },
@@ -59,6 +62,7 @@ function ByCompany() {
       />
       <PasswordField form={form} name="password" />
       <FormButtons form={form} submitLabel={t('signIn')} />
+      <ForgotPassword next={next} />
     </>
   );
 }
@@ -87,15 +91,12 @@ export function SignInScreen() {
           { value: 'company', label: t('byCompany') },
         ]}
       />
-      {way === 'code' ? (
+      {way === 'password' && <ByPassword next={next} />}
+      {way === 'company' && <ByCompany next={next} />}
+      {way === 'code' && (
         <ProvenByCode schema={authApi.requestCode.input} defaultValues={{ email: '' }} finish={logIn}>
           {(form) => <EmailField form={form} name="email" />}
         </ProvenByCode>
-      ) : (
-        <>
-          {way === 'company' ? <ByCompany /> : <ByPassword />}
-          <ForgotPassword next={next} />
-        </>
       )}
     </PublicPage>
   );
