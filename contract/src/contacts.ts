@@ -129,6 +129,8 @@ const rosterReport = z.object({
       line: z.number(),
       name: z.string(),
       faults: z.array(z.object({ column: rosterColumn, value: z.string(), message: z.string() })),
+      /** Otherwise it is among `rows` too, without its bad addresses. */
+      isSkipped: z.boolean(),
     }),
   ),
   /** Headers of the columns that were not read. */

@@ -2,16 +2,15 @@ import { contactErrors, MAX_CONTACTS, type contactsApi } from '@pabal/contract/c
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { Language } from '@pabal/contract/core/language';
 import { sql } from 'drizzle-orm';
-import partition from 'lodash/partition.js';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { transaction } from '../core/db/database';
 import { refuseUnless } from '../core/refusal';
 import { lockOrg } from '../orgs/members';
 import { ensureGroups, joinGroups } from './groups';
-import { orgsByCode } from './org-codes';
 import { isOwnContact } from './policy';
 import { readRoster } from './roster';
+import { checkRows } from './roster-check';
 import { gridsOf } from './roster-grids';
 import { matchRows, type MatchedRow } from './roster-match';
 import { contacts } from './tables';
@@ -19,18 +18,8 @@ import { contacts } from './tables';
 type RosterInput = ParsedInputOf<typeof contactsApi.importRoster>;
 
 async function checkRoster(ctx: Context, actor: Staff, input: RosterInput, language: Language) {
-  const roster = readRoster(await gridsOf(ctx, actor, input), language);
-  const orgs = await orgsByCode(
-    ctx,
-    roster.rows.map((row) => row.orgCode),
-  );
-  const [rows, miscoded] = partition(roster.rows, ({ orgCode }) => !orgCode || orgs.has(orgCode));
-  const badCodes = miscoded.map(({ line, company, person, orgCode }) => ({
-    line,
-    name: company || person,
-    faults: [{ column: 'orgCode' as const, value: orgCode, message: contactErrors.unknownOrgCode[language] }],
-  }));
-  return { ...roster, rows, badRows: [...roster.badRows, ...badCodes].sort((a, b) => a.line - b.line) };
+  const { typedRows, unreadColumns } = readRoster(await gridsOf(ctx, actor, input));
+  return { ...(await checkRows(ctx, typedRows, language)), unreadColumns };
 }
 
 const bookOf = (ctx: Context, actor: Staff) =>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addressFields, type ContactDetails, type RosterOutcome } from '@pabal/contract/contacts';
 import groupBy from 'lodash/groupBy.js';
-import type { RosterRow } from './roster';
+import type { RosterRow } from './roster-check';
 
 type Known = ContactDetails & { id: string };
 export type MatchedRow = RosterRow & { id: string; outcome: RosterOutcome };

@@ -73,6 +73,22 @@ test('the preview names each bad row and each unread column, and saves nothing',
   expect(await bookOf(admin)).toEqual([]);
 });
 
+test('a bad address costs its cell, and the row only when no address is left', async () => {
+  const { admin } = await pabal.company();
+  const text = `회사명,이메일,팩스,조직 코드
+    가온전자,jihun@gaon.example,02-555-0101~2,ZZZZZZZZ
+    마루건설,maru,555-0101,`;
+  expect((await admin.call(contactsApi.importRoster, { text })).badRows).toMatchObject([
+    { line: 2, isSkipped: false, faults: [{ column: 'fax' }, { column: 'orgCode' }] },
+    { line: 3, isSkipped: true },
+  ]);
+  expect(await bookOf(admin)).toMatchObject([{ email: 'jihun@gaon.example', fax: '', orgCode: '' }]);
+
+  await admin.call(contactsApi.importRoster, { text: text.replace('~2', '') });
+  await admin.call(contactsApi.importRoster, { text });
+  expect(await bookOf(admin)).toMatchObject([{ fax: '+8225550101' }]);
+});
+
 test('importing twice at once makes no duplicates, and a corrected roster updates its contacts', async () => {
   const { admin } = await pabal.company();
   const load = (text) => admin.call(contactsApi.importRoster, { text, groupName: '회원사' });

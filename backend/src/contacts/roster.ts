@@ -1,20 +1,10 @@
-import {
-  contactErrors,
-  MAX_ROSTER_ROWS,
-  rosterColumn,
-  rosterEntry,
-  type RosterColumn,
-  type RosterEntry,
-  type RosterReport,
-} from '@pabal/contract/contacts';
+import { contactErrors, MAX_ROSTER_ROWS, rosterColumn, type RosterColumn } from '@pabal/contract/contacts';
 import { cleanText } from '@pabal/contract/core/fields';
-import { issuesIn } from '@pabal/contract/core/issues';
-import type { Language } from '@pabal/contract/core/language';
 import isEqual from 'lodash/isEqual.js';
 import { Refusal, refuseUnless } from '../core/refusal';
 import { findHeader } from './roster-header';
 
-export type RosterRow = RosterEntry & { line: number };
+export type TypedRow = Record<Exclude<RosterColumn, 'groups'>, string> & { groups: string[]; line: number };
 
 /** What people write in a cell to say that there is nothing. */
 const NOTHING = /^([-–—.]+|없음|n\/a)$/i;
@@ -39,7 +29,7 @@ function firstTable(grids: string[][][]) {
 }
 
 /** Reads the first grid that has a header. Lines are numbered as the spreadsheet numbers its rows. */
-export function readRoster(grids: string[][][], language: Language) {
+export function readRoster(grids: string[][][]) {
   const { grid, header } = firstTable(grids);
   const valuesOf = (cells: string[]) =>
     Object.fromEntries(
@@ -47,30 +37,20 @@ export function readRoster(grids: string[][][], language: Language) {
     ) as Record<RosterColumn, string>;
   const headings = valuesOf(header.cells);
 
-  const rows: RosterRow[] = [];
-  const badRows: RosterReport['badRows'] = [];
+  const typedRows: TypedRow[] = [];
   for (const [index, cells] of grid.entries()) {
     if (index <= header.index || !cells.some(Boolean)) continue;
     const values = valuesOf(cells);
     // A roster made for printing repeats its header on each page.
     if (!Object.values(values).some(Boolean) || isEqual(values, headings)) continue;
-    refuseUnless(rows.length + badRows.length < MAX_ROSTER_ROWS, contactErrors.rosterTooLarge);
+    refuseUnless(typedRows.length < MAX_ROSTER_ROWS, contactErrors.rosterTooLarge);
 
-    const line = index + 1;
     const groups = values.groups.split(/[,;]/).map(tidy).filter(Boolean);
     const fax = values.fax.replace(SEOUL_WITHOUT_ZERO, '0$&');
-    const { data, error } = rosterEntry.safeParse({ ...values, fax, groups }, issuesIn(language));
-    if (data) rows.push({ ...data, line });
-    else {
-      const faults = error.issues.map(({ path, message }) => {
-        const column = rosterColumn.parse(path[0]);
-        return { column, value: values[column], message };
-      });
-      badRows.push({ line, name: values.company || values.person, faults });
-    }
+    typedRows.push({ ...values, fax, groups, line: index + 1 });
   }
 
   const read = [...header.columns.values()];
   const unreadColumns = header.cells.map(tidy).filter((name, index) => name && !read.includes(index));
-  return { rows, badRows, unreadColumns };
+  return { typedRows, unreadColumns };
 }

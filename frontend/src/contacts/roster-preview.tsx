@@ -33,12 +33,13 @@ function GoodLine({ row }: { row: GoodRow }) {
   );
 }
 
-function BadLine({ row: { line, name, faults } }: { row: BadRow }) {
+function BadLine({ row: { line, name, faults, isSkipped } }: { row: BadRow }) {
   const t = useStrings();
+  const tone = isSkipped ? 'red' : 'amber';
   return (
-    <Row icon="alert" tone="red" title={dotted(t('line', { line }), name)}>
+    <Row icon="alert" tone={tone} title={dotted(t('line', { line }), name)}>
       {faults.map(({ column, value, message }, index) => (
-        <Text key={index} variant="second" tone="red" numberOfLines={4}>
+        <Text key={index} variant="second" tone={tone} numberOfLines={4}>
           {value ? `${t(column)} “${value}”: ${message}` : message}
         </Text>
       ))}
@@ -57,8 +58,11 @@ export function RosterPreview({ report: { rows, badRows, unreadColumns }, busy, 
   const t = useStrings();
   const countOf = (outcome: RosterOutcome) => rows.filter((row) => row.outcome === outcome).length;
   const count = rows.length - countOf('repeated');
+  const skipped = badRows.filter((row) => row.isSkipped);
+  const partial = badRows.filter((row) => !row.isSkipped);
   const sections = [
-    { title: t('badRowsTitle'), data: badRows },
+    { title: t('badRowsTitle'), data: skipped },
+    { title: t('partialRowsTitle'), data: partial },
     { title: t('goodRowsTitle'), data: rows },
   ];
 
@@ -75,7 +79,8 @@ export function RosterPreview({ report: { rows, badRows, unreadColumns }, busy, 
         {(Object.keys(outcomeTones) as RosterOutcome[]).filter(countOf).map((outcome) => (
           <Capsule key={outcome} tone={outcomeTones[outcome]} label={`${t(outcome)} ${countOf(outcome)}`} />
         ))}
-        {badRows.length > 0 && <Capsule tone="red" label={`${t('badRows')} ${badRows.length}`} />}
+        {partial.length > 0 && <Capsule tone="amber" label={`${t('partialRows')} ${partial.length}`} />}
+        {skipped.length > 0 && <Capsule tone="red" label={`${t('badRows')} ${skipped.length}`} />}
       </Inline>
       {unreadColumns.length > 0 && (
         <Text variant="second" numberOfLines={3}>

@@ -61,7 +61,7 @@ export const { useStrings } = defineStrings('contacts', {
   },
   importGroup: { en: 'Put them in a group (optional)', ko: '넣을 그룹 (선택)' },
   importGroupHint: { en: 'A new name makes a new group.', ko: '없는 이름을 입력하면 새 그룹을 만듭니다.' },
-  preview: { en: 'Preview', ko: '미리 보기' },
+  preview: { en: 'Preview', ko: '미리보기' },
   importCount: { en: 'Import {{count}} contacts', enOne: 'Import 1 contact', ko: '{{count}}개 가져오기' },
   imported: { en: 'The roster was imported', ko: '명단을 가져왔습니다' },
   line: { en: 'Row {{line}}', ko: '{{line}}행' },
@@ -71,6 +71,8 @@ export const { useStrings } = defineStrings('contacts', {
   repeated: { en: 'Repeated', ko: '중복' },
   badRows: { en: 'Bad rows', ko: '오류' },
   badRowsTitle: { en: 'Rows that will be skipped', ko: '가져오지 않는 행' },
+  partialRows: { en: 'In part', ko: '일부 제외' },
+  partialRowsTitle: { en: 'Cells that will be skipped', ko: '잘못된 칸만 빼고 가져올 행' },
   goodRowsTitle: { en: 'Rows to import', ko: '가져올 행' },
   unreadColumns: { en: 'Columns not read: {{names}}', ko: '읽지 않은 열: {{names}}' },
 });
