@@ -16,7 +16,10 @@ test('a weekly event reaches its attendee live, and only its owner edits or dele
   await button(desk, /^Mon, Mar 9,/).click();
   await button(desk, 'New event').click();
   await desk.getByLabel('Title').fill('Sales meeting');
+  await desk.getByLabel('Start').clear();
   await desk.getByLabel('Start').fill('2026-03-09T14:00');
+  await desk.getByRole('switch', { name: 'All day' }).check();
+  await desk.getByRole('switch', { name: 'All day' }).uncheck();
   await expect(desk.getByLabel('End', { exact: true })).toHaveValue('2026-03-09T15:00');
   await desk.getByLabel('Repeat').selectOption('Weekly');
   await button(desk, /^Attendees/).click();

@@ -1,6 +1,6 @@
 import { communitiesApi } from '@pabal/contract/communities';
 import { scheduleApi, type ScheduleEvent } from '@pabal/contract/schedule';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
@@ -16,7 +16,7 @@ import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { useDirectory } from '@/src/orgs/use-directory';
 import { useStrings } from './strings';
-import { TimeFields, usualHours, type EventValues } from './time-fields';
+import { TimeFields, timesOn, type EventValues } from './time-fields';
 
 /** An event's own community stays among them after leaving it, so that the owner can take it off. */
 function useCommunityOptions(event?: ScheduleEvent) {
@@ -68,7 +68,7 @@ export function NewEventScreen() {
       title: '',
       location: '',
       allDay: false,
-      ...usualHours(day),
+      ...timesOn(day),
       recurrence: communityId ? 'monthly' : null,
       repeatUntil: null,
       attendeeIds: [],
@@ -113,7 +113,13 @@ export function EditEventScreen() {
   const [id] = useUrlState('id');
   return (
     <FormLoader title={t('editEvent')} back={`/schedule/${id}`} query={useApi(scheduleApi.read, { id })}>
-      {(event) => <EditEventForm event={event} />}
+      {(event) =>
+        event.actions.includes('edit') ? (
+          <EditEventForm event={event} />
+        ) : (
+          <Redirect href={`/schedule/${id}`} />
+        )
+      }
     </FormLoader>
   );
 }

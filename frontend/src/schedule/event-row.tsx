@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Capsule } from '@/src/components/capsule';
 import { Row } from '@/src/components/row';
 import { dotted } from '@/src/i18n/format';
+import { usePersonName } from '@/src/orgs/use-person-name';
 import { useStrings } from './strings';
 
 /** How far an event is seen decides how it looks. */
@@ -25,6 +26,7 @@ export function EventCapsules({ event }: { event: Occurrence }) {
 }
 
 export function EventRow({ event, when }: { event: Occurrence; when: string }) {
+  const nameOf = usePersonName();
   const { icon, tone } = lookOf(event);
   return (
     <Row
@@ -33,7 +35,7 @@ export function EventRow({ event, when }: { event: Occurrence; when: string }) {
       title={event.title}
       second={dotted(when, event.location)}
       capsules={<EventCapsules event={event} />}
-      date={event.owner.name}
+      date={nameOf(event.owner)}
       onPress={() => router.push(`/schedule/${event.id}?on=${event.firstDay}`)}
     />
   );

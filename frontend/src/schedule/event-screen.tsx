@@ -13,6 +13,7 @@ import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { useFormat } from '@/src/i18n/format';
 import { usePersonName } from '@/src/orgs/use-person-name';
+import { daysOf } from './calendar';
 import { EventCapsules } from './event-row';
 import { useStrings } from './strings';
 import { useWhen } from './use-when';
@@ -58,7 +59,11 @@ export function EventScreen() {
     >
       {(event) => (
         <>
-          <FeaturedCard headline={event.title} capsules={<EventCapsules event={event} />}>
+          <FeaturedCard
+            headline={event.title}
+            capsules={<EventCapsules event={event} />}
+            date={format.date(daysOf(event).first)}
+          >
             <Text>{when.dayAndHours(event)}</Text>
           </FeaturedCard>
           <Facts

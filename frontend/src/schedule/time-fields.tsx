@@ -1,6 +1,7 @@
 import type { InputOf } from '@pabal/contract/core/endpoint';
 import { recurrences, type scheduleApi } from '@pabal/contract/schedule';
 import dayjs from 'dayjs';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Card } from '@/src/components/card';
 import { DateInput } from '@/src/components/inputs/date-input';
@@ -12,11 +13,14 @@ import { useStrings } from './strings';
 
 export type EventValues = InputOf<typeof scheduleApi.create>;
 
-const at = (day: string, hour: number) => dayjs(day).startOf('day').hour(hour).toISOString();
+const USUAL_HOURS = { from: '09:00', to: '10:00' };
 
-export const usualHours = (firstDay: string, lastDay = firstDay) => ({
-  start: at(firstDay, 9),
-  end: at(lastDay, 10),
+const at = (day: string, time: string) => dayjs(`${day}T${time}`).toISOString();
+const timeOf = (instant: string) => dayjs(instant).format('HH:mm');
+
+export const timesOn = (firstDay: string, lastDay = firstDay, { from, to } = USUAL_HOURS) => ({
+  start: at(firstDay, from),
+  end: at(lastDay, to),
 });
 
 export function TimeFields({ form }: { form: Form<EventValues> }) {
@@ -24,10 +28,15 @@ export function TimeFields({ form }: { form: Form<EventValues> }) {
   const { allDay = false, start, end, recurrence } = useWatch({ control: form.control });
   const startField = useField({ form, name: 'start' });
   const endField = useField({ form, name: 'end' });
+  // They come back when "All day" is switched off again.
+  const hours = useRef(USUAL_HOURS);
+  // A browser empties the field between two keys of a typed date.
+  const lastStart = useRef(start);
 
   function setAllDay(isOn: boolean) {
+    if (isOn && start && end) hours.current = { from: timeOf(start), to: timeOf(end) };
     const days = { start: toDay(start), end: toDay(end ?? start) };
-    const times = isOn ? days : usualHours(days.start, days.end);
+    const times = isOn ? days : timesOn(days.start, days.end, hours.current);
     form.setValue('allDay', isOn, { shouldDirty: true });
     startField.onChange(times.start);
     endField.onChange(times.end);
@@ -35,10 +44,11 @@ export function TimeFields({ form }: { form: Form<EventValues> }) {
 
   /** The end moves with the start, so the event keeps its length. */
   function setStart(next: string | undefined) {
+    if (start) lastStart.current = start;
     startField.onChange(next);
     if (!next) return;
     const unit = allDay ? 'day' : 'minute';
-    const moved = dayjs(next).add(start && end ? Math.max(0, dayjs(end).diff(start, unit)) : 0, unit);
+    const moved = dayjs(next).add(end ? Math.max(0, dayjs(end).diff(lastStart.current, unit)) : 0, unit);
     endField.onChange(allDay ? toDay(moved) : moved.toISOString());
   }
 
