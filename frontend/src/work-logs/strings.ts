@@ -57,6 +57,10 @@ export const { useStrings } = defineStrings('work-logs', {
   editOrSubmit: { en: 'Edit and submit', ko: '수정 및 상신' },
   submittedToast: { en: 'Work log submitted', ko: '업무일지를 상신했습니다' },
   chooseDate: { en: 'Choose the day of this log', ko: '업무일지 날짜를 선택해 주세요' },
+  dateHint: {
+    en: 'Each day has its own log, so choose the day first.',
+    ko: '날짜마다 일지가 따로 저장되니 날짜부터 선택해 주세요.',
+  },
   noApprovers: {
     en: 'To submit, the company needs another manager or admin.',
     ko: '상신하려면 본인 외의 부서장이나 관리자가 있어야 합니다.',

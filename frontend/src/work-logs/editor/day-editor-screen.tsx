@@ -10,6 +10,7 @@ import { DateInput } from '@/src/components/inputs/date-input';
 import { Screen } from '@/src/components/screens/screen';
 import { EmptyState, ErrorState, Skeleton } from '@/src/components/states';
 import { useUrlDay } from '@/src/hooks/use-url-day';
+import { useStrings as useOfflineStrings } from '@/src/offline/strings';
 import { useDrafts, useDraftSlot, type FormSlot } from '@/src/offline/use-drafts';
 import { useStrings } from '../strings';
 import { LogForm } from './log-form';
@@ -50,6 +51,7 @@ function DayEditor({ date, slot }: { date: string; slot: FormSlot }) {
 
 export function DayEditorScreen() {
   const t = useStrings();
+  const savedHint = useOfflineStrings()('savedHint');
   const [date, setDate] = useUrlDay('date');
   const [typed, setTyped] = useState<string | undefined>(date);
   const slot = useDraftSlot(LOG_DRAFT, date);
@@ -61,12 +63,13 @@ export function DayEditorScreen() {
 
   const isDay = day.safeParse(typed).success;
   return (
-    <Screen title={t('write')} back="/work-logs" maxWidth={720}>
+    <Screen title={t('write')} second={savedHint} back="/work-logs" maxWidth={720}>
       <Card>
         <DateInput
           label={t('date')}
           value={typed}
           onChange={choose}
+          hint={t('dateHint')}
           error={isDay ? undefined : t('chooseDate')}
         />
       </Card>

@@ -18,9 +18,10 @@ interface Props {
   form: Form<LogValues>;
   index: number;
   choices: Choices;
+  autoFocus: boolean;
 }
 
-function ClientField({ form, index, choices }: Props) {
+function ClientField({ form, index, choices, autoFocus }: Props) {
   const t = useStrings();
   const name = `entries.${index}.client` as const;
   const { value = '', onChange } = useField({ form, name });
@@ -31,7 +32,7 @@ function ClientField({ form, index, choices }: Props) {
 
   return (
     <Column gap="none">
-      <TextField form={form} name={name} label={t('client')} autoCorrect={false} />
+      <TextField form={form} name={name} label={t('client')} autoCorrect={false} autoFocus={autoFocus} />
       <ChipBar>
         {suggested.slice(0, MOST_SUGGESTIONS).map((client) => (
           <Chip key={client} label={client} onPress={() => onChange(client)} />
@@ -46,9 +47,13 @@ function ProjectField({ form, index, choices: { projects } }: Props) {
   const project = useField({ form, name: `entries.${index}.projectId` });
   const client = useField({ form, name: `entries.${index}.client` });
 
+  const clientOf = (projectId: unknown) => projects.find(({ id }) => id === projectId)?.client;
+
+  /** The client follows the project, unless another one was typed. */
   function choose(projectId: string | undefined) {
+    const follows = !client.value || client.value === clientOf(project.value);
     project.onChange(projectId ?? null);
-    if (!client.value) client.onChange(projects.find(({ id }) => id === projectId)?.client ?? '');
+    if (projectId && follows) client.onChange(clientOf(projectId));
   }
 
   return (
@@ -88,7 +93,13 @@ export function EntryFields({ onRemove, ...props }: Props & { onRemove: () => vo
           placeholder={t('hoursExample')}
           {...keypads.decimal}
         />
-        <TextField form={form} name={`entries.${index}.note`} label={t('note')} />
+        <TextField
+          form={form}
+          name={`entries.${index}.note`}
+          label={t('note')}
+          multiline
+          style={{ minHeight: 68 }}
+        />
       </Card>
     </Section>
   );

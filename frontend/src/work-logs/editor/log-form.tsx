@@ -1,7 +1,7 @@
 import { workLogErrors, workLogsApi, type WorkLog } from '@pabal/contract/work-logs';
 import { MAX_DAY_HOURS, tooManyHours, totalHours } from '@pabal/contract/work-logs/hours';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { use, useEffect, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
@@ -9,8 +9,10 @@ import { PickerField } from '@/src/components/inputs/fields';
 import { Inline } from '@/src/components/layout';
 import { toast } from '@/src/components/overlays/toasts';
 import { FormError } from '@/src/components/screens/form-screen';
+import { FaultsContext } from '@/src/components/scroll-area';
 import { Banner } from '@/src/components/states';
 import { Text } from '@/src/components/text';
+import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useLanguage } from '@/src/i18n';
 import { useCommon } from '@/src/i18n/common';
 import { queuedCall } from '@/src/offline/draft';
@@ -37,7 +39,7 @@ export function LogForm({ date, log, slot, choices }: Props) {
   const language = useLanguage();
 
   const draftForm = useDraftForm<LogValues, WorkLog>(slot, logForm, {
-    defaultValues: valuesOf(date, log, choices.lastApproverId),
+    defaultValues: valuesOf(date, log, choices.usualApproverId),
     callFor: ({ approverId, submits, ...input }) =>
       queuedCall(workLogsApi.save, { ...input, submitTo: submits ? approverId : undefined }),
     onSent({ id, state }) {
@@ -57,11 +59,20 @@ export function LogForm({ date, log, slot, choices }: Props) {
   const { control, trigger } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'entries' });
   const [entries, baseVersion, submits] = useWatch({ control, name: ['entries', 'baseVersion', 'submits'] });
-  const { isSubmitting, isSubmitted } = useFormState({ control });
+  const { isSubmitting, isSubmitted, submitCount } = useFormState({ control });
   const hours = totalHours(entries);
   const isOverfull = hours > MAX_DAY_HOURS;
   // Typing rechecks only its own field, which would leave the total's error standing.
   useEffect(() => void (isSubmitted && trigger('entries')), [isOverfull, isSubmitted, trigger]);
+  const faults = use(FaultsContext);
+  useEffect(() => void (submitCount > 0 && faults?.revealFirst()), [submitCount, faults]);
+
+  const isWide = useIsWide();
+  const [hasAdded, setHasAdded] = useState(false);
+  function addEntry() {
+    setHasAdded(true);
+    append(blankEntry);
+  }
 
   return (
     <>
@@ -77,10 +88,11 @@ export function LogForm({ date, log, slot, choices }: Props) {
           form={form}
           index={index}
           choices={choices}
+          autoFocus={hasAdded && isWide}
           onRemove={() => remove(index)}
         />
       ))}
-      <Button kind="outline" icon="add" label={t('addEntry')} onPress={() => append(blankEntry)} />
+      <Button kind="outline" icon="add" label={t('addEntry')} onPress={addEntry} />
       <Card>
         <Text variant="dialogTitle" tone={isOverfull ? 'red' : undefined}>
           {t('total', { hours })}

@@ -14,13 +14,15 @@ export function useChoices(log?: WorkLog | null) {
     projectId && projectName ? { id: projectId, name: projectName, client } : [],
   );
   const clients = [...(earlier?.clients ?? []), ...active.map((project) => project.client)];
+  const approvers = useDirectory().colleagues.filter(({ role }) => isManager(role));
+  const rejecter = approvers.find(({ value }) => value === log?.approverId);
 
   return {
     isFetched,
     clients: uniqBy(clients.filter(Boolean), foldClient),
     projects: uniqBy([...active, ...inLog], 'id'),
-    approvers: useDirectory().colleagues.filter(({ role }) => isManager(role)),
-    lastApproverId: earlier?.approverId ?? undefined,
+    approvers,
+    usualApproverId: rejecter?.value ?? earlier?.approverId ?? undefined,
   };
 }
 
