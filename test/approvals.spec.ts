@@ -59,9 +59,12 @@ test('acceptance 3: a request can be withdrawn until step 1 approves', async ({ 
   await agree(page, 'Withdraw');
   await expect(shown(page, 'Withdrawn', { exact: true })).toBeVisible();
 
-  const { id } = await submit('Friday off');
-  await page.goto(`/approvals/${id}`);
+  await button(page, 'Write again').click();
+  await textbox(page, 'Title').fill('Friday off');
+  await button(page, 'Submit').click();
   await expect(button(page, 'Withdraw')).toBeVisible();
+  const [{ id, ...rewritten }] = (await zoe.call(approvalsApi.list)).items;
+  expect(rewritten).toMatchObject({ title: 'Friday off', formType: 'leave', stepCount: 2 });
   await zoe.call(approvalsApi.approve, { id });
   await expect(lineOn(page)).toContainText('ZoeApproved');
   await expect(button(page, 'Withdraw')).toBeHidden();

@@ -74,7 +74,7 @@ const approval = approvalSummary.extend({
   attachmentIds: z.array(id),
   attachments: z.array(fileRecord),
   steps: z.array(step),
-  actions: z.array(z.enum(['edit', 'delete', 'approve', 'reject', 'withdraw'])),
+  actions: z.array(z.enum(['edit', 'delete', 'approve', 'reject', 'withdraw', 'rewrite'])),
 });
 export type Approval = z.output<typeof approval>;
 

@@ -56,7 +56,7 @@ test('only the requester withdraws, and only while step 1 waits', async () => {
   const { requester, first, submit } = await office();
   const early = { id: (await submit()).id };
   await expect(first.call(withdraw, early)).rejects.toMatchObject({ status: 403 });
-  expect(await requester.call(withdraw, early)).toMatchObject({ state: 'withdrawn', actions: [] });
+  expect(await requester.call(withdraw, early)).toMatchObject({ state: 'withdrawn', actions: ['rewrite'] });
   expect(await idsIn(first, 'to-approve')).toEqual([]);
 
   const { id } = await submit();
@@ -125,6 +125,18 @@ test('deleting a draft takes its attachments with it', async () => {
   await requester.call(deleteDraft, { id });
   expect(await idsIn(requester, 'mine')).toEqual([]);
   expect((await requester.request(filesApi.download, { id: file.id })).status).toBe(404);
+});
+
+test('only the requester may write a rejected request again, and it keeps its own attachments', async () => {
+  const { requester, first, submit } = await office();
+  const file = await requester.upload('receipt.txt', '9,800');
+  const { id, attachmentIds } = await submit({ attachmentIds: [file.id] });
+  expect((await first.call(reject, { id, comment: 'Wrong account' })).actions).toEqual([]);
+
+  const copy = await submit({ draft: true, attachmentIds });
+  expect(copy.attachments).toMatchObject([{ name: 'receipt.txt' }]);
+  await requester.call(deleteDraft, { id: copy.id });
+  expect(await requester.call(read, { id })).toMatchObject({ attachmentIds, actions: ['rewrite'] });
 });
 
 test('an approved request is read-only, in the database too', async () => {

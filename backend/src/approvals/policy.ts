@@ -34,5 +34,6 @@ export function actionsOn(actor: Actor, approval: ApprovalRow, steps: StepRow[])
     approve: hasTurn,
     reject: hasTurn,
     withdraw: isOwn && isWithdrawable(approval),
+    rewrite: isOwn && (approval.state === 'rejected' || approval.state === 'withdrawn'),
   });
 }

@@ -5,6 +5,7 @@ import { confirm } from '@/src/components/overlays/prompts';
 import { useAction } from '@/src/hooks/use-action';
 import { useCommon } from '@/src/i18n/common';
 import { discardDraft } from '@/src/offline/draft-store';
+import { useDirectory } from '@/src/orgs/use-directory';
 import { DecisionButton } from './decision-button';
 import { REQUEST_DRAFT } from './request-forms';
 import { useStrings } from './strings';
@@ -30,6 +31,26 @@ function WithdrawButton({ approval: { id } }: Props) {
       label={t('withdraw')}
       busy={isPending}
       onPress={async () => (await confirm(question)) && run({ id })}
+    />
+  );
+}
+
+/** Copies the request into a new draft, without the approvers who have left since. */
+function RewriteButton({ approval: { formType, title, body, attachmentIds, steps } }: Props) {
+  const t = useStrings();
+  const { colleagues } = useDirectory();
+  const { run, isPending } = useAction(approvalsApi.create, {
+    onDone: ({ id }) => router.push(`/approvals/${id}/edit`),
+  });
+  const approverIds = [...new Set(steps.map((step) => step.approverId))].filter((id) =>
+    colleagues.some(({ value }) => value === id),
+  );
+  return (
+    <Button
+      icon="copy-outline"
+      label={t('rewrite')}
+      busy={isPending}
+      onPress={() => run({ formType, title, body, attachmentIds, approverIds, draft: true })}
     />
   );
 }
@@ -70,6 +91,7 @@ export function ApprovalButtons({ approval }: Props) {
         <DecisionButton endpoint={approvalsApi.reject} decision="reject" id={id} title={title} />
       )}
       {actions.includes('withdraw') && <WithdrawButton approval={approval} />}
+      {actions.includes('rewrite') && <RewriteButton approval={approval} />}
       {actions.includes('edit') && (
         <Button
           icon="create-outline"

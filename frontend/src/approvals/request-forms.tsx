@@ -45,7 +45,7 @@ const callFor = ({ id, files, ...input }: RequestValues) =>
 
 function RequestForm({ slot, saved }: { slot: FormSlot; saved?: Approval }) {
   const t = useStrings();
-  const { colleagues } = useDirectory();
+  const { members, colleagues } = useDirectory();
   const draftForm = useDraftForm<RequestValues, Approval>(slot, approvalsApi.create.input, {
     defaultValues: saved ? valuesOf(saved) : blank,
     callFor: (values) => callFor({ ...values, id: saved?.id }),
@@ -86,7 +86,7 @@ function RequestForm({ slot, saved }: { slot: FormSlot; saved?: Approval }) {
           form={form}
           name="approverIds"
           label={t('line')}
-          hint={t('lineHint')}
+          hint={t(members.length === 1 ? 'noColleagues' : 'lineHint')}
           options={colleagues}
         />
       </Card>

@@ -43,6 +43,10 @@ export const { useStrings } = defineStrings('approvals', {
     en: 'They decide in the order that you choose them.',
     ko: '선택한 순서대로 결재가 진행됩니다.',
   },
+  noColleagues: {
+    en: 'A request needs a colleague to approve it. Invite one first.',
+    ko: '결재할 구성원이 없습니다. 먼저 구성원을 초대해 주세요.',
+  },
   submit: { en: 'Submit', ko: '상신' },
   submitted: { en: 'The request is submitted', ko: '상신했습니다' },
   saveDraft: { en: 'Save draft', ko: '임시 저장' },
@@ -64,4 +68,5 @@ export const { useStrings } = defineStrings('approvals', {
   withdrawTitle: { en: 'Withdraw this request?', ko: '이 문서를 회수할까요?' },
   withdrawText: { en: 'Nobody can approve it afterwards.', ko: '회수한 문서는 더 이상 결재할 수 없습니다.' },
   withdrew: { en: 'You withdrew it', ko: '회수했습니다' },
+  rewrite: { en: 'Write again', ko: '재기안' },
 });
