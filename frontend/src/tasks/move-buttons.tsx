@@ -13,13 +13,13 @@ export function MoveButtons({ task: { id, actions } }: { task: Task }) {
   const { run, isPending } = useAction(tasksApi.move);
   const moves = actions.filter((action) => action !== 'comment');
 
-  /** The moves that set work back ask first, and take a reason. */
+  /** Resolving asks for the result first, and the moves that set work back ask for a reason. */
   function make(move: TaskMove) {
-    if (move !== 'reopen' && move !== 'cancel') return run({ id, move });
+    if (move === 'accept' || move === 'start' || move === 'confirm') return run({ id, move });
     return askText({
       title: t(`${move}Title`),
       text: t(`${move}Text`),
-      label: t('reason'),
+      label: t(move === 'resolve' ? 'result' : 'reason'),
       action: t(move),
       danger: move === 'cancel',
       multiline: true,

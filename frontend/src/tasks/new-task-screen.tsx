@@ -1,19 +1,23 @@
 import { taskPriorities, tasksApi } from '@pabal/contract/tasks';
 import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { call } from '@/src/api/client';
 import { useCommunityMembers, usePartialListHint } from '@/src/communities/use-community-members';
 import { Card } from '@/src/components/card';
 import { DateField, MultiPickerField, SelectField, TextField } from '@/src/components/inputs/fields';
 import { FormScreen } from '@/src/components/screens/form-screen';
 import { useSchemaForm } from '@/src/hooks/use-form';
+import { useToday } from '@/src/hooks/use-today';
 import { useDirectory } from '@/src/orgs/use-directory';
 import { useStrings } from './strings';
 
 export function NewTaskScreen() {
   const t = useStrings();
-  const { colleagues } = useDirectory();
+  const { members, colleagues } = useDirectory();
   const outsiders = useCommunityMembers();
-  const hint = usePartialListHint() ?? (outsiders.length > 0 ? t('assigneesHint') : undefined);
+  const aloneHint = members.length === 1 ? t('noAssignees') : undefined;
+  const hint = usePartialListHint() ?? (outsiders.length > 0 ? t('assigneesHint') : aloneHint);
+  const today = useToday();
 
   /** The community that the order goes through: one that all of its outside assignees belong to. */
   function communityOf(assigneeIds: string[]) {
@@ -33,6 +37,7 @@ export function NewTaskScreen() {
       onDone: ({ id }) => router.replace(`/tasks/${id}`),
     },
   );
+  const dueOn = useWatch({ control: form.control, name: 'dueOn' });
 
   return (
     <FormScreen title={t('newTask')} back="/tasks" form={form} submitLabel={t('issue')}>
@@ -46,7 +51,12 @@ export function NewTaskScreen() {
         />
         <TextField form={form} name="title" label={t('title')} />
         <TextField form={form} name="detail" label={t('detail')} multiline />
-        <DateField form={form} name="dueOn" label={t('dueDate')} />
+        <DateField
+          form={form}
+          name="dueOn"
+          label={t('dueDate')}
+          hint={dueOn && dueOn < today ? t('pastDue') : undefined}
+        />
         <SelectField
           form={form}
           name="priority"

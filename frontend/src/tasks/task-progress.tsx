@@ -10,6 +10,7 @@ import { Text } from '@/src/components/text';
 import { TimelineStep } from '@/src/components/timeline';
 import { useApiForm } from '@/src/hooks/use-form';
 import { useFormat } from '@/src/i18n/format';
+import { usePersonName } from '@/src/orgs/use-person-name';
 import { useStrings } from './strings';
 import { StateCapsule, stateLooks } from './task-capsules';
 
@@ -37,6 +38,7 @@ function CommentForm({ id }: { id: string }) {
 export function TaskProgress({ task }: { task: Task }) {
   const t = useStrings();
   const format = useFormat();
+  const nameOf = usePersonName();
   const list = useList(tasksApi.listComments, { id: task.id });
 
   return (
@@ -50,7 +52,7 @@ export function TaskProgress({ task }: { task: Task }) {
           renderItem={(step) => (
             <TimelineStep
               {...(step.state ? stateLooks[step.state] : { icon: 'chatbubble-outline', tone: 'grey' })}
-              title={step.author.name}
+              title={nameOf(step.author)}
               capsules={
                 <>
                   {step.state && <StateCapsule state={step.state} />}
