@@ -20,7 +20,7 @@ const communitySummary = z.object({
 const community = communitySummary.extend({
   memberOrgIds: z.array(id),
   adviserNames: z.array(z.string()),
-  /** The membership that the caller may end by leaving. */
+  /** The membership that the caller may end by leaving: their personal one before their organization's. */
   ownMembershipId: id.nullable(),
   actions: z.array(z.enum(['invite'])),
 });

@@ -28,6 +28,10 @@ export const taskErrors = {
     en: 'This cannot be done in the order’s current state',
     ko: '현재 진행 상태에서는 처리할 수 없습니다',
   }),
+  assigneeGone: refusal(404, 'assignee_not_found', {
+    en: 'An assignee is no longer in your company or your community',
+    ko: '담당자 중 퇴사했거나 커뮤니티를 탈퇴한 사람이 있습니다',
+  }),
   ownOrder: refusal(422, 'task_own_order', {
     en: 'You cannot give an order to yourself',
     ko: '본인에게는 업무를 지시할 수 없습니다',

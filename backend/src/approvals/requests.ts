@@ -1,13 +1,12 @@
 import { approvalErrors, type approvalsApi } from '@pabal/contract/approvals';
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
-import { isAnyOf } from '../core/db/columns';
 import { one, transaction } from '../core/db/database';
 import { fieldRefusal, refuseUnless } from '../core/refusal';
 import { attachFiles, replaceAttachments } from '../files/attachments';
-import { isActiveIn } from '../orgs/people';
+import { lockActiveMembers } from '../orgs/people';
 import { members } from '../orgs/tables';
 import { toSafeHtml } from '../rich-text/sanitize';
 import { announce, changeApproval, passTo } from './line';
@@ -25,13 +24,8 @@ const contentOf = ({ formType, title, body, approverIds }: Request) => ({
 
 async function requireApprovers(ctx: Context, actor: Staff, { approverIds }: Request) {
   if (approverIds.includes(actor.memberId)) throw fieldRefusal('approverIds', approvalErrors.ownRequest);
-  // The lock makes an approver's removal wait, so that its handover finds this request.
-  const active = await ctx.db
-    .select({ id: members.id })
-    .from(members)
-    .where(and(isActiveIn(actor.orgId), isAnyOf(members.id, approverIds)))
-    .for('share');
-  if (active.length < approverIds.length) throw fieldRefusal('approverIds', approvalErrors.approverGone);
+  if (!(await lockActiveMembers(ctx, approverIds, eq(members.orgId, actor.orgId))))
+    throw fieldRefusal('approverIds', approvalErrors.approverGone);
 }
 
 async function setLine(ctx: Context, approval: ApprovalRow, { approverIds, draft }: Request) {

@@ -47,7 +47,7 @@ export async function readCommunity(ctx: Context, actor: Actor, { id }: { id: st
           where ${memberships.communityId} = ${communities.id} and ${memberships.state} = 'active'
             and ${memberships.orgId} is distinct from ${communities.hostOrgId}
             and ${isAnsweredBy(answererOf(actor))}
-          limit 1)`,
+          order by ${memberships.orgId} nulls first limit 1)`,
         isHosted: isHostedBy(actor),
       })
       .from(communities)

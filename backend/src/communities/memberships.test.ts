@@ -1,10 +1,11 @@
 import { communitiesApi as api } from '@pabal/contract/communities';
+import { handoverApi } from '@pabal/contract/handover';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { communityOf } from '../../test/community';
 import { pabalForFile } from '../../test/harness';
 import { findCommunityLink } from './link';
-import { orgIdsSharingCommunityWith, requireReachable } from './policy';
+import { lockReachable, orgIdsSharingCommunityWith } from './policy';
 
 const pabal = await pabalForFile();
 const companies = (count) => Promise.all(Array.from({ length: count }, () => pabal.company()));
@@ -116,6 +117,24 @@ test('leaving and removal end access at once, and the old invitation does not le
   expect((await host.admin.call(api.post, { id: post.id })).author.name).toBe(employee.name);
 });
 
+test('someone who joined in person leaves with their company, and can be invited again', async () => {
+  const [host, firm] = await companies(2);
+  const leaver = await firm.hire();
+  const { id } = await communityOf(host, leaver);
+  const { events } = await host.admin.listen();
+  await firm.admin.call(handoverApi.removeMember, { id: leaver.id, successorId: firm.admin.id });
+
+  await expect.poll(() => events).toContainEqual({ event: 'community.updated', id });
+  expect(await namesIn(host.admin.call(api.memberships, { id }))).toEqual([host.name]);
+  expect(await host.admin.call(api.invite, { id, email: leaver.email })).toMatchObject({ state: 'invited' });
+});
+
+test('an admin who also joined in person leaves alone first, and not with the whole company', async () => {
+  const [host, guest] = await companies(2);
+  const { id, membershipOf } = await communityOf(host, guest, guest.admin);
+  expect((await guest.admin.call(api.read, { id })).ownMembershipId).toBe(membershipOf(guest.admin).id);
+});
+
 test('a member reaches colleagues and fellow members, and nobody who is only invited or one community further', async () => {
   const [host, guest, invited, further] = await companies(4);
   const [colleague, outsider] = [await guest.hire(), await pabal.outsider()];
@@ -123,14 +142,11 @@ test('a member reaches colleagues and fellow members, and nobody who is only inv
   const other = await communityOf(host, further);
   await host.admin.call(api.invite, { id: shared.id, orgCode: invited.code });
   const reaches = (from, to, communityId = undefined) =>
-    requireReachable(
+    lockReachable(
       pabal.ctx,
       from.actor,
       to.map((person) => person.id),
       communityId,
-    ).then(
-      () => true,
-      () => false,
     );
 
   expect(await reaches(guest.admin, [colleague, host.admin, outsider], shared.id)).toBe(true);

@@ -7,6 +7,7 @@ import type { Context } from '../core/context';
 import { one, prepared, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { found, refuseUnless } from '../core/refusal';
+import { lockActiveMembers } from '../orgs/people';
 import { members, orgs } from '../orgs/tables';
 import { announceToCommunity, inviteesOf } from './audience';
 import {
@@ -106,6 +107,7 @@ async function lockFor(ctx: Context, actor: Actor, id: string, wanted: Membershi
 
 export function acceptInvitation(ctx: Context, actor: Actor, { id }: { id: string }) {
   return transaction(ctx, async (ctx) => {
+    refuseUnless(await lockActiveMembers(ctx, [actor.memberId]));
     // Whoever may leave has accepted already, and a second tap changes nothing.
     const { communityId, orgId } = await lockFor(ctx, actor, id, ['accept', 'leave']);
     await ctx.db
@@ -137,4 +139,10 @@ export function endMembership(ctx: Context, actor: Actor, { id }: { id: string }
     const leavers = ended.orgId ? [ended.orgId] : (await inviteesOf(ctx, ended)).map((member) => member.id);
     await announceToCommunity(ctx, ended.communityId, leavers);
   });
+}
+
+/** The host invited a leaver as that company's person, so no successor inherits the place. It can invite them again. */
+export async function endPersonalMemberships(ctx: Context, memberId: string) {
+  const ended = await ctx.db.delete(memberships).where(eq(memberships.memberId, memberId)).returning();
+  for (const { communityId } of ended) await announceToCommunity(ctx, communityId);
 }

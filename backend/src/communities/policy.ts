@@ -1,9 +1,8 @@
-import { errors } from '@pabal/contract/core/errors';
 import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
-import { isAnyOf } from '../core/db/columns';
-import { found, refuseUnless } from '../core/refusal';
+import { found } from '../core/refusal';
+import { lockActiveMembers } from '../orgs/people';
 import { members } from '../orgs/tables';
 import { communities, memberships, posts } from './tables';
 
@@ -41,32 +40,14 @@ export const requireCommunity = async (ctx: Context, actor: Actor, id: string) =
   );
 
 /**
- * Refuses with 404 unless every id is an active member whom the actor may address: a colleague, or someone who
- * shares a community with them. `communityId` narrows that to one community.
+ * Whether every id is an active member whom the actor may address: a colleague, or someone who shares a
+ * community with them. `communityId` narrows that to one community.
  */
-export async function requireReachable(
-  ctx: Context,
-  actor: Actor,
-  memberIds: string[],
-  communityId?: string | null,
-) {
-  if (memberIds.length === 0) return;
+export function lockReachable(ctx: Context, actor: Actor, memberIds: string[], communityId?: string | null) {
   const sharesCommunity = sql`exists (
     ${communityIdsOf(actor)} intersect ${communityIdsOf({ memberId: members.id, orgId: members.orgId })}
     ${sql`intersect select ${communityId}::uuid`.if(communityId)})`;
-  // The lock makes a removal wait, so that its handover finds what is being given to the member.
-  const reachable = await ctx.db
-    .select({ id: members.id })
-    .from(members)
-    .where(
-      and(
-        isAnyOf(members.id, memberIds),
-        eq(members.status, 'active'),
-        or(sql`${members.orgId} = ${actor.orgId}`, sharesCommunity),
-      ),
-    )
-    .for('share');
-  refuseUnless(reachable.length === new Set(memberIds).size, errors.notFound);
+  return lockActiveMembers(ctx, memberIds, or(sql`${members.orgId} = ${actor.orgId}`, sharesCommunity));
 }
 
 export const isHostedBy = (actor: Actor) =>

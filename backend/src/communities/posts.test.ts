@@ -1,4 +1,5 @@
 import { communitiesApi as api } from '@pabal/contract/communities';
+import { notificationsApi } from '@pabal/contract/notifications';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { communityOf } from '../../test/community';
@@ -62,6 +63,15 @@ test("a thread is seen by its author and the adviser's consultants and admins, u
   await expect(consultant.call(api.setPostOpen, { id, isOpen: true })).rejects.toMatchObject({ status: 403 });
   await author.call(api.setPostOpen, { id, isOpen: true });
   expect(await readers()).toEqual(everyone);
+});
+
+test('a consultant is told which company asks, and in which community', async () => {
+  const { id, author, consultant } = await arrange('advice');
+  const [community] = (await consultant.call(api.list)).items;
+  expect((await consultant.call(notificationsApi.list)).items).toMatchObject([
+    { text: { ko: `${author.actor.orgName} ${author.name} 님의 자문 요청: Overtime` } },
+  ]);
+  expect((await consultant.call(api.post, { id })).communityName).toBe(community.name);
 });
 
 test("only a reply by one of the community's consultants answers a thread, and the first one counts", async () => {

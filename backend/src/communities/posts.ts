@@ -8,7 +8,7 @@ import { keyset } from '../core/db/keyset';
 import { publish } from '../core/realtime/publish';
 import { found, refuseUnless } from '../core/refusal';
 import { notify } from '../notifications/notify';
-import { personOf } from '../orgs/people';
+import { nameWithOrg, personOf } from '../orgs/people';
 import { announceToCommunity, consultantIdsOf } from './audience';
 import { isHostedBy, maySeePost, requireCommunity } from './policy';
 import { communities, posts, replies } from './tables';
@@ -54,7 +54,12 @@ export async function listPosts(
 export async function readPost(ctx: Context, actor: Actor, { id }: { id: string }) {
   const post = found(
     await ctx.db
-      .select({ ...summaryColumns, body: posts.body, isHosted: isHostedBy(actor) })
+      .select({
+        ...summaryColumns,
+        communityName: communities.name,
+        body: posts.body,
+        isHosted: isHostedBy(actor),
+      })
       .from(posts)
       .innerJoin(communities, eq(communities.id, posts.communityId))
       .where(and(eq(posts.id, id), maySeePost(actor))),
@@ -84,10 +89,11 @@ export function createPost(
     );
 
     const consultantIds = kind === 'advice' ? await consultantIdsOf(ctx, communityId) : [];
+    const name = nameWithOrg(actor);
     await notify(ctx, {
       to: consultantIds.filter((consultantId) => consultantId !== actor.memberId),
       kind: 'community',
-      text: { en: `${actor.name} asks for advice: ${title}`, ko: `${actor.name} 님의 자문 요청: ${title}` },
+      text: { en: `${name.en} asks for advice: ${title}`, ko: `${name.ko} 님의 자문 요청: ${title}` },
       subjectId: id,
       link: postLink(id),
     });

@@ -7,7 +7,7 @@ import { keyset } from '../core/db/keyset';
 import { publish } from '../core/realtime/publish';
 import { found } from '../core/refusal';
 import { notify } from '../notifications/notify';
-import { personOf } from '../orgs/people';
+import { nameWithOrg, personOf } from '../orgs/people';
 import { members } from '../orgs/tables';
 import { announceToCommunity, consultantIdsOf } from './audience';
 import { belongsTo, consultsFor, maySeePost } from './policy';
@@ -59,10 +59,11 @@ async function tellReaders(ctx: Context, actor: Actor, post: PostRow) {
   const consultantIds = await consultantIdsOf(ctx, post.communityId);
   const mayRead = (id: string) => post.isOpen || id === post.authorId || consultantIds.includes(id);
   const participantIds = (await participantIdsOf(ctx, post)).filter(mayRead);
+  const name = nameWithOrg(actor);
   await notify(ctx, {
     to: participantIds.filter((id) => id !== actor.memberId),
     kind: 'community',
-    text: { en: `${actor.name} replied: ${post.title}`, ko: `${actor.name} 님의 답글: ${post.title}` },
+    text: { en: `${name.en} replied: ${post.title}`, ko: `${name.ko} 님의 답글: ${post.title}` },
     subjectId: post.id,
     link: postLink(post.id),
   });

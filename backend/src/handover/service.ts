@@ -1,6 +1,7 @@
 import { handoverErrors } from '@pabal/contract/handover';
 import { eq } from 'drizzle-orm';
 import { countApprovalsNeeding, handOverApprovals } from '../approvals/handover';
+import { endPersonalMemberships } from '../communities/memberships';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
@@ -51,6 +52,7 @@ export function removeMember(
     await handOverDrive(ctx, admin, memberId, successorId);
     for (const handOver of [handOverApprovals, handOverWorkLogs, handOverTasks, handOverEvents])
       await handOver(ctx, admin, { memberId, successorId });
+    await endPersonalMemberships(ctx, memberId);
 
     await ctx.db.delete(devices).where(eq(devices.memberId, memberId));
     await closeSockets(ctx, [memberId]);

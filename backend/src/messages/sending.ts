@@ -2,13 +2,13 @@ import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import { errors } from '@pabal/contract/core/errors';
 import { messageErrors, type messagesApi } from '@pabal/contract/messages';
 import { and, eq, sql } from 'drizzle-orm';
-import { requireReachable } from '../communities/policy';
+import { lockReachable } from '../communities/policy';
 import { isStaff, type Actor } from '../core/actor';
 import type { Context } from '../core/context';
 import { idArray } from '../core/db/columns';
 import { one, transaction } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
-import { fieldRefusal, found, Refusal, refuseUnless } from '../core/refusal';
+import { fieldRefusal, found, refuseUnless } from '../core/refusal';
 import { attachFiles } from '../files/attachments';
 import { notify } from '../notifications/notify';
 import { memberIdsInDepartments, requireDepartments } from '../orgs/people';
@@ -28,9 +28,7 @@ async function answerableSender(ctx: Context, actor: Actor, messageId: string) {
 async function namedMembers(ctx: Context, actor: Actor, { memberIds, replyToId }: NewMessage) {
   const answeredId = replyToId && (await answerableSender(ctx, actor, replyToId));
   const others = memberIds.filter((id) => id !== answeredId);
-  await requireReachable(ctx, actor, others).catch((error: unknown) => {
-    throw error instanceof Refusal ? fieldRefusal('memberIds', messageErrors.unreachable) : error;
-  });
+  if (!(await lockReachable(ctx, actor, others))) throw fieldRefusal('memberIds', messageErrors.unreachable);
   return memberIds;
 }
 

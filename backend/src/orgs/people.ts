@@ -1,8 +1,8 @@
 import { errors } from '@pabal/contract/core/errors';
-import type { Language } from '@pabal/contract/core/language';
+import type { Language, Localized } from '@pabal/contract/core/language';
 import type { Person } from '@pabal/contract/people';
-import { and, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
-import type { Staff } from '../core/actor';
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Actor, Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { idArray, isAnyOf } from '../core/db/columns';
 import { refuseUnless } from '../core/refusal';
@@ -16,6 +16,10 @@ export const personOf = (memberId: SQLWrapper) =>
     from members person left join orgs employer on employer.id = person.org_id
     where person.id = ${sql`${memberId}`})`;
 
+/** How a notification names the actor to people of other organizations. */
+export const nameWithOrg = ({ name, orgName }: Actor): Localized =>
+  orgName ? { en: `${name} (${orgName})`, ko: `${orgName} ${name}` } : { en: name, ko: name };
+
 export const isActiveIn = (orgId: string) => and(eq(members.orgId, orgId), eq(members.status, 'active'));
 
 /** Refuses with 404 unless every id is an active member of the actor's organization. */
@@ -23,6 +27,20 @@ export async function requireColleagues(ctx: Context, actor: Staff, memberIds: s
   if (memberIds.length === 0) return;
   const count = await ctx.db.$count(members, and(isActiveIn(actor.orgId), isAnyOf(members.id, memberIds)));
   refuseUnless(count === new Set(memberIds).size, errors.notFound);
+}
+
+/**
+ * Whether every id is an active member who meets the condition. The lock makes a removal wait, so that its
+ * handover finds the work that this transaction gives them.
+ */
+export async function lockActiveMembers(ctx: Context, memberIds: string[], condition?: SQL) {
+  if (memberIds.length === 0) return true;
+  const locked = await ctx.db
+    .select({ id: members.id })
+    .from(members)
+    .where(and(isAnyOf(members.id, memberIds), eq(members.status, 'active'), condition))
+    .for('share');
+  return locked.length === new Set(memberIds).size;
 }
 
 /** Refuses with 404 unless every id is a department of the actor's organization. */

@@ -6,6 +6,7 @@ import type { Context } from '../core/context';
 import { one } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
 import { notify } from '../notifications/notify';
+import { nameWithOrg } from '../orgs/people';
 import { taskAssignees, tasks } from './tables';
 
 const deeds: Record<TaskMove | 'issue' | 'comment', Localized> = {
@@ -15,7 +16,7 @@ const deeds: Record<TaskMove | 'issue' | 'comment', Localized> = {
   resolve: { en: 'resolved a task order', ko: '업무 처리를 완료했습니다' },
   confirm: { en: 'confirmed a task order', ko: '처리 결과를 확인했습니다' },
   reopen: { en: 'reopened a task order', ko: '업무 보완을 요청했습니다' },
-  cancel: { en: 'cancelled a task order', ko: '업무지시를 취소했습니다' },
+  cancel: { en: 'cancelled a task order', ko: '업무지시를 철회했습니다' },
   comment: { en: 'commented on a task order', ko: '진행 의견을 남겼습니다' },
 };
 
@@ -39,11 +40,13 @@ export async function announceTask(ctx: Context, id: string, news: Localized, ex
   await publish(ctx, { event: 'task.updated', id, to: parties });
 }
 
-export function announceDeed(ctx: Context, { name, memberId }: Actor, deed: keyof typeof deeds, id: string) {
-  return announceTask(
-    ctx,
-    id,
-    { en: `${name} ${deeds[deed].en}`, ko: `${name} 님이 ${deeds[deed].ko}` },
-    memberId,
-  );
+export function announceDeed(
+  ctx: Context,
+  actor: Actor,
+  deed: keyof typeof deeds,
+  { id, communityId }: { id: string; communityId: string | null },
+) {
+  const name = communityId ? nameWithOrg(actor) : { en: actor.name, ko: actor.name };
+  const news = { en: `${name.en} ${deeds[deed].en}`, ko: `${name.ko} 님이 ${deeds[deed].ko}` };
+  return announceTask(ctx, id, news, actor.memberId);
 }

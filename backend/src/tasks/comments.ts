@@ -31,8 +31,8 @@ export const readOwnComment = async (ctx: Context, actor: Actor, { id }: { id: s
 
 export function addComment(ctx: Context, actor: Actor, { id, text }: { id: string; text: string }) {
   return transaction(ctx, async (ctx) => {
-    const { actions } = await lockTask(ctx, actor, id);
-    refuseUnless(actions.includes('comment'), taskErrors.wrongState);
+    const task = await lockTask(ctx, actor, id);
+    refuseUnless(task.actions.includes('comment'), taskErrors.wrongState);
 
     const at = ctx.clock.now();
     await ctx.db.update(tasks).set({ updatedAt: at }).where(eq(tasks.id, id));
@@ -42,7 +42,7 @@ export function addComment(ctx: Context, actor: Actor, { id, text }: { id: strin
         .values({ taskId: id, authorId: actor.memberId, text, at })
         .returning(),
     );
-    await announceDeed(ctx, actor, 'comment', id);
+    await announceDeed(ctx, actor, 'comment', task);
     return comment.id;
   });
 }

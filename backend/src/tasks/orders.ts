@@ -3,7 +3,7 @@ import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import { taskErrors, type tasksApi } from '@pabal/contract/tasks';
 import { taskMoves } from '@pabal/contract/tasks/moves';
 import { eq } from 'drizzle-orm';
-import { requireCommunity, requireReachable } from '../communities/policy';
+import { lockReachable, requireCommunity } from '../communities/policy';
 import type { Actor, Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
@@ -21,11 +21,12 @@ export function issueTask(
   return transaction(ctx, async (ctx) => {
     if (assigneeIds.includes(actor.memberId)) throw fieldRefusal('assigneeIds', taskErrors.ownOrder);
     if (details.communityId) await requireCommunity(ctx, actor, details.communityId);
-    await requireReachable(ctx, actor, assigneeIds, details.communityId);
+    if (!(await lockReachable(ctx, actor, assigneeIds, details.communityId)))
+      throw fieldRefusal('assigneeIds', taskErrors.assigneeGone);
 
     const now = ctx.clock.now();
     const endOfDueDay = dueOn ? endOfDay(dueOn, actor.timeZone) : null;
-    const { id, state, createdAt } = one(
+    const { id, communityId, state, createdAt } = one(
       await ctx.db
         .insert(tasks)
         .values({
@@ -42,7 +43,7 @@ export function issueTask(
       .insert(taskAssignees)
       .values([...new Set(assigneeIds)].map((memberId) => ({ taskId: id, memberId, state, createdAt })));
     await ctx.db.insert(taskComments).values({ taskId: id, authorId: actor.memberId, state, at: now });
-    await announceDeed(ctx, actor, 'issue', id);
+    await announceDeed(ctx, actor, 'issue', { id, communityId });
     return id;
   });
 }
@@ -70,7 +71,7 @@ export function moveTask(
         at,
       })),
     );
-    await announceDeed(ctx, actor, move, id);
+    await announceDeed(ctx, actor, move, task);
     return id;
   });
 }

@@ -1,4 +1,4 @@
-import { tasksApi } from '@pabal/contract/tasks';
+import { taskErrors, tasksApi } from '@pabal/contract/tasks';
 import { and, eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { communityOf } from '../../test/community';
@@ -69,7 +69,10 @@ test('paging merges the orders that a member issued with those they were given',
 test('orders go to colleagues and community members only, each counted once', async () => {
   const { company, issuer, assignee, issue } = await office();
   const outsider = await pabal.outsider();
-  await expect(issue({ assigneeIds: [outsider.id] })).rejects.toMatchObject({ status: 404 });
+  await expect(issue({ assigneeIds: [outsider.id] })).rejects.toMatchObject({
+    status: 404,
+    fields: { assigneeIds: taskErrors.assigneeGone.en },
+  });
   await expect(issue({ assigneeIds: [issuer.id] })).rejects.toMatchObject({ code: 'task_own_order' });
   await expect(issue({ assigneeIds: [] })).rejects.toMatchObject({ status: 422 });
   const foreign = await communityOf(await pabal.company(), outsider);
@@ -82,6 +85,16 @@ test('orders go to colleagues and community members only, each counted once', as
   expect(task.assigneeIds.toSorted()).toEqual([outsider.id, assignee.id].sort());
   expect(await titles(outsider, {})).toEqual(['Quote']);
   expect(await holdsAnyTask(pabal.ctx, outsider.actor)).toBe(true);
+});
+
+test("news of an order through a community names the other party's company", async () => {
+  const { company, issuer, issue } = await office();
+  const outsider = await pabal.outsider();
+  const { id: communityId } = await communityOf(company, outsider);
+  await make(outsider, await issue({ assigneeIds: [outsider.id], communityId }), 'accept');
+
+  expect(await newsOf(outsider)).toEqual([`${issuer.name} (${company.name}) gave you a task order: Quote`]);
+  expect(await newsOf(issuer)).toEqual([`${outsider.name} accepted a task order: Quote`]);
 });
 
 test('an order is overdue once its due day has ended in Seoul, and each party hears so once', async () => {

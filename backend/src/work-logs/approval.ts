@@ -5,7 +5,7 @@ import type { Context } from '../core/context';
 import { transaction } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
 import { found, refuseUnless } from '../core/refusal';
-import { members } from '../orgs/tables';
+import { lockActiveMembers } from '../orgs/people';
 import { announceLog, logNews } from './announce';
 import { isEditable, logsVisibleTo, mayApproveFor } from './policy';
 import { workLogEntries, workLogs } from './tables';
@@ -19,16 +19,6 @@ const lockLog = async (ctx: Context, actor: Staff, id: string) =>
       .for('update'),
   );
 
-async function requireApprover(ctx: Context, actor: Staff, approverId: string) {
-  // The lock makes the approver's removal wait, so that its handover finds this log.
-  const [approver] = await ctx.db
-    .select({ id: members.id })
-    .from(members)
-    .where(and(eq(members.id, approverId), mayApproveFor(actor)))
-    .for('share');
-  refuseUnless(approver, workLogErrors.badApprover);
-}
-
 export function submitLog(
   ctx: Context,
   actor: Staff,
@@ -39,7 +29,7 @@ export function submitLog(
     refuseUnless(log.memberId === actor.memberId);
     refuseUnless(isEditable(log), workLogErrors.readOnly);
     refuseUnless(await ctx.db.$count(workLogEntries, eq(workLogEntries.logId, id)), workLogErrors.empty);
-    await requireApprover(ctx, actor, approverId);
+    refuseUnless(await lockActiveMembers(ctx, [approverId], mayApproveFor(actor)), workLogErrors.badApprover);
 
     await ctx.db
       .update(workLogs)

@@ -22,7 +22,11 @@ const postSummary = z.object({
 });
 export type PostSummary = z.output<typeof postSummary>;
 
-const post = postSummary.extend({ body: z.string(), actions: z.array(z.enum(['setOpen', 'delete'])) });
+const post = postSummary.extend({
+  communityName: z.string(),
+  body: z.string(),
+  actions: z.array(z.enum(['setOpen', 'delete'])),
+});
 
 const reply = z.object({
   id,

@@ -19,7 +19,7 @@ export function PostScreen() {
   const format = useFormat();
   const [id] = useUrlState('id');
   const query = useApi(communitiesApi.post, { id });
-  const { kind = 'board', communityId = '', isOpen, actions = [] } = query.data ?? {};
+  const { kind = 'board', communityId = '', communityName, isOpen, actions = [] } = query.data ?? {};
   const back = `/communities/${communityId}?tab=${kind}`;
   const setOpen = useAction(communitiesApi.setPostOpen);
   const deletion = useAction(communitiesApi.deletePost, {
@@ -41,6 +41,7 @@ export function PostScreen() {
   return (
     <DetailScreen
       title={t(`${kind}.one`)}
+      second={communityName}
       back={back}
       query={query}
       menu={[
