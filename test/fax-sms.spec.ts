@@ -90,7 +90,7 @@ test('an admin faxes an archived document to a group, and is told who has no fax
   await button(page, 'Done').click();
   await expect(shown(page, '2 recipients')).toBeVisible();
   await expect(shown(page, '1 skipped, with no fax number: Jeju dealer')).toBeVisible();
-  await button(page, 'From the archive').click();
+  await button(page, 'From archive').click();
   await button(page, /Price list/).click();
   await expect(button(page, 'Remove prices.pdf')).toBeVisible();
   await button(page, 'Send').click();

@@ -35,7 +35,7 @@ async function finishJob(ctx: Context, { id, senderId, channel, total, failed }:
     to: [senderId],
     kind: 'fax',
     text: {
-      en: `Your ${name.en} failed for ${failed} of ${total}`,
+      en: `Your ${name.en} did not reach ${failed} of ${total}`,
       ko: `${name.ko} ${total}건 중 ${failed}건을 보내지 못했습니다`,
     },
     subjectId: id,

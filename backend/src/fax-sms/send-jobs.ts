@@ -1,6 +1,6 @@
 import type { PageInput } from '@pabal/contract/core/fields';
 import { isLongSms } from '@pabal/contract/fax-sms/sms-length';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { allowed, type Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { keyset } from '../core/db/keyset';
@@ -12,12 +12,16 @@ import { isWaiting } from './outcomes';
 import { maySeeJob } from './policy';
 import { sendJobs, sendResults } from './tables';
 
+const wasStopped = sql<boolean>`${sendJobs.failed} > 0 and (
+  select bool_or(held.status = 'failed' and held.error is null) from ${sendResults} held where held.job_id = ${sendJobs.id})`;
+
 const selectJobs = (ctx: Context, actor: Staff, which: SQL | undefined) =>
   ctx.db
     .select({
       ...getTableColumns(sendJobs),
       sender: personOf(sendJobs.senderId),
       fileName: files.name,
+      wasStopped,
       firstRecipient: { to: sendResults.to, name: sendResults.name },
     })
     .from(sendJobs)

@@ -188,6 +188,7 @@ test('a stopped job reaches nobody new, and still settles those that the carrier
     state: 'done',
     sent: 1,
     failed: 2,
+    wasStopped: true,
     actions: [],
     results: [{ status: 'delivered' }, stopped, stopped],
   });
@@ -212,7 +213,7 @@ test('a carrier that throws or answers nonsense is not asked again, and nothing 
   const job = await send(mobiles(2));
   await pabal.runJobs();
   expect(sms.sent()).toHaveLength(2);
-  expect(await read(job)).toMatchObject({ state: 'failed', sent: 0, failed: 2 });
+  expect(await read(job)).toMatchObject({ state: 'failed', sent: 0, failed: 2, wasStopped: false });
 });
 
 test('without a carrier, new jobs are refused and waiting ones fail', async () => {

@@ -48,6 +48,7 @@ export const sendJobSummary = z.object({
   sent: z.number(),
   failed: z.number(),
   state: z.enum(sendJobStates),
+  wasStopped: z.boolean(),
   createdAt: timestamp,
 });
 export type SendJobSummary = z.output<typeof sendJobSummary>;

@@ -3,7 +3,13 @@ import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
 import { Capsule } from '@/src/components/capsule';
 import { useStrings } from './strings';
 
-const stateTones = { queued: 'amber', sending: 'blue', done: 'green', failed: 'red' } as const;
+const stateTones = {
+  queued: 'amber',
+  sending: 'blue',
+  done: 'green',
+  failed: 'red',
+  stopped: 'grey',
+} as const;
 
 /** Names a job by its recipients. */
 export function useJobTitle() {
@@ -14,13 +20,17 @@ export function useJobTitle() {
   };
 }
 
-export function JobCapsules({ job: { channel, state, failed } }: { job: SendJobSummary }) {
+export function JobCapsules({ job }: { job: SendJobSummary }) {
   const t = useStrings();
+  const { channel, failed, wasStopped } = job;
+  const state = wasStopped ? 'stopped' : job.state;
   return (
     <>
       <Capsule label={t(channel)} />
       <Capsule tone={stateTones[state]} label={t(`state.${state}`)} />
-      {failed > 0 && state !== 'failed' && <Capsule tone="red" label={t('failedCount', { count: failed })} />}
+      {failed > 0 && state !== 'failed' && !wasStopped && (
+        <Capsule tone="red" label={t('failedCount', { count: failed })} />
+      )}
     </>
   );
 }

@@ -42,6 +42,7 @@ export const { useStrings } = defineStrings('fax-sms', {
   'state.sending': { en: 'Sending', ko: '발송 중' },
   'state.done': { en: 'Done', ko: '발송 완료' },
   'state.failed': { en: 'Failed', ko: '발송 실패' },
+  'state.stopped': { en: 'Stopped', ko: '발송 중지' },
   failedCount: { en: '{{count}} failed', ko: '실패 {{count}}' },
   noSuchResults: { en: 'No recipient has this status', ko: '해당하는 발송 결과가 없습니다' },
   total: { en: 'Total', ko: '전체' },
@@ -70,7 +71,7 @@ export const { useStrings } = defineStrings('fax-sms', {
     ko: '메모를 쓰면 회사명과 이름이 적힌 표지가 붙습니다.',
   },
   document: { en: 'PDF', ko: '보낼 문서(PDF)' },
-  fromArchive: { en: 'From the archive', ko: '문서함에서 선택' },
+  fromArchive: { en: 'From archive', ko: '문서함에서 선택' },
   scan: { en: 'Camera scan', ko: '카메라로 스캔' },
 
   channel: { en: 'Send as', ko: '발송 수단' },
