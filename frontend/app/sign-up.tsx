@@ -1,1 +1,3 @@
-export { SignUpScreen as default } from '@/src/auth/sign-up-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('SignUpScreen');

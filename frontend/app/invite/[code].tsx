@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '@/src/auth/invite-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('InviteScreen');

@@ -1,1 +1,3 @@
-export { InviteCodeScreen as default } from '@/src/auth/invite-code-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('InviteCodeScreen');

@@ -1,4 +1,7 @@
 // One chunk, because code that two chunks share would move back into the first load.
+export { InviteCodeScreen } from '@/src/auth/invite-code-screen';
+export { InviteScreen } from '@/src/auth/invite-screen';
+export { SignUpScreen } from '@/src/auth/sign-up-screen';
 export { EditContactScreen, NewContactScreen } from '@/src/contacts/contact-form';
 export { ContactsScreen } from '@/src/contacts/contacts-screen';
 export { GroupsScreen } from '@/src/contacts/groups-screen';
@@ -8,6 +11,9 @@ export { FaxFormScreen } from '@/src/fax-sms/fax-form-screen';
 export { InboxScreen } from '@/src/fax-sms/inbox-screen';
 export { SentScreen } from '@/src/fax-sms/sent-screen';
 export { RemoveMemberScreen } from '@/src/handover/remove-member-screen';
+export { PasswordScreen } from '@/src/more/password-screen';
+export { NoticeRecipientsScreen } from '@/src/notices/notice-recipients-screen';
+export { NotificationSettingsScreen } from '@/src/notifications/settings-screen';
 export { DepartmentsScreen } from '@/src/orgs/departments-screen';
 export { EditMemberScreen, InviteMemberScreen } from '@/src/orgs/member-forms';
 export { MembersScreen } from '@/src/orgs/members-screen';

@@ -1,1 +1,3 @@
-export { NotificationSettingsScreen as default } from '@/src/notifications/settings-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('NotificationSettingsScreen');

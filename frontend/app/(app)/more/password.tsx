@@ -1,1 +1,3 @@
-export { PasswordScreen as default } from '@/src/more/password-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('PasswordScreen');

@@ -1,1 +1,3 @@
-export { NoticeRecipientsScreen as default } from '@/src/notices/notice-recipients-screen';
+import { officeScreen } from '@/src/shell/office-screen';
+
+export default officeScreen('NoticeRecipientsScreen');
