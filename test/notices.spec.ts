@@ -22,7 +22,7 @@ test('acceptance 11: double-tapping the title scrolls a long notice list to its 
   await expect(shown(page, 'Notice #60.')).toBeInViewport();
 });
 
-test('an admin posts a formatted notice, sees who reads it, and edits it @both-widths', async ({
+test('an admin posts a formatted notice, sees who reads it, edits and deletes it @both-widths', async ({
   pabal,
   open,
 }) => {

@@ -42,7 +42,13 @@ function HandoverForm({ member, receivedShares, ...counts }: Holdings) {
       </Section>
       {receivedShares > 0 && <Banner text={t('sharesEnd', { count: receivedShares })} />}
       <Card>
-        <PickerField form={form} name="successorId" label={t('successor')} options={successors} />
+        <PickerField
+          form={form}
+          name="successorId"
+          label={t('successor')}
+          hint={t('successorHint')}
+          options={successors}
+        />
       </Card>
     </FormScreen>
   );

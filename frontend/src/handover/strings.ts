@@ -20,6 +20,10 @@ export const { useStrings } = defineStrings('handover', {
     ko: '다른 회사에서 받은 공유 {{count}}건은 종료되고, 해당 회사에 알림이 갑니다.',
   },
   successor: { en: 'Successor', ko: '후임자' },
+  successorHint: {
+    en: 'Their own requests and work logs come to you to decide.',
+    ko: '후임자 본인이 상신한 문서와 업무일지는 내 결재함으로 옮겨집니다.',
+  },
   submit: { en: 'Hand over and remove', ko: '인계하고 내보내기' },
   removed: { en: '{{name}} has been removed', ko: '{{name}} 님을 내보냈습니다' },
 });

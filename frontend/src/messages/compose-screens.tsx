@@ -1,6 +1,7 @@
 import type { InputOf } from '@pabal/contract/core/endpoint';
 import { MAX_SUBJECT_LENGTH, messagesApi, type Message } from '@pabal/contract/messages';
 import { router } from 'expo-router';
+import { ScrollView } from 'react-native';
 import { useApi } from '@/src/api/queries';
 import { Card, Section } from '@/src/components/card';
 import { MultiPickerField, TextField } from '@/src/components/inputs/fields';
@@ -97,7 +98,9 @@ function ComposeForm({ slot, original }: { slot: FormSlot; original?: Message })
       {original?.body ? (
         <Section title={t('received')}>
           <Card>
-            <Text selectable>{original.body}</Text>
+            <ScrollView nestedScrollEnabled tabIndex={0} style={{ maxHeight: 180 }}>
+              <Text selectable>{original.body}</Text>
+            </ScrollView>
           </Card>
         </Section>
       ) : null}
