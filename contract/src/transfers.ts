@@ -54,7 +54,8 @@ export const transfersApi = {
   list: endpoint({
     method: 'GET',
     path: '/transfers',
-    summary: 'One box, newest first. `q` finds title, number and sender. It sets no receipt',
+    summary:
+      'One box, newest first. `q` finds title, number, sender and your own recipients. It sets no receipt',
     caller: 'member',
     input: pageInput.extend({
       box: z.enum(transferBoxes).default('inbox'),

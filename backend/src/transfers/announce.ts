@@ -1,5 +1,6 @@
 import type { Language } from '@pabal/contract/core/language';
 import { OUTSIDE_MAILS_PER_DAY, transferErrors } from '@pabal/contract/transfers/rules';
+import { and, eq } from 'drizzle-orm';
 import compact from 'lodash/compact.js';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
@@ -7,6 +8,7 @@ import { queueMails } from '../core/mail/queue';
 import { rateLimit } from '../core/rate-limit';
 import { publish } from '../core/realtime/publish';
 import { notify } from '../notifications/notify';
+import { members } from '../orgs/tables';
 import { memberIdsOf, sendersSideOf, withPeople, type Recipient } from './audience';
 import { headlineOf, letterAbout } from './letters';
 import type { Occasion } from './mail-check';
@@ -28,6 +30,15 @@ export interface Asker {
 
 export const askedBy = (actor: Actor): Asker => ({ language: actor.language, askerId: actor.memberId });
 
+/** Someone with no company cannot reply with a document, so they answer the mail. */
+async function replyAddressOf(ctx: Context, memberId: string) {
+  const [member] = await ctx.db
+    .select({ email: members.email })
+    .from(members)
+    .where(and(eq(members.id, memberId), eq(members.status, 'active')));
+  return member?.email;
+}
+
 /** Asks recipients to open a transfer, in the app and by mail. Returns each with the ids of their mails. */
 export async function announce(
   ctx: Context,
@@ -40,10 +51,11 @@ export async function announce(
   if (outsideCount > 0 && askerId) await outsideMail.spend(ctx, transfer.fromOrgId, outsideCount);
 
   const reached = await withPeople(ctx, recipients);
+  const replyTo = await replyAddressOf(ctx, askerId ?? transfer.senderId);
   const mailings = reached.map(({ people, ...recipient }) => {
     const { email } = recipient;
     const readers = email ? [{ email, language: people[0]?.language ?? language }] : people;
-    const letter = letterAbout(ctx, transfer, recipient, occasion);
+    const letter = { ...letterAbout(ctx, transfer, recipient, occasion), replyTo };
     return { recipient, letters: readers.map(({ email, language }) => ({ ...letter, to: email, language })) };
   });
 

@@ -16,8 +16,19 @@ import { transferRecipients as recipients, transfers } from './tables';
 
 type BoxInput = Omit<ParsedInputOf<typeof transfersApi.list>, 'box'>;
 
-const matches = (q?: string) =>
-  and(...wordsOf(q).map((word) => like(transfers.searchText, containing(word))));
+const matches = (q?: string, orElse?: (pattern: string) => SQL) =>
+  and(
+    ...wordsOf(q)
+      .map(containing)
+      .map((pattern) => or(like(transfers.searchText, pattern), orElse?.(pattern))),
+  );
+
+/** For the sender alone: a recipient must not be able to search for the others. */
+const hasRecipientLike = (pattern: string) => sql`(
+  select true from ${recipients}
+  where ${recipients.transferId} = ${transfers.id} and ${isLive} and (
+    replace(normalize(${recipients.name}, nfkc), ' ', '') ilike ${pattern} or ${recipients.email} like ${pattern})
+  limit 1)`;
 
 const isNotReceived = and(lt(transfers.received, transfers.total), isNull(transfers.supersededAt));
 const isUnopened = and(isNull(recipients.readAt), isNull(transfers.supersededAt));
@@ -42,7 +53,7 @@ async function listSent(ctx: Context, actor: Actor, input: BoxInput, onlyNotRece
         isOnSendersSide(actor),
         onlyNotReceived ? isNotReceived : undefined,
         input.documentId ? eq(transfers.documentId, input.documentId) : undefined,
-        matches(input.q),
+        matches(input.q, hasRecipientLike),
         page.where,
       ),
     )

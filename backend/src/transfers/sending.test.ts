@@ -7,6 +7,7 @@ import { expect, test } from 'vitest';
 import { communityOf } from '../../test/community';
 import { pabalForFile } from '../../test/harness';
 import { archiveLetter, boxOf, openAs, readAs, recipientsOf, sendLetter } from '../../test/transfer';
+import { renderLetter } from '../core/mail/letter';
 
 const pabal = await pabalForFile();
 const companies = (count) => Promise.all(Array.from({ length: count }, () => pabal.company()));
@@ -100,6 +101,31 @@ test('a recipient gets the pinned version, and nothing of tags, edits or other r
     expect(seen).not.toContain(secret);
   for (const change of [sql`update transfers set title = ''`, sql`delete from transfer_recipients`])
     await expect(pabal.ctx.db.execute(change)).rejects.toMatchObject({ cause: { code: '23001' } });
+});
+
+test('the sender finds a transfer by any recipient, and a recipient by none of the others', async () => {
+  const [host, partner] = await companies(2);
+  const { id } = await sendLetter(host.admin, [
+    partner,
+    { name: '㈜가온 전자', email: 'jihun@gaon.example' },
+  ]);
+  await sendLetter(host.admin, [partner]);
+
+  for (const q of ['가온전자 총회', '(주)가온', 'GAON.example']) {
+    expect(await boxOf(host.admin, 'outbox', { q })).toMatchObject([{ id }]);
+    expect(await boxOf(partner.admin, 'inbox', { q })).toEqual([]);
+  }
+});
+
+test('the mail spells out the open-by date, and an answer to it reaches the sender', async () => {
+  const { admin } = await pabal.company({ admin: { language: 'ko' } });
+  await sendLetter(admin, ['proxy@gaon.example'], { openBy: '2099-01-15' });
+  const { rows } = await pabal.ctx.db.execute(sql`
+    select payload from graphile_worker._private_jobs where payload #>> '{letter,to}' = 'proxy@gaon.example'`);
+  expect(renderLetter(rows[0].payload.letter)).toMatchObject({
+    replyTo: { address: admin.email },
+    text: expect.stringContaining('2099년 1월 15일까지'),
+  });
 });
 
 test('a double tap or a retry makes one transfer', async () => {

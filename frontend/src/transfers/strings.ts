@@ -6,6 +6,7 @@ export const { useStrings } = defineStrings('transfers', {
   outbox: { en: 'Outbox', ko: '발신함' },
   'not-received': { en: 'Not received', ko: '미수신함' },
   search: { en: 'Search title, number or sender', ko: '제목, 문서번호, 발신처 검색' },
+  searchSent: { en: 'Search title, number or recipient', ko: '제목, 문서번호, 수신처 검색' },
   oneDocument: { en: 'Showing the transfers of one document.', ko: '선택한 문서의 발송 내역만 표시합니다.' },
   showAll: { en: 'Show all', ko: '전체 보기' },
   'empty-inbox': { en: 'No documents received yet', ko: '받은 문서가 없습니다' },

@@ -73,7 +73,7 @@ function TransferList() {
     <ListScreen
       title={t('transfers')}
       add={isStaff && { label: common('send'), icon: 'paper-plane', onPress: compose }}
-      search={{ label: t('search'), value: q, onChange: setQ }}
+      search={{ label: t(isInbox ? 'search' : 'searchSent'), value: q, onChange: setQ }}
       filters={filters}
       header={notice}
       list={list}
