@@ -3,6 +3,7 @@ import { allEndpoints } from '@pabal/contract/all';
 import { documentsApi } from '@pabal/contract/documents';
 import { driveApi } from '@pabal/contract/drive';
 import { filesApi } from '@pabal/contract/files';
+import { orgsApi } from '@pabal/contract/orgs';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { archive, titlesFound } from '../../test/archive';
@@ -94,6 +95,13 @@ test("admins keep the list of types, which starts in the founder's language and 
   await company.admin.call(documentsApi.setTypes, { items: ['도면', ' 도면 ', '성적서'] });
   expect((await employee.call(documentsApi.types)).items).toEqual(['도면', '성적서']);
   expect(await archive(employee, { type: 'from a script' })).toMatchObject({ type: 'from a script' });
+});
+
+test('the types in use stay when the founder changes language', async () => {
+  const { admin } = await pabal.company({ admin: { language: 'ko' } });
+  await archive(admin, { type: '계약서' });
+  await admin.call(orgsApi.setLanguage, { language: 'en' });
+  expect((await admin.call(documentsApi.types)).items).toContain('공문');
 });
 
 test('a received document has both numbers, and is for handlers until one of them widens it', async () => {

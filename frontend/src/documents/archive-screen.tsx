@@ -43,7 +43,7 @@ function DocumentList({ onBatch }: { onBatch: (files: LocalFile[]) => void }) {
         },
       ]}
       search={{ label: t('searchLabel'), value: q, onChange: setQ }}
-      filters={<FilterBar />}
+      filters={<FilterBar typesShown={list.items?.map(({ type }) => type) ?? []} />}
       isFiltered={isFiltered}
       list={list}
       empty={{

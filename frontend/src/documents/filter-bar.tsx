@@ -21,11 +21,11 @@ export function useFilters() {
 
 const noFilters = { type: undefined, tag: undefined, from: undefined, to: undefined, void: undefined };
 
-export function FilterBar() {
+export function FilterBar({ typesShown }: { typesShown: string[] }) {
   const t = useStrings();
   const common = useCommon();
   const { filters, isFiltered } = useFilters();
-  const typeOptions = useTypeOptions(filters.type);
+  const typeOptions = useTypeOptions(filters.type, ...typesShown);
   const chosen = { type: filters.type, dates: useDatesLabel(filters), tag: filters.tag && `#${filters.tag}` };
   const [asking, setAsking] = useState<keyof typeof chosen>();
   const close = () => setAsking(undefined);

@@ -1,9 +1,8 @@
 import { documentsApi } from '@pabal/contract/documents';
 import { useApi } from '@/src/api/queries';
 
-/** The company's types as options, with the chosen one even if it is not on the list. */
-export function useTypeOptions(chosen?: string) {
+/** The company's types as options, then any of `others` that are not on its list, such as a sender's own. */
+export function useTypeOptions(...others: (string | undefined)[]) {
   const listed = useApi(documentsApi.types, {}).data?.items ?? [];
-  const types = chosen && !listed.includes(chosen) ? [...listed, chosen] : listed;
-  return types.map((type) => ({ value: type, label: type }));
+  return [...new Set([...listed, ...others])].flatMap((type) => (type ? { value: type, label: type } : []));
 }
