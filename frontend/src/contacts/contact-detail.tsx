@@ -1,7 +1,7 @@
 import { contactsApi } from '@pabal/contract/contacts';
 import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
-import { router } from 'expo-router';
-import { useApi, useList } from '@/src/api/queries';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useApi } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { FeaturedCard } from '@/src/components/card';
@@ -13,16 +13,19 @@ import { useAction } from '@/src/hooks/use-action';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useCommon } from '@/src/i18n/common';
 import { useStrings } from './strings';
+import { useGroupOptions } from './use-group-options';
 
 export function ContactDetail({ id }: { id: string }) {
   const t = useStrings();
   const common = useCommon();
   const isWide = useIsWide();
   const query = useApi(contactsApi.read, { id });
-  const groups = useList(contactsApi.groups, {}).items ?? [];
+  const groups = useGroupOptions() ?? [];
+  const { q, groupId } = useLocalSearchParams();
   const remove = useAction(contactsApi.remove, {
     success: t('deleted'),
-    onDone: () => (isWide ? router.replace('/contacts') : goBack('/contacts')),
+    onDone: () =>
+      isWide ? router.replace({ pathname: '/contacts', params: { q, groupId } }) : goBack('/contacts'),
   });
 
   async function askToRemove(name: string) {
@@ -39,8 +42,8 @@ export function ContactDetail({ id }: { id: string }) {
             capsules={
               contact.groupIds.length > 0 &&
               groups
-                .filter((group) => contact.groupIds.includes(group.id))
-                .map((group) => <Capsule key={group.id} tone="blue" label={group.name} />)
+                .filter((group) => contact.groupIds.includes(group.value))
+                .map((group) => <Capsule key={group.value} tone="blue" label={group.label} />)
             }
           />
           <Facts

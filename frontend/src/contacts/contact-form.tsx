@@ -2,7 +2,7 @@ import { contactInput, contactsApi } from '@pabal/contract/contacts';
 import type { Contact } from '@pabal/contract/contacts/records';
 import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
 import { call } from '@/src/api/client';
-import { useApi, useList } from '@/src/api/queries';
+import { useApi } from '@/src/api/queries';
 import { Card } from '@/src/components/card';
 import { MultiPickerField, TextField } from '@/src/components/inputs/fields';
 import { keypads } from '@/src/components/inputs/text-box';
@@ -12,14 +12,15 @@ import { useSchemaForm } from '@/src/hooks/use-form';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { useStrings } from './strings';
+import { useGroupOptions } from './use-group-options';
 
-const blank = { company: '', person: '', email: '', mobile: '', fax: '', orgCode: '', groupIds: [] };
+const blank = { company: '', person: '', email: '', mobile: '', fax: '', orgCode: '' };
 
 function ContactForm({ contact }: { contact?: Contact }) {
   const t = useStrings();
   const common = useCommon();
-  const groups =
-    useList(contactsApi.groups, {}).items?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+  const groups = useGroupOptions() ?? [];
+  const [groupId] = useUrlState('groupId');
   const form = useSchemaForm(
     contactInput,
     (values, idempotencyKey) =>
@@ -29,7 +30,7 @@ function ContactForm({ contact }: { contact?: Contact }) {
     {
       defaultValues: contact
         ? { ...contact, mobile: formatPhoneNumber(contact.mobile), fax: formatPhoneNumber(contact.fax) }
-        : blank,
+        : { ...blank, groupIds: groupId ? [groupId] : [] },
       success: common('saved'),
       onDone: () => goBack('/contacts'),
     },

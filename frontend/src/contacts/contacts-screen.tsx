@@ -6,21 +6,24 @@ import { Tabs } from '@/src/components/inputs/chips';
 import { Row } from '@/src/components/row';
 import { ListScreen } from '@/src/components/screens/list-screen';
 import { SplitView, useSelection } from '@/src/components/screens/split-view';
+import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { ContactDetail } from './contact-detail';
 import { contactLine } from './contact-line';
 import { useStrings } from './strings';
+import { useGroupOptions } from './use-group-options';
 
 function ContactList() {
   const t = useStrings();
   const common = useCommon();
   const { selectedId, select } = useSelection('/contacts');
   const [q, setQ] = useUrlState('q');
-  const [groupId, setGroupId] = useUrlState('groupId');
+  const [chosenId, setGroupId] = useUrlState('groupId');
+  const groups = useGroupOptions();
+  const wasDeleted = groups?.every(({ value }) => value !== chosenId);
+  const groupId = wasDeleted ? '' : chosenId;
   const list = useList(contactsApi.list, { q, groupId }, { keepPrevious: true });
-  const groups =
-    useList(contactsApi.groups, {}).items?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
   const importRoster = {
     label: t('importRoster'),
     icon: 'cloud-upload-outline' as const,
@@ -30,13 +33,18 @@ function ContactList() {
   return (
     <ListScreen
       title={t('contacts')}
-      add={{ label: common('add'), onPress: () => router.push('/contacts/new') }}
+      back={useIsWide() ? undefined : '/more'}
+      add={{
+        label: common('add'),
+        onPress: () => router.push({ pathname: '/contacts/new', params: groupId ? { groupId } : {} }),
+      }}
       menu={[
         importRoster,
         { label: t('manageGroups'), icon: 'people-outline', onPress: () => router.push('/contacts/groups') },
       ]}
       search={{ label: t('search'), value: q, onChange: setQ }}
       filters={
+        groups &&
         groups.length > 0 && (
           <Tabs
             options={[{ value: '', label: common('all') }, ...groups]}
