@@ -1,8 +1,8 @@
-import type { Language, Localized } from '@pabal/contract/core/language';
+import type { Localized } from '@pabal/contract/core/language';
 import { timeZoneLabel } from '@pabal/contract/drive/shares';
 import type { Actor } from '../core/actor';
 import type { Context } from '../core/context';
-import type { Letter } from '../core/mail/letter';
+import { spellDay, type Letter } from '../core/mail/letter';
 import { type Parties } from './parties';
 import { linkOf } from './share-views';
 
@@ -10,15 +10,6 @@ export type Addressed = Pick<
   Parties,
   'id' | 'folderName' | 'hostName' | 'timeZone' | 'partnerEmail' | 'language' | 'expiresOn'
 >;
-
-const longDay = (language: Language) =>
-  new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
-const dayFormats = { en: longDay('en'), ko: longDay('ko') };
-
-export const spellDay = (day: string): Localized => ({
-  en: dayFormats.en.format(new Date(day)),
-  ko: dayFormats.ko.format(new Date(day)),
-});
 
 function deadlineOf({ expiresOn, timeZone }: Addressed): Localized {
   if (!expiresOn) return { en: 'The share has no end date.', ko: '공유 기한은 없습니다.' };
