@@ -2,6 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { transaction } from '../core/db/database';
+import { notify } from '../notifications/notify';
 import { announce } from './log';
 import { revokeShares } from './shares';
 import { roots, shares } from './tables';
@@ -22,6 +23,18 @@ export const handOverDrive = (ctx: Context, actor: Staff, leaverId: string, succ
       .where(eq(roots.ownerId, leaverId))
       .returning({ id: roots.id });
     for (const { id } of handed) await announce(ctx, actor, id);
+    if (handed.length > 0 && successorId !== actor.memberId) {
+      await notify(ctx, {
+        to: [successorId],
+        kind: 'drive',
+        text: {
+          en: `Shared folders handed over to you: ${handed.length}`,
+          ko: `공유 폴더 ${handed.length}개를 인계받았습니다`,
+        },
+        subjectId: leaverId,
+        link: '/drive',
+      });
+    }
 
     for (const share of await revokeShares(ctx, actor, eq(shares.partnerMemberId, leaverId))) {
       await tellHost(ctx, share, {

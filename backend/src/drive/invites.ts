@@ -14,15 +14,15 @@ import { together } from '../core/db/together';
 import { queueMail } from '../core/mail/queue';
 import { rateLimit } from '../core/rate-limit';
 import { fieldRefusal, refuseUnless } from '../core/refusal';
-import { members, users } from '../orgs/tables';
+import { departments, members, users } from '../orgs/tables';
 import { isSharedFolder, openAsHost } from './access';
 import { inviteLetter } from './letters';
 import { lockForAdding } from './locks';
 import { aboutShare, record } from './log';
-import { shareState } from './policy';
+import { isActiveHost, remindedAtFor, shareState } from './policy';
 import type { Parties } from './parties';
 import { changingShare } from './shares';
-import { ONE_SHARE_RULE, shares } from './tables';
+import { ONE_SHARE_RULE, roots, shares } from './tables';
 import { tellPartner } from './tell';
 
 const invitesPerDay = rateLimit({
@@ -45,6 +45,11 @@ const addressee = prepared((db) =>
       partnerIds: sql<string[]>`array(
         select ${members.id} from ${users} join ${members} on ${members.userId} = ${users.id}
         where ${users.email} = address and ${members.status} = 'active')`,
+      isHost: sql<boolean>`exists (
+        select from ${users} join ${members} on ${members.userId} = ${users.id}
+          left join ${departments} on ${departments.id} = ${members.deptId}
+          join ${roots} on ${roots.id} = ${given('folderId')}
+        where ${users.email} = address and ${isActiveHost})`,
     })
     .from(sql`(select ${given('email')}::text as address) invited`)
     .leftJoin(shares, and(eq(shares.folderId, given('folderId')), sql`${shares.partnerEmail} = address`))
@@ -57,6 +62,7 @@ const openShare = prepared((db) => {
     canUpload: sql`${given('canUpload')}`,
     expiresOn: sql`${given('expiresOn')}`,
     expiresAt: sql`${given('expiresAt')}`,
+    remindedAt: sql`${given('remindedAt')}`,
     note: sql`${given('note')}`,
     invitedBy: sql`${given('invitedBy')}`,
     mailId: sql`${given('mailId')}`,
@@ -73,7 +79,7 @@ const openShare = prepared((db) => {
     })
     .onConflictDoUpdate({
       target: shares.id,
-      set: { ...terms, partnerMemberId: null, revokedAt: null, remindedAt: null, moreTimeAskedAt: null },
+      set: { ...terms, partnerMemberId: null, revokedAt: null, moreTimeAskedAt: null },
     })
     .prepare('drive_open_share');
 });
@@ -115,6 +121,9 @@ export function invitePartners(ctx: Context, actor: Staff, input: ParsedInputOf<
     ]);
     refuseUnless(isSharedFolder(access), driveErrors.topLevelOnly);
     const { name: folderName, orgId, orgName: hostName, timeZone } = access.root;
+    // A host cannot accept, so their share would count as a silent bidder for ever.
+    const hosts = people.filter((person) => person.isHost).map((person) => person.partnerEmail);
+    if (hosts.length > 0) throw fieldRefusal('partnerEmails', driveErrors.alreadyHost(hosts));
     const repeats = people.filter((person) => person.earlierId && isOpenState(person.earlierState));
     if (repeats.length > 0) throw alreadyInvited(repeats.map((person) => person.partnerEmail));
 
@@ -123,6 +132,7 @@ export function invitePartners(ctx: Context, actor: Staff, input: ParsedInputOf<
       orgId,
       invitedBy: actor.memberId,
       expiresAt: expiresOn && endOfDay(expiresOn, timeZone),
+      remindedAt: remindedAtFor(expiresOn, timeZone, now),
       now,
     };
     const invites = people.map(({ earlierId, language, ...person }) => ({

@@ -16,7 +16,7 @@ function deadlineOf({ expiresOn, timeZone }: Addressed): Localized {
   const day = spellDay(expiresOn);
   const zone = timeZoneLabel(timeZone);
   return {
-    en: `It is open until the end of ${day.en}, ${zone.en}.`,
+    en: `The folder is open until the end of ${day.en}, ${zone.en}.`,
     ko: `공유 기한: ${day.ko} 23:59까지 (${zone.ko})`,
   };
 }
@@ -25,13 +25,20 @@ const letterTo = (
   ctx: Context,
   share: Addressed,
   subject: Localized,
-  ...paragraphs: Letter['paragraphs']
+  opening: Localized | string = '',
+  ...more: Letter['paragraphs']
 ): Letter => ({
   to: share.partnerEmail,
   language: share.language,
   subject,
-  paragraphs: [...paragraphs, deadlineOf(share)],
+  paragraphs: [opening, deadlineOf(share), ...more],
   action: { label: { en: 'Open the folder', ko: '폴더 열기' }, url: linkOf(ctx, share.id) },
+});
+
+// The mail comes from the server's own address, so it says whom to write to.
+const contactOf = ({ name, email }: Actor): Localized => ({
+  en: `Questions go to ${name} (${email}).`,
+  ko: `문의: ${name} (${email})`,
 });
 
 export function inviteLetter(
@@ -49,13 +56,14 @@ export function inviteLetter(
     },
     {
       en: `${sender.name} of ${hostName} invites you to the folder “${folderName}”, where you can ${canUpload ? 'download and upload' : 'download'} files.`,
-      ko: `${hostName}의 ${sender.name}님이 ‘${folderName}’ 폴더에 초대했습니다. 파일을 ${canUpload ? '내려받고 올릴' : '내려받을'} 수 있습니다.`,
+      ko: `${hostName}의 ${sender.name} 님이 ‘${folderName}’ 폴더에 초대했습니다. 파일을 ${canUpload ? '내려받고 올릴' : '내려받을'} 수 있습니다.`,
     },
     share.note,
     {
       en: 'You need no app or password: a code sent to this address lets you in.',
       ko: '앱 설치나 회원가입 없이, 이 주소로 받는 인증번호만으로 열 수 있습니다.',
     },
+    contactOf(sender),
   );
 }
 
@@ -74,7 +82,7 @@ export const endingLetter = (ctx: Context, share: Addressed) =>
       ko: `[${share.hostName}] ‘${share.folderName}’ 폴더의 공유가 곧 만료됩니다`,
     },
     {
-      en: 'Download and upload what you need before then.',
+      en: 'Download and upload what you need before the share ends.',
       ko: '필요한 파일은 만료 전에 주고받으시기 바랍니다.',
     },
   );
@@ -89,6 +97,7 @@ export const pleaseDownloadLetter = (ctx: Context, sender: Actor, share: Address
     },
     {
       en: `${sender.name} reminds you that you have not downloaded the latest version of “${fileName}” in “${share.folderName}”.`,
-      ko: `‘${share.folderName}’ 폴더의 ‘${fileName}’ 최신본을 아직 내려받지 않으셔서 ${sender.name}님이 확인을 요청했습니다.`,
+      ko: `‘${share.folderName}’ 폴더의 ‘${fileName}’ 최신본을 아직 내려받지 않으셔서 ${sender.name} 님이 확인을 요청했습니다.`,
     },
+    contactOf(sender),
   );

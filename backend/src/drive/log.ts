@@ -6,6 +6,7 @@ import type { Context } from '../core/context';
 import { one, prepared, transaction } from '../core/db/database';
 import { publishing } from '../core/realtime/publish';
 import { departments, members } from '../orgs/tables';
+import { localPartOf } from '../orgs/users';
 import { lockKey } from './locks';
 import { shareState } from './policy';
 import { activity, grants, reads, roots, shares } from './tables';
@@ -21,6 +22,10 @@ export interface Entry {
   version?: number | null;
   detail?: ActivityDetail;
 }
+
+/** Whoever came in by a code is named after their address, and `sales` could be any of five bidders. */
+export const nameForHost = ({ name, orgName, email }: Actor) =>
+  !orgName && name === localPartOf(email) ? email : name;
 
 export const aboutItem = ({ id, name }: { id: string; name: string }) => ({ fileId: id, fileName: name });
 
@@ -78,16 +83,17 @@ const append = prepared((db) => {
  */
 export async function record(
   ctx: Context,
-  { memberId, name, orgName }: Actor,
+  actor: Actor,
   rootId: string,
   entries: Entry[],
   changed?: { shareId: string | null },
 ) {
+  const { memberId, orgName } = actor;
   const isRefused = entries.some(({ action }) => action === 'refused');
   const changesNothing = entries.some(({ action }) => ['download', 'preview', 'refused'].includes(action));
   const rows = await append(ctx.db).execute({
     memberId,
-    name,
+    name: nameForHost(actor),
     orgName,
     rootId,
     entries: JSON.stringify(entries),

@@ -5,7 +5,7 @@ import { prepared } from '../core/db/database';
 import { found } from '../core/refusal';
 import { departments, members, orgs, users } from '../orgs/tables';
 import { topFolder } from './access';
-import { addressedTo, hostedBy } from './policy';
+import { addressedTo, isActiveHost } from './policy';
 import { termsAt } from './share-views';
 import { roots, shares } from './tables';
 
@@ -20,8 +20,7 @@ const selectParties = (db: Db, now: Date | SQLWrapper) =>
       /** The folder's owner, and whoever sent the invite if the folder is still open to them. */
       hostIds: sql<string[]>`array(
         select ${members.id} from ${members} left join ${departments} on ${departments.id} = ${members.deptId}
-        where ${members.id} in (${roots.ownerId}, ${shares.invitedBy}) and ${members.status} = 'active'
-          and ${hostedBy({ memberId: members.id, orgId: members.orgId, role: members.role, deptIds: departments.lineage })})`,
+        where ${members.id} in (${roots.ownerId}, ${shares.invitedBy}) and ${isActiveHost})`,
       /** Someone with no account yet reads the language of whoever invited them. */
       language: sql<Language>`coalesce(
         (select ${users.language} from ${users} where ${users.email} = ${shares.partnerEmail}),

@@ -1,9 +1,10 @@
+import { addDays, dayOf } from '@pabal/contract/core/days';
 import { REMINDER_DAYS } from '@pabal/contract/drive/limits';
 import type { ShareState } from '@pabal/contract/drive/shares';
 import { and, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Actor } from '../core/actor';
 import { idArray } from '../core/db/columns';
-import { orgs } from '../orgs/tables';
+import { departments, members, orgs } from '../orgs/tables';
 import { grants, items, roots, shares, visits } from './tables';
 
 /** An actor, or the columns or placeholders that stand for one. */
@@ -26,6 +27,14 @@ export const hostedBy = (viewer: Viewer<'memberId' | 'orgId' | 'role' | 'deptIds
       where ${grants.rootId} = ${roots.id} and (
         ${grants.memberId} = ${viewer.memberId} or
         ${grants.deptId} = any(${Array.isArray(viewer.deptIds) ? idArray(viewer.deptIds) : viewer.deptIds})))))`;
+
+/** On `roots` with `members` and their `departments`. */
+export const isActiveHost = sql`${members.status} = 'active' and ${hostedBy({
+  memberId: members.id,
+  orgId: members.orgId,
+  role: members.role,
+  deptIds: departments.lineage,
+})}`;
 
 /** On `shares`: it was sent to the viewer's address, and no other member of theirs has accepted it. */
 export const addressedTo = ({ email, memberId }: Viewer<'email' | 'memberId'>) =>
@@ -53,6 +62,10 @@ export const endsSoon = (now: Date | SQLWrapper) =>
     sql`${shares.expiresAt} between ${now} and ${now}::timestamptz + make_interval(days => ${REMINDER_DAYS + 2})`,
     sql`${shares.expiresOn} - (${now}::timestamptz at time zone ${orgs.timeZone})::date <= ${REMINDER_DAYS}`,
   );
+
+/** `remindedAt` for a new last day. The mail that names a day this near is reminder enough. */
+export const remindedAtFor = (expiresOn: string | null, timeZone: string, now: Date) =>
+  expiresOn && expiresOn <= addDays(dayOf(now, timeZone), REMINDER_DAYS) ? now : null;
 
 /** On `shares` with `items`: the file is there for that partner to download. Nobody waits for their own upload. */
 export const isMeantFor = sql`(

@@ -17,9 +17,9 @@ import { findAccess, openAsHost, topFolder } from './access';
 import { addressedTo, anyActor, hasNewsFor, hostedBy, lastFileAt, shareState } from './policy';
 import { items, roots, shares } from './tables';
 
-/** On `shares`. */
+/** On `shares`. Someone who has given no name goes by their whole address, as in the log. */
 export const partnerName = sql<string>`coalesce(
-  (select coalesce(employer.name, person.name)
+  (select coalesce(employer.name, nullif(person.name, split_part(${sql`${shares.partnerEmail}`}, '@', 1)))
    from ${members} person left join ${orgs} employer on employer.id = person.org_id
    where person.id = ${sql`${shares.partnerMemberId}`}),
   ${shares.partnerEmail})`;

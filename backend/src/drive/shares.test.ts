@@ -2,6 +2,8 @@ import { addDays, dayOf } from '@pabal/contract/core/days';
 import { driveApi } from '@pabal/contract/drive';
 import { MAX_INVITES_AT_ONCE, MAX_INVITES_PER_DAY } from '@pabal/contract/drive/limits';
 import { filesApi } from '@pabal/contract/files';
+import { handoverApi } from '@pabal/contract/handover';
+import { notificationsApi } from '@pabal/contract/notifications';
 import { previewsApi } from '@pabal/contract/previews';
 import { systemApi } from '@pabal/contract/system';
 import { and, eq, sql } from 'drizzle-orm';
@@ -105,6 +107,17 @@ describe('expiry', () => {
     expect(await remindersBy('2027-03-07')).toEqual([1, 1]);
     expect(await remindersBy('2027-03-08')).toEqual([1, 1]);
   });
+
+  test('no reminder follows a mail that has just named a near deadline', async () => {
+    const { host, folder, solo } = await bidOf(pabal);
+    const expiresOn = addDays(yesterday(), 4);
+    await host.call(driveApi.changeShare, { id: solo.share.id, expiresOn });
+    const { partnerEmail } = await folder.invite(`${unique()}@test.example`, { expiresOn });
+    await pabal.runJobs(remindOfEndingShares);
+
+    expect(pabal.mailTo(solo.email)).toHaveLength(2);
+    expect(pabal.mailTo(partnerEmail)).toHaveLength(1);
+  });
 });
 
 describe('revoking', () => {
@@ -138,7 +151,36 @@ describe('revoking', () => {
   });
 });
 
+test('whoever takes over a leaver’s shared folders is told', async () => {
+  const { company, host } = await bidOf(pabal);
+  const successor = await company.hire();
+  await company.admin.call(handoverApi.removeMember, { id: host.id, successorId: successor.id });
+  expect((await successor.call(notificationsApi.list)).items).toMatchObject([{ link: '/drive' }]);
+});
+
 describe('invites', () => {
+  test('bidders who gave no name are told apart by their whole address, by the host only', async () => {
+    const { admin } = await pabal.company();
+    const [bid, joint] = [await sharedFolderOf(admin), await sharedFolderOf(admin, { partnersSeeAll: true })];
+    const emails = ['a', 'b'].map((letter) => `sales@${letter}${unique()}.example`);
+    const bidders = await Promise.all(emails.map((email) => pabal.outsider({ email, name: 'sales' })));
+    for (const folder of [bid, joint]) {
+      for (const bidder of bidders) await folder.admit(bidder).then(() => folder.put(bidder, '견적서.pdf'));
+    }
+
+    expect((await bid.files(admin)).map((file) => file.privateTo).sort()).toEqual(emails);
+    expect((await bid.log({ action: 'upload' })).map((row) => row.actorName).sort()).toEqual(emails);
+    const newsOf = async (who) => JSON.stringify(await who.call(notificationsApi.list));
+    expect(await newsOf(admin)).toContain(`${emails[1]} uploaded`);
+    expect(await newsOf(bidders[0])).toContain('sales uploaded');
+  });
+
+  test('an address that already hosts the folder is refused', async () => {
+    const { company, host, folder } = await bidOf(pabal);
+    for (const { email } of [host, company.admin])
+      await expect(folder.invite(email)).rejects.toMatchObject({ code: 'already_host' });
+  });
+
   test('an address is the same in any case, and only its owner can accept', async () => {
     const { folder, solo } = await bidOf(pabal);
     const { id } = await folder.invite('Partner@Example.com ');
@@ -166,7 +208,15 @@ describe('invites', () => {
     });
     await pabal.runJobs();
     const [{ text }] = pabal.mailTo(share.partnerEmail);
-    for (const part of [company.name, host.name, folder.name, 'January 15, 2099', 'VAT 별도', share.link])
+    for (const part of [
+      company.name,
+      host.name,
+      host.email,
+      folder.name,
+      'January 15, 2099',
+      'VAT 별도',
+      share.link,
+    ])
       expect(text).toContain(part);
   });
 

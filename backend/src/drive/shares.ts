@@ -11,7 +11,7 @@ import { openAsHost, refuseIfEnded } from './access';
 import { newDeadlineLetter } from './letters';
 import { changingDrive } from './locks';
 import { aboutShare, record, type Entry } from './log';
-import { isOpenAt } from './policy';
+import { isOpenAt, remindedAtFor } from './policy';
 import { findParties, partiesTo, type Parties } from './parties';
 import { readShare } from './share-views';
 import { shares } from './tables';
@@ -61,7 +61,8 @@ async function setExpiry(
   expiresAt = expiresOn ? endOfDay(expiresOn, share.timeZone) : null,
 ) {
   if (expiresAt?.getTime() === share.expiresAt?.getTime()) return [];
-  await update(ctx, share, { expiresOn, expiresAt, remindedAt: null, moreTimeAskedAt: null });
+  const remindedAt = remindedAtFor(expiresOn, share.timeZone, ctx.clock.now());
+  await update(ctx, share, { expiresOn, expiresAt, remindedAt, moreTimeAskedAt: null });
   if (expiresAt && expiresAt < ctx.clock.now()) await tellPartner(ctx, share);
   else await writeToPartner(ctx, share, newDeadlineLetter(ctx, { ...share, expiresOn }));
   return [aboutShare(share, 'expiry', { expiresOn })];

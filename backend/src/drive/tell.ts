@@ -6,6 +6,7 @@ import { queueMail } from '../core/mail/queue';
 import { publish } from '../core/realtime/publish';
 import { notify } from '../notifications/notify';
 import type { Access } from './access';
+import { nameForHost } from './log';
 import { partiesTo, type Parties } from './parties';
 
 /** Makes the partner's screens read their share again, with a notification if there is a text. */
@@ -37,7 +38,9 @@ export async function notifyOfUpload(
 ) {
   if (root.area === 'fileroom') return;
   const hostIds = share ? (await partiesTo(ctx, share.id)).hostIds : [root.ownerId];
-  const who = actor.orgName ? `${actor.name} (${actor.orgName})` : actor.name;
+  // Other partners never learn an address.
+  const name = root.partnersSeeAll ? actor.name : nameForHost(actor);
+  const who = actor.orgName ? `${name} (${actor.orgName})` : name;
   await notify(ctx, {
     to: [...hostIds, ...partnerIds].filter((id): id is string => id !== actor.memberId),
     kind: 'drive',

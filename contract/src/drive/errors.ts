@@ -25,6 +25,11 @@ export const driveErrors = {
       en: `Already invited: ${emails.join(', ')}`,
       ko: `이미 초대한 주소입니다: ${emails.join(', ')}`,
     }),
+  alreadyHost: (emails: string[]) =>
+    refusal(409, 'already_host', {
+      en: `Already has this folder as one of your company: ${emails.join(', ')}`,
+      ko: `이미 이 폴더를 열 수 있는 사내 구성원입니다: ${emails.join(', ')}`,
+    }),
   shareEnded: refusal(409, 'share_ended', {
     en: 'This share has ended. Invite the partner again',
     ko: '이미 끝난 공유입니다. 거래처를 다시 초대해 주세요',

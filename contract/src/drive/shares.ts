@@ -23,7 +23,7 @@ export const share = z.object({
   note: z.string(),
   partnerEmail: z.string(),
   partnerMemberId: id.nullable(),
-  /** Their company, or else their own name, or their address until they accept. */
+  /** Their company, or else their own name, or their address until they accept or give one. */
   partnerName: z.string(),
   canUpload: z.boolean(),
   /** The last day, in the host's `timeZone`. */

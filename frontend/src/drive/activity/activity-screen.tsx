@@ -2,6 +2,7 @@ import { day } from '@pabal/contract/core/fields';
 import { driveApi } from '@pabal/contract/drive';
 import { activityActions, activityLabels } from '@pabal/contract/drive/activity';
 import type { Folder } from '@pabal/contract/drive/folders';
+import type { Person } from '@pabal/contract/people';
 import { StyleSheet, View } from 'react-native';
 import { useApi, useList } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
@@ -16,7 +17,9 @@ import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useLanguage } from '@/src/i18n';
 import { useFormat } from '@/src/i18n/format';
+import { space } from '@/src/theme';
 import { FolderGate } from '../folder-gate';
+import { usePartners } from '../partners/use-partners';
 import { rootNameOf, rootPath } from '../places';
 import { ActivityStep, ActivityTableHead, ActivityTableRow } from './activity-row';
 import { useStrings } from './strings';
@@ -59,15 +62,20 @@ function Filters({ folder }: { folder: Folder }) {
   const isHost = folder.host !== null;
   const people =
     useApi(driveApi.activityPeople, { id: folder.rootId }, { enabled: isHost }).data?.people ?? [];
+  const partners = usePartners(folder).items;
+  const nameOf = (person: Person) =>
+    person.orgName
+      ? format.person(person)
+      : (partners?.find((share) => share.partnerMemberId === person.id)?.partnerName ?? person.name);
 
   return (
-    <Inline wrap>
+    <Inline wrap style={styles.filters}>
       {isHost && (
         <SelectFilter
           name="actorId"
           label={t('person')}
           none={t('everyone')}
-          options={people.map((person) => ({ value: person.id, label: format.person(person) }))}
+          options={people.map((person) => ({ value: person.id, label: nameOf(person) }))}
         />
       )}
       <SelectFilter
@@ -135,6 +143,7 @@ export const ActivityScreen = () => (
 );
 
 const styles = StyleSheet.create({
+  filters: { marginBottom: space.sm },
   filter: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   days: { flexGrow: 2, flexBasis: 288 },
 });
