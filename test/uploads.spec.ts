@@ -96,7 +96,7 @@ test('pictures go up upright, in their own format and never larger, or untouched
   const loose = { name: 'loose.png', mimeType: 'image/png', buffer: await clearPng({ compressionLevel: 0 }) };
   const tight = { name: 'tight.png', mimeType: 'image/png', buffer: await clearPng({ colours: 2 }) };
   const broken = { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') };
-  const { page, upload, stored } = await openFolder(pabal, open);
+  const { page, upload, stored, files } = await openFolder(pabal, open);
   await upload([photo, loose, tight, broken]);
   await button(page.getByRole('dialog'), 'Upload').click();
 
@@ -110,8 +110,11 @@ test('pictures go up upright, in their own format and never larger, or untouched
   }
   for (const { name, buffer } of [tight, broken]) expect(await stored(name)).toEqual(buffer);
 
-  await upload({ ...photo, name: 'original.jpg' });
+  await upload({ ...photo, name: 'image.jpg' });
   await page.getByRole('switch', { name: 'Send original' }).click();
   await button(page.getByRole('dialog'), 'Upload').click();
-  expect((await stored('original.jpg')).equals(photo.buffer)).toBe(true);
+  const toast = shown(page, /^Uploaded: \d{8}_\d{6}\.jpg$/);
+  await expect(toast, 'an iPhone’s shot gets a name of its own').toBeVisible();
+  const [shot] = await files();
+  expect((await stored(shot.name)).equals(photo.buffer)).toBe(true);
 });

@@ -71,6 +71,7 @@ export const previewsApi = {
     caller: 'member',
     input: fileVersionInput,
     output: fileDetails,
+    refreshOn: ['share.updated'],
   }),
   preview: endpoint({
     method: 'GET',

@@ -13,14 +13,15 @@ import { translate } from './strings';
 // File systems allow 255 bytes, and a Hangul letter takes three.
 const MAX_NAME_LETTERS = 80;
 
-// Android's expo-file-system throws on a path with one of `[]|^`, and iOS's PDF view decodes `%` twice.
+// Android's expo-file-system throws on a path with one of `[]|^`, its share sheet guesses the type from the name as
+// if it were a URL, where `#` ends it, and iOS's PDF view decodes `%` twice.
 const nameOnDevice = (name: string) =>
   [...name]
     .slice(-MAX_NAME_LETTERS)
     .join('')
     .replaceAll('[', '(')
     .replaceAll(']', ')')
-    .replace(/[|^%]/g, '_');
+    .replace(/[|^#%]/g, '_');
 
 const downloads = (...path: string[]) => new Directory(Paths.cache, 'downloads', ...path);
 

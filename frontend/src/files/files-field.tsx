@@ -4,6 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Button, IconButton } from '@/src/components/button';
 import { useField, type FieldProps } from '@/src/components/inputs/fields';
 import { Labelled } from '@/src/components/inputs/labelled';
+import { attempt } from '@/src/components/overlays/toasts';
 import { Row } from '@/src/components/row';
 import { useCommon } from '@/src/i18n/common';
 import { useFormat } from '@/src/i18n/format';
@@ -106,7 +107,7 @@ export function FilesField<Values extends FieldValues>({
           kind="outline"
           icon="attach"
           label={t(single ? 'chooseFile' : 'addFiles')}
-          onPress={async () => add(await chooseFiles({ multiple: !single }))}
+          onPress={() => attempt(() => chooseFiles({ multiple: !single }).then(add))}
         />
       </Labelled>
     </DropZone>

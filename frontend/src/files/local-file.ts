@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 
 /** A file on this device that has not been uploaded. */
@@ -14,6 +15,8 @@ export interface LocalFile {
   /** A picture is compressed on its way up unless this is set. */
   original?: boolean;
 }
+
+export const newShotName = () => `${dayjs().format('YYYYMMDD_HHmmss')}.jpg`;
 
 export const fromBrowserFile = (file: File, folders?: string[]): LocalFile => ({
   name: file.name.normalize('NFC'),

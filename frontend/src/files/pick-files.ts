@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   launchCameraAsync,
@@ -10,7 +9,7 @@ import {
 import { showMenu } from '@/src/components/overlays/prompts';
 import { toast } from '@/src/components/overlays/toasts';
 import { contentAt } from './device-files';
-import type { LocalFile } from './local-file';
+import { newShotName, type LocalFile } from './local-file';
 import { translate } from './strings';
 
 const describe = async (uri: string, name: string, mime = 'application/octet-stream') => ({
@@ -55,7 +54,7 @@ async function shootIfAllowed() {
 /** One shot. When the camera is denied, the file picker opens instead. */
 export async function takePhoto(): Promise<LocalFile[]> {
   const shot = await shootIfAllowed();
-  if (shot) return describePictures(shot, `${dayjs().format('YYYYMMDD_HHmmss')}.jpg`);
+  if (shot) return describePictures(shot, newShotName());
   toast(translate('cameraDenied'), { tone: 'amber' });
   return pickDocuments(true);
 }

@@ -8,6 +8,7 @@ import { call } from '@/src/api/client';
 import { Button } from '@/src/components/button';
 import { TextBox } from '@/src/components/inputs/text-box';
 import { prompt, QuestionPanel } from '@/src/components/overlays/prompts';
+import { toastError } from '@/src/components/overlays/toasts';
 import { Banner } from '@/src/components/states';
 import { currentLanguage } from '@/src/i18n';
 import type { LocalFile } from './local-file';
@@ -36,6 +37,7 @@ function ScanPanel({ first, onDone }: { first: LocalFile[]; onDone: (pdf?: FileR
   const [errors, setErrors] = useState<{ name?: string; scan?: string }>({});
   const [isBusy, setIsBusy] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
+  const showFailure = (error: unknown) => setErrors({ scan: messageOf(error) });
 
   async function submit() {
     if (isBusy) return;
@@ -47,7 +49,7 @@ function ScanPanel({ first, onDone }: { first: LocalFile[]; onDone: (pdf?: FileR
 
     setErrors({});
     setIsBusy(true);
-    await makePdf(shots, name).then(onDone, (error) => setErrors({ scan: messageOf(error) }));
+    await makePdf(shots, name).then(onDone, showFailure);
     setIsBusy(false);
   }
 
@@ -86,7 +88,7 @@ function ScanPanel({ first, onDone }: { first: LocalFile[]; onDone: (pdf?: FileR
         icon="camera-outline"
         label={t('addPage')}
         disabled={isBusy || shots.length >= MAX_SCAN_SHOTS}
-        onPress={async () => setShots([...shots, ...(await takePhoto())])}
+        onPress={() => takePhoto().then((added) => setShots([...shots, ...added]), showFailure)}
       />
     </QuestionPanel>
   );
@@ -94,7 +96,7 @@ function ScanPanel({ first, onDone }: { first: LocalFile[]; onDone: (pdf?: FileR
 
 /** Takes shots until the person is done, and makes them one PDF upload. Undefined when they give up. */
 export async function scanToPdf(): Promise<FileRecord | undefined> {
-  const first = await takePhoto();
-  if (first.length === 0) return undefined;
+  const first = await takePhoto().catch(toastError);
+  if (!first?.length) return undefined;
   return prompt<FileRecord | undefined>((answer) => <ScanPanel first={first} onDone={answer} />);
 }

@@ -27,7 +27,8 @@ export const { useStrings, translate } = defineStrings('files', {
   cancelUpload: { en: 'Cancel the upload of {{name}}', ko: '{{name}} 올리기 취소' },
   cancelAll: { en: 'Cancel all', ko: '모두 취소' },
   retryAll: { en: 'Retry all', ko: '모두 다시 시도' },
-  filesLeft: { en: '{{count}} files left', ko: '{{count}}개 남음' },
+  filesLeft: { en: '{{count}} left', ko: '{{count}}개 남음' },
+  filesFailed: { en: '{{count}} failed', ko: '{{count}}개 실패' },
   waitForUploads: {
     en: 'Wait for the uploads to finish, or remove them',
     ko: '파일이 모두 올라갈 때까지 기다리거나 목록에서 빼 주세요',

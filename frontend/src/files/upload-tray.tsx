@@ -11,6 +11,7 @@ import { Icon } from '@/src/components/icon';
 import { Column, Inline, layout } from '@/src/components/layout';
 import { Text } from '@/src/components/text';
 import { useCommon } from '@/src/i18n/common';
+import { dotted } from '@/src/i18n/format';
 import { palette, space, tones } from '@/src/theme';
 import { useObservable } from '@/src/utils/observable';
 import { useStrings } from './strings';
@@ -101,13 +102,18 @@ export function UploadTray() {
   );
   useWarningOnClose(mine.length > 0);
   if (mine.length === 0) return null;
+  const failed = inState('failed').length;
+  const left = mine.length - failed;
 
   return (
     <Column gap="sm" role="region" aria-label={t('uploads')} style={styles.tray}>
       {mine.length > 1 && (
         <Inline>
           <Text variant="label" style={layout.grow}>
-            {t('filesLeft', { count: mine.length })}
+            {dotted(
+              left > 0 && t('filesLeft', { count: left }),
+              failed > 0 && t('filesFailed', { count: failed }),
+            )}
           </Text>
           {mine.filter(canRetry).length > 1 && (
             <Button

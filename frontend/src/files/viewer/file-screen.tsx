@@ -9,7 +9,7 @@ import { ScreenHead } from '@/src/components/screens/screen-head';
 import { Banner } from '@/src/components/states';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useUrlState } from '@/src/hooks/use-url-state';
-import { useFormat } from '@/src/i18n/format';
+import { dotted, useFormat } from '@/src/i18n/format';
 import { space } from '@/src/theme';
 import { printPdf } from '../print';
 import { saveFile } from '../save';
@@ -52,13 +52,11 @@ function useSummary(file?: FileDetails) {
   const format = useFormat();
   if (!file) return undefined;
   const count = 'pageCount' in file.preview ? file.preview.pageCount : 0;
-  return [
+  return dotted(
     count > (isPicture(file) ? 1 : 0) && t('pageCount', { count }),
     format.bytes(file.size),
     file.latestVersion > 1 && t('version', { version: file.version }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function FileScreen() {

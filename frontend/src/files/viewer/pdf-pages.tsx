@@ -20,6 +20,8 @@ export function PdfPages({ file, zoom, goTo, onPage }: PagesProps) {
   } = useContent(file, 'pdf', () =>
     openableUri(previewsApi.preview, { id, version }, name, `${id}-${version}-preview`),
   );
+  // Back from the text view, the copy is not there yet when `setPage` would run.
+  const [firstPage] = useState(goTo?.page ?? 1);
   const view = useRef<PdfRef>(null);
   useEffect(() => {
     if (goTo) view.current?.setPage(goTo.page);
@@ -31,6 +33,7 @@ export function PdfPages({ file, zoom, goTo, onPage }: PagesProps) {
     <Pdf
       ref={view}
       source={{ uri }}
+      page={firstPage}
       // It pinches by itself. Feeding that scale back would make Android load the file again at every step.
       scale={zoom}
       minScale={MIN_ZOOM}

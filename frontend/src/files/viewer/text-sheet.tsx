@@ -18,10 +18,10 @@ const FAINT_INK = `${palette.paperInk}33`;
 /** Lines, with any very long one in pieces, since a phone cannot draw an endless text. */
 const linesOf = (text: string) => text.split('\n').flatMap((line) => line.match(/[^]{1,2000}/gu) ?? '');
 
-/** A paragraph or, when it has tabs, a ruled row of cells. */
+/** A paragraph or, when it has tabs, a ruled row of cells. A blank cell keeps its place. */
 const Line = memo(function Line({ text, zoom }: { text: string; zoom: number }) {
   const size = { fontSize: FONT_SIZE * zoom, lineHeight: FONT_SIZE * zoom * 1.55 };
-  const [first, ...cells] = text.split(/(?<=\S) *\t+/);
+  const [first, ...cells] = /\S *\t/.test(text) ? text.split('\t') : [text];
   return (
     <View style={[styles.line, cells.length > 0 && styles.row]}>
       <Text selectable style={[styles.ink, size]}>
