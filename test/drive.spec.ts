@@ -23,8 +23,7 @@ test('a bid: drawings go to five suppliers, one with only a phone, and five quot
   const suppliers = await Promise.all(
     ['가', '나', '다', '라'].map(async (name) => (await pabal.company({ name: `${name}정밀` })).admin),
   );
-  const solo = `solo${unique()}`;
-  const soloEmail = `${solo}@test.example`;
+  const soloEmail = `solo${unique()}@test.example`;
   const host = await open(manager, '/drive', { width: 'pc' });
   const dialog = host.getByRole('dialog');
 
@@ -105,7 +104,7 @@ test('a bid: drawings go to five suppliers, one with only a phone, and five quot
 
   await test.step('the log tells what that supplier did', async () => {
     await button(host, 'See all').click();
-    await host.getByLabel('Person').selectOption(solo);
+    await host.getByLabel('Person').selectOption(soloEmail);
     await host.getByLabel('Action', { exact: true }).selectOption('Downloaded');
     await expect(shown(host, /^\S+ \(v\d\)$/)).toHaveText(['도면.dwg (v2)', '도면.dwg (v1)']);
     expect((await downloaded(host, button(host, 'Export'))).text.trim().split('\n')).toHaveLength(3);
@@ -195,6 +194,9 @@ test('deadlines are days in Seoul, also on a device in Los Angeles', async ({ pa
     expect(await savedAfter(() => expect(lastDay).toHaveValue('2027-01-15'))).toBe('2027-01-15');
 
   await button(page, /^오태식/).click();
+  await lastDay.press('Backspace');
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Check the/), 'a half-typed day is not "no expiry"').toBeVisible();
   await lastDay.fill('2027-01-10');
   await button(page, 'Save').click();
   await button(page, 'End the share').click();
@@ -208,6 +210,7 @@ test('an invite waits in "Shared with me", an upload for one partner reaches onl
   const { host, folder, supplier } = await bidOf(pabal);
   const guest = (await pabal.company({ name: '대양금속' })).admin;
   await (await sharedFolderOf(host)).admit(guest, { expiresOn: today() });
+  const prices = await folder.subfolder(host, '단가');
   const hostPage = await open(host, `/drive/${folder.id}/invite`, { width: 'pc' });
   await hostPage.getByLabel('E-mail addresses').fill('대양');
   await button(hostPage, /^대양금속/).click();
@@ -215,16 +218,21 @@ test('an invite waits in "Shared with me", an upload for one partner reaches onl
 
   await button(hostPage, 'Add for: All partners').click();
   await button(hostPage.getByRole('dialog'), guest.email).click();
-  await pickFiles(hostPage, button(hostPage, 'Upload'), [fileOf('단가표.txt', 'prices')]);
+  await button(hostPage, /^단가/).click();
+  await pickFiles(hostPage, button(hostPage, 'Choose files'), [fileOf('단가표.txt', 'prices')]);
   const page = await open(guest, '/drive?box=received', { width: 'phone' });
   await button(page, /금형 입찰.*Invited/).click();
-  await expect(shown(page, '단가표.txt')).toBeVisible();
-  expect(await folder.files(supplier)).toEqual([]);
+  await button(page, /^단가/).click();
+  await button(page, /^단가표.txt/).click();
+  await expect(shown(page, 'prices')).toBeVisible();
+  expect(await folder.files(supplier, { folderId: prices.id })).toEqual([]);
 
   await button(hostPage, /^대양금속/).click();
   await button(hostPage, 'Revoke').click();
   await button(hostPage.getByRole('dialog', { name: /^Revoke/ }), 'Revoke').click();
   await expect(shown(page, 'This share has been revoked')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'has stopped sharing this folder')).toBeVisible();
   await expect(page.getByText('단가표.txt')).toHaveCount(0);
 });
 

@@ -6,7 +6,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { launchSignedIn, press, setAirplaneMode } from './support/app';
+import { common } from '@/src/i18n/common';
+import { launchSignedIn, press, setAirplaneMode, type } from './support/app';
 import { device, documentPicker, imagePicker, PHOTO } from './support/device';
 import { api, SERVER_URL } from './support/fake-api';
 import { SAMPLE_ID } from './support/sample';
@@ -28,6 +29,29 @@ describe('an upload', () => {
   test('from Files keeps its Korean name', async () => {
     await press('Files');
     expect(uploaded()).toEqual([{ name: '견적서.pdf', type: 'application/pdf', size: 2048 }]);
+  });
+
+  test.each([
+    [1, 'Uploaded: 견적서 (2).pdf'],
+    [3, 'Uploaded as version 3: 견적서 (2).pdf'],
+  ])('says how it was stored: version %i', async (version, words) => {
+    api.answer(filesApi.upload, { name: '견적서 (2).pdf', version });
+    await press('Files');
+    expect(screen.getByText(words)).toBeVisible();
+  });
+
+  test('over a colleague’s file in the file room waits for a yes, on whichever page that file is', async () => {
+    api.answer(driveApi.items, ({ limit, cursor }) =>
+      cursor ? { items: [{ name: '견적서.PDF' }] } : { items: [], nextCursor: limit ? 'more' : null },
+    );
+    await press('Files');
+    await press('Cancel');
+    expect(uploaded()).toEqual([]);
+
+    await press('Choose files');
+    await press('Files');
+    await press('Replace');
+    expect(uploaded()).toHaveLength(1);
   });
 
   test('from the camera is shrunk until it just covers A4', async () => {
@@ -76,6 +100,68 @@ describe('an upload', () => {
   });
 });
 
+test('a form says so when the picker cannot read a file', async () => {
+  documentPicker.getDocumentAsync.mockRejectedValueOnce(new Error('Failed to read the selected document'));
+  await launchSignedIn('/documents/new');
+  await press('Choose a file');
+  await press('Files');
+  expect(screen.getByText(common('unexpected'))).toBeVisible();
+});
+
+describe('a shared folder', () => {
+  const shares = ['active', 'invited', 'expired', 'revoked'].map((state, index) => ({
+    id: SAMPLE_ID.slice(0, -1) + index,
+    state,
+    expiresOn: state === 'expired' ? '2020-01-15' : '2099-01-15',
+    moreTimeAskedAt: null,
+  }));
+
+  async function openWith(name: string) {
+    api.answer(driveApi.folder, {
+      name: '입찰',
+      area: 'webdrive',
+      rootId: SAMPLE_ID,
+      trail: [],
+      share: null,
+    });
+    api.answer(driveApi.shares, { items: shares });
+    api.answer(driveApi.items, ({ kind }) => ({ items: kind === 'file' ? [{ name }] : [] }));
+    await launchSignedIn(`/drive/${SAMPLE_ID}`);
+  }
+
+  test.each([
+    ['도면.dwg', '도면 v1.2', '도면 v1.2.dwg'],
+    ['도면.dwg', '최종.DWG', '최종.DWG'],
+    ['회의 2027.01.09', '회의', '회의'],
+  ])('keeps the ending of %s when it is renamed to %s', async (name, typed, saved) => {
+    await openWith(name);
+    await press(`Actions for ${name}`);
+    await press('Rename');
+    await type('Name', typed);
+    await press('Rename');
+    expect(api.requestsTo(driveApi.changeFile)).toMatchObject([{ input: { name: saved } }]);
+  });
+
+  test('gives a new last day to every partner who is not revoked', async () => {
+    await openWith('도면.dwg');
+    await press('Actions for 입찰');
+    await press('Last day for all partners');
+    await press('No expiry', 'radio');
+    await press('Save');
+    expect(api.requestsTo(driveApi.changeShare).map(({ input }) => input)).toEqual(
+      shares.slice(0, 3).map(({ id }) => ({ id, expiresOn: null })),
+    );
+  });
+
+  test('offers a late bidder the last day that the others have', async () => {
+    await openWith('도면.dwg');
+    await press('Invite');
+    await type('E-mail addresses', 'late@test.example');
+    await press('Send invites');
+    expect(api.requestsTo(driveApi.invite)).toMatchObject([{ input: { expiresOn: '2099-01-15' } }]);
+  });
+});
+
 describe('a stored PDF', () => {
   const download = jest.spyOn(File, 'downloadFileAsync');
   const lastShared = () => new File(shareAsync.mock.lastCall[0]);
@@ -83,24 +169,27 @@ describe('a stored PDF', () => {
   const contentFrom = (path: string) => `mock:${SERVER_URL}/api/files/${SAMPLE_ID}${path}?version=1`;
 
   beforeEach(async () => {
-    api.answer(previewsApi.details, { name: '[공문] 단가 10% 인상.pdf', preview: { pageCount: 3 } });
+    api.answer(previewsApi.details, { name: '[공문] #2 단가 10% 인상.pdf', preview: { pageCount: 3 } });
     await launchSignedIn(`/files/${SAMPLE_ID}`);
     download.mockClear();
   });
 
-  test('is drawn from a copy on the device, and its page is followed', () => {
+  test('is drawn from a copy on the device, and its page is followed and kept', async () => {
     const view = screen.UNSAFE_getByType('Pdf');
     expect(new File(view.props.source.uri).textSync()).toBe(contentFrom('/preview'));
 
     fireEvent(view, 'pageChanged', 2, 3);
     expect(screen.getByText('2 / 3')).toBeVisible();
+    await press('Text');
+    await press('Pages');
+    expect(screen.UNSAFE_getByType('Pdf').props.page).toBe(2);
   });
 
   test('reaches the share sheet under a name that both systems can open', async () => {
     await press('Download');
     expect(download.mock.lastCall[2].headers.Authorization).toBe('Bearer Sample accessToken');
     expect(lastShared().textSync()).toBe(contentFrom(''));
-    expect(decodeURIComponent(lastShared().uri)).toMatch('/(공문) 단가 10_ 인상.pdf');
+    expect(decodeURIComponent(lastShared().uri)).toMatch('/(공문) _2 단가 10_ 인상.pdf');
   });
 
   test('is downloaded once, and shared again offline', async () => {

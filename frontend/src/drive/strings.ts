@@ -12,7 +12,7 @@ export const { useStrings: useDriveStrings, translate } = defineStrings('drive',
   },
   revokedHint: {
     en: '{{host}} has stopped sharing this folder. If you still need it, ask {{name}} for a new invite.',
-    ko: '{{host}}에서 이 폴더의 공유를 해제했습니다. 계속 필요하시면 {{name}}님에게 다시 초대를 요청하세요.',
+    ko: '{{host}}에서 이 폴더의 공유를 해제했습니다. 계속 필요하시면 {{name}} 님에게 다시 초대를 요청하세요.',
   },
   askForTime: { en: 'Ask for more time', ko: '기한 연장 요청' },
   askedForTime: {

@@ -1,15 +1,19 @@
 import { driveApi } from '@pabal/contract/drive';
+import type { Area } from '@pabal/contract/drive/folders';
+import type { FileRecord } from '@pabal/contract/files';
 import { call } from '@/src/api/client';
 import { askText } from '@/src/components/overlays/ask-text';
-import { attempt } from '@/src/components/overlays/toasts';
+import { attempt, toast } from '@/src/components/overlays/toasts';
 import { chooseFiles } from '@/src/files/choose-files';
 import type { LocalFile } from '@/src/files/local-file';
 import { queueUploads } from '@/src/files/upload-queue';
 import { newId } from '@/src/utils/new-id';
+import { confirmReplacing } from './confirm-replacing';
 import { translate } from './strings';
 
 /** A folder, and the one partner that the host has picked, if any. */
 export interface Destination {
+  area: Area;
   folderId: string;
   shareId?: string;
 }
@@ -31,11 +35,26 @@ async function sortIntoFolders(files: LocalFile[], { folderId, shareId }: Destin
   return sorted;
 }
 
+/** Says when a whole batch has arrived, since its rows may lie far down the list. */
+function announcerOf(count: number) {
+  let arrived = 0;
+  return ({ name, version }: FileRecord) => {
+    if (++arrived < count) return;
+    const alone = version > 1 ? 'uploadedVersion' : 'uploadedOne';
+    toast(translate(count > 1 ? 'uploadedMany' : alone, { count, name, version }));
+  };
+}
+
 export const uploadInto = (destination: Destination, files: LocalFile[]) =>
   attempt(async () => {
+    const { area, shareId } = destination;
+    const sorted = await sortIntoFolders(files, destination);
+    if (area === 'fileroom' && !(await confirmReplacing(sorted))) return;
+
     const batchId = newId();
-    for (const [folderId, group] of await sortIntoFolders(files, destination))
-      queueUploads(group, { target: { ...destination, folderId, batchId } });
+    const onUploaded = announcerOf(files.length);
+    for (const [folderId, group] of sorted)
+      queueUploads(group, { target: { folderId, shareId, batchId }, onUploaded });
   });
 
 export const chooseAndUpload = (destination: Destination) =>

@@ -1,6 +1,5 @@
 import type { Folder } from '@pabal/contract/drive/folders';
 import { itemSorts, type DriveItem } from '@pabal/contract/drive/items';
-import type { Share } from '@pabal/contract/drive/shares';
 import { useState, type ReactNode } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { Chip, ChipBar } from '@/src/components/inputs/chips';
@@ -11,7 +10,8 @@ import { useRefresh } from '@/src/hooks/use-action';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useUrlChoice, useUrlState } from '@/src/hooks/use-url-state';
 import { useFormat } from '@/src/i18n/format';
-import { usePartners } from '../partners/partners-section';
+import { DeadlineDialog } from '../partners/deadline-dialog';
+import { usePartners } from '../partners/use-partners';
 import { areaPaths, folderPath, rootNameOf } from '../places';
 import { askForNewFolder, chooseAndUpload, uploadInto } from './add-to-folder';
 import { HistoryDialog } from './history-dialog';
@@ -19,6 +19,7 @@ import { ItemRow, ItemTableHead } from './item-row';
 import { MoveDialog } from './move-dialog';
 import { useStrings } from './strings';
 import { AudienceChip, Breadcrumbs, SelectionBar, SortChip } from './toolbar';
+import { useAudience } from './use-audience';
 import { useFolderMenu } from './use-folder-menu';
 import { useIsNew } from './use-is-new';
 import { useItemActions } from './use-item-actions';
@@ -57,6 +58,7 @@ export function FolderContent({ folder, intro, chip }: Props) {
   const picked = usePicked(list.items);
   const [moving, setMoving] = useState<DriveItem[]>();
   const [inspected, setInspected] = useState<DriveItem>();
+  const [isSettingDeadline, setIsSettingDeadline] = useState(false);
   const actions = useItemActions(folder, {
     onMove: setMoving,
     onHistory: setInspected,
@@ -65,9 +67,9 @@ export function FolderContent({ folder, intro, chip }: Props) {
 
   const partners = usePartners(folder).items?.filter((share) => share.state !== 'revoked') ?? [];
   const folderPartner = partners.find((share) => share.id === folder.shareId);
-  const [audience, setAudience] = useState<Share>();
+  const [audience, setAudience] = useAudience(folder);
   const picksAudience = (partners.length > 0 || audience) && !folder.shareId && !folder.partnersSeeAll;
-  const destination = { folderId: folder.id, shareId: audience?.id };
+  const destination = { area: folder.area, folderId: folder.id, shareId: audience?.id };
   const mayUpload = folder.actions.includes('upload');
   const upload = { icon: 'cloud-upload-outline', onPress: () => chooseAndUpload(destination) } as const;
 
@@ -94,7 +96,7 @@ export function FolderContent({ folder, intro, chip }: Props) {
         second={folder.share ? format.person(folder.share.invitedBy) : undefined}
         back={backFrom(folder)}
         add={mayUpload && { ...upload, label: t('upload') }}
-        menu={useFolderMenu(folder, partners)}
+        menu={useFolderMenu(folder, partners, () => setIsSettingDeadline(true))}
         search={{ label: t('search'), value: q, onChange: setQ }}
         filters={tools}
         header={
@@ -142,6 +144,7 @@ export function FolderContent({ folder, intro, chip }: Props) {
         />
       )}
       {inspected && <HistoryDialog file={inspected} onClose={() => setInspected(undefined)} />}
+      {isSettingDeadline && <DeadlineDialog shares={partners} onClose={() => setIsSettingDeadline(false)} />}
     </DropZone>
   );
 }

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   chosen: { backgroundColor: palette.picked },
   name: { minHeight: TOUCH_SIZE, gap: space.sm, paddingHorizontal: space.md, borderRadius: corner.md },
   fold: { width: TOUCH_SIZE, height: TOUCH_SIZE, borderRadius: corner.md },
-  below: { paddingLeft: space.md },
+  below: { paddingLeft: space.sm },
 });

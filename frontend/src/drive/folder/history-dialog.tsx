@@ -9,6 +9,7 @@ import { toast } from '@/src/components/overlays/toasts';
 import { Avatar } from '@/src/components/people-strip';
 import { Row } from '@/src/components/row';
 import { Loaded } from '@/src/components/states';
+import { openViewer } from '@/src/files/attachment-list';
 import { saveFile } from '@/src/files/save';
 import { useAction } from '@/src/hooks/use-action';
 import { dotted, useFormat } from '@/src/i18n/format';
@@ -77,6 +78,10 @@ export function HistoryDialog({ file: { id, name }, onClose }: { file: DriveItem
                   tone={index === 0 ? 'green' : 'grey'}
                   title={t('version', { version })}
                   second={dotted(uploader.name, format.bytes(size), format.recent(createdAt))}
+                  onPress={() => {
+                    onClose();
+                    openViewer({ id, version });
+                  }}
                   after={
                     <IconButton
                       plain

@@ -1,5 +1,6 @@
 import type { DriveItem } from '@pabal/contract/drive/items';
 import type { ComponentProps } from 'react';
+import { useIdentity } from '@/src/api/session';
 import { IconButton } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { Chip } from '@/src/components/inputs/chips';
@@ -94,6 +95,7 @@ export function ItemRow(props: Props) {
   const { item, isTable, picked, actions } = props;
   const t = useStrings();
   const format = useFormat();
+  const { org } = useIdentity();
   const isFile = item.kind === 'file';
   const isPicked = picked.items.includes(item);
   const size = isFile ? format.bytes(item.size) : '';
@@ -117,7 +119,7 @@ export function ItemRow(props: Props) {
       <>
         <Column gap="none" style={{ width: widths.uploader }}>
           <Text variant="second" numberOfLines={1}>
-            {format.person(item.uploader)}
+            {item.uploader.orgName === org?.name ? item.uploader.name : format.person(item.uploader)}
           </Text>
           <Text variant="meta">{date}</Text>
         </Column>

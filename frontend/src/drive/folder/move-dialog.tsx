@@ -13,6 +13,7 @@ import { Banner } from '@/src/components/states';
 import { useRefresh } from '@/src/hooks/use-action';
 import { wayTo } from '../places';
 import { FolderTree } from './folder-tree';
+import { nameOrCount } from './names';
 import { PlacePicker, rootOf } from './place-picker';
 import { translate, useStrings } from './strings';
 
@@ -58,7 +59,7 @@ export function MoveDialog({ from, items, onClose }: Props) {
 
   return (
     <Dialog
-      title={t('moveTitle', { count: items.length, name: items[0]?.name ?? '' })}
+      title={t('moveTitle', { what: nameOrCount(items) })}
       onClose={() => onClose(false)}
       footer={
         <>

@@ -41,6 +41,18 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
   },
 
   upload: { en: 'Upload', ko: '올리기' },
+  uploadedOne: { en: 'Uploaded: {{name}}', ko: '올렸습니다: {{name}}' },
+  uploadedVersion: {
+    en: 'Uploaded as version {{version}}: {{name}}',
+    ko: '새 버전(v{{version}})으로 올렸습니다: {{name}}',
+  },
+  uploadedMany: { en: 'Uploaded {{count}} files', ko: '파일 {{count}}개를 올렸습니다' },
+  replaceTitle: { en: 'Replace a colleague’s file?', ko: '다른 구성원의 파일을 바꿀까요?' },
+  replaceText: {
+    en: 'Already here: {{names}}. Everyone will get yours as the new version. To keep both, rename yours first.',
+    ko: '같은 이름이 있습니다: {{names}}. 올리면 모두에게 새 버전으로 표시됩니다. 따로 두려면 파일 이름을 바꿔서 올리세요.',
+  },
+  replace: { en: 'Replace', ko: '새 버전 올리기' },
   uploadFor: { en: 'Who sees what you add?', ko: '올리는 파일을 누구에게 공개할까요?' },
   addFor: { en: 'Add for: {{name}}', ko: '올릴 대상: {{name}}' },
   allPartners: { en: 'All partners', ko: '모든 거래처' },
@@ -53,9 +65,9 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
   history: { en: 'Versions and who has it', ko: '버전 기록·수신 현황' },
   saveToArchive: { en: 'Save to archive', ko: '문서함에 보관' },
   rename: { en: 'Rename', ko: '이름 변경' },
+  endingStays: { en: 'The ending {{ending}} stays.', ko: '확장자({{ending}})는 그대로 유지됩니다.' },
   move: { en: 'Move', ko: '이동' },
   delete: { en: 'Delete', ko: '삭제' },
-  invitePartners: { en: 'Invite partners', ko: '거래처 초대' },
   activity: { en: 'Activity', ko: '활동 기록' },
   settings: { en: 'Folder settings', ko: '폴더 설정' },
 
@@ -69,7 +81,9 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
     ko: '한 번에 {{count}}개까지 선택할 수 있습니다',
   },
 
-  moveTitle: { en: 'Move {{count}} items', enOne: 'Move {{name}}', ko: '{{count}}개 항목 이동' },
+  oneItem: { en: '{{name}}', ko: '‘{{name}}’ 항목' },
+  manyItems: { en: '{{count}} items', ko: '{{count}}개 항목' },
+  moveTitle: { en: 'Move {{what}}', ko: '{{what}} 이동' },
   place: { en: 'Place', ko: '위치' },
   searchPlaces: { en: 'Search all shared folders', ko: '전체 공유 폴더에서 검색' },
   moveHere: { en: 'Move here', ko: '여기로 이동' },
@@ -86,11 +100,7 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
   },
   undo: { en: 'Undo', ko: '되돌리기' },
   withdraw: { en: 'Withdraw', ko: '회수' },
-  withdrawTitle: {
-    en: 'Withdraw {{count}} items?',
-    enOne: 'Withdraw {{name}}?',
-    ko: '{{count}}개 항목을 회수할까요?',
-  },
+  withdrawTitle: { en: 'Withdraw {{what}}?', ko: '{{what}}을 회수할까요?' },
   withdrawText: {
     en: 'It leaves the folder. {{host}} can still restore it from their trash for {{days}} days.',
     ko: '폴더에서 사라집니다. {{host}}에서는 {{days}}일 동안 휴지통에서 복원할 수 있습니다.',
@@ -101,7 +111,7 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
     en: 'What is deleted can be restored here for {{count}} days.',
     ko: '삭제한 항목은 {{count}}일 동안 여기서 복원할 수 있습니다.',
   },
-  deletedBy: { en: 'Deleted by {{name}}, {{time}}', ko: '{{name}}님이 {{time}}에 삭제' },
+  deletedBy: { en: 'Deleted by {{name}}, {{time}}', ko: '{{name}} 님이 {{time}}에 삭제' },
   keptUntil: { en: 'Kept until {{day}}', ko: '{{day}}까지 보관' },
   restore: { en: 'Restore', ko: '복원' },
   restored: { en: 'Restored', ko: '복원했습니다' },
@@ -120,6 +130,7 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
     en: 'Every share is revoked. The folder can be restored for {{count}} days.',
     ko: '모든 거래처의 공유가 해제됩니다. 폴더는 {{count}}일 동안 복원할 수 있습니다.',
   },
+  folderDeleted: { en: 'The shared folder is deleted', ko: '공유 폴더를 삭제했습니다' },
 
   latest: { en: 'Has the latest', ko: '최신본 받음' },
   older: { en: 'Has older v{{version}}', ko: '이전 버전(v{{version}}) 받음' },

@@ -20,6 +20,8 @@ import type { Picked } from './use-picked';
 
 const LONGEST_CRUMB = 22;
 
+const crumbOf = (name: string) => truncate(name, { length: LONGEST_CRUMB, omission: '…' });
+
 const radioIcon = (isChosen: boolean) => (isChosen ? 'radio-button-on' : 'radio-button-off');
 
 export function Breadcrumbs({ folder }: { folder: Folder }) {
@@ -36,14 +38,14 @@ export function Breadcrumbs({ folder }: { folder: Folder }) {
             aria-current
             style={[layout.shrink, { marginLeft: space.sm }]}
           >
-            {name}
+            {crumbOf(name)}
           </Text>
         ) : (
           <Fragment key={id}>
             <Button
               small
               kind="quiet"
-              label={truncate(name, { length: LONGEST_CRUMB, omission: '…' })}
+              label={crumbOf(name)}
               onPress={() => router.push(folderPath({ ...folder, id }))}
             />
             <Icon name="chevron-forward" size={12} />

@@ -7,14 +7,19 @@ import type { Actions } from '@/src/components/button';
 import { confirm } from '@/src/components/overlays/prompts';
 import { saveDownload } from '@/src/files/save';
 import { useAction } from '@/src/hooks/use-action';
+import { useStrings as usePartnerStrings } from '../partners/strings';
 import { areaPaths, rootPath } from '../places';
 import { useStrings } from './strings';
 
-export function useFolderMenu(folder: Folder, partners: Share[]): Actions {
+export function useFolderMenu(folder: Folder, partners: Share[], onDeadline: () => void): Actions {
   const t = useStrings();
+  const partnerWords = usePartnerStrings();
   const { id, rootId, name, actions } = folder;
   const close = useAction(driveApi.closeFolder, { success: t('closed') });
-  const remove = useAction(driveApi.deleteFolder, { onDone: () => router.dismissTo(areaPaths.webdrive) });
+  const remove = useAction(driveApi.deleteFolder, {
+    success: t('folderDeleted'),
+    onDone: () => router.dismissTo(areaPaths.webdrive),
+  });
   const goTo = (page: Parameters<typeof rootPath>[1]) => () => router.push(rootPath(folder, page));
 
   async function askToClose() {
@@ -35,7 +40,7 @@ export function useFolderMenu(folder: Folder, partners: Share[]): Actions {
       onPress: () => saveDownload(driveApi.zip, { id }, `${name}.zip`),
     },
     actions.includes('invite') && {
-      label: t('invitePartners'),
+      label: partnerWords('invitePartners'),
       icon: 'person-add-outline',
       onPress: goTo('invite'),
     },
@@ -49,6 +54,11 @@ export function useFolderMenu(folder: Folder, partners: Share[]): Actions {
       label: t('settings'),
       icon: 'settings-outline',
       onPress: goTo('settings'),
+    },
+    partners.length > 1 && {
+      label: partnerWords('lastDayForAll'),
+      icon: 'calendar-outline',
+      onPress: onDeadline,
     },
     partners.some((share) => isOpenState(share.state)) && {
       label: t('close'),

@@ -14,6 +14,7 @@ import { openViewer } from '@/src/files/attachment-list';
 import { saveDownload, saveFile } from '@/src/files/save';
 import { useAction, useRefresh } from '@/src/hooks/use-action';
 import { folderPath, rootPath } from '../places';
+import { endingOf, nameOrCount, withEnding } from './names';
 import { useStrings } from './strings';
 
 export type IconAction = Action & { icon: IconName };
@@ -40,20 +41,24 @@ export function useItemActions(folder: Folder, { onMove, onHistory, onDeleted }:
     return saveDownload(driveApi.zip, input, `${(only ?? folder).name}.zip`);
   }
 
-  const rename = ({ id, kind, name: initial }: DriveItem) =>
-    askText({
+  // Without its ending, a downloaded file opens in no program.
+  function rename(item: DriveItem) {
+    const ending = endingOf(item);
+    const change = item.kind === 'file' ? driveApi.changeFile : driveApi.changeFolder;
+    return askText({
       title: t('rename'),
+      text: ending && t('endingStays', { ending }),
       label: t('nameColumn'),
       action: t('rename'),
-      initial,
-      save: (name) =>
-        call(kind === 'file' ? driveApi.changeFile : driveApi.changeFolder, { id, name }).then(refresh),
+      initial: item.name.slice(0, item.name.length - ending.length),
+      save: (typed) => call(change, { id: item.id, name: withEnding(typed, ending) }).then(refresh),
     });
+  }
 
   // The host can undo a deletion. A partner has no trash, so they are asked first.
   const confirmWithdrawal = (items: DriveItem[]) =>
     confirm({
-      title: t('withdrawTitle', { count: items.length, name: items[0]?.name ?? '' }),
+      title: t('withdrawTitle', { what: nameOrCount(items) }),
       text: t('withdrawText', { host: folder.orgName, days: TRASH_DAYS }),
       action: t('withdraw'),
       danger: true,

@@ -6,6 +6,7 @@ import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
 import { useIdentity } from '@/src/api/session';
 import { Card, Section } from '@/src/components/card';
+import { Choice } from '@/src/components/inputs/chips';
 import { MultiPickerField, TextField, ToggleField } from '@/src/components/inputs/fields';
 import { FormLoader, FormScreen } from '@/src/components/screens/form-screen';
 import { goBack } from '@/src/components/screens/screen-head';
@@ -15,6 +16,8 @@ import { useUrlState } from '@/src/hooks/use-url-state';
 import { useDirectory } from '@/src/orgs/use-directory';
 import { areaPaths, folderPath } from '../places';
 import { useStrings } from './strings';
+
+const modes = ['apart', 'together'] as const;
 
 function FolderForm({ folder }: { folder?: Folder }) {
   const t = useStrings();
@@ -42,6 +45,7 @@ function FolderForm({ folder }: { folder?: Folder }) {
     },
   );
   const chosen = useWatch({ control: form.control });
+  const mode = chosen.partnersSeeAll ? 'together' : 'apart';
 
   return (
     <FormScreen
@@ -83,8 +87,16 @@ function FolderForm({ folder }: { folder?: Folder }) {
       </Section>
       <Section title={t('amongPartners')}>
         <Card>
-          {!folder && <ToggleField form={form} name="partnersSeeAll" label={t('partnersSeeAll')} />}
-          <Text variant="second">{`${t(chosen.partnersSeeAll ? 'togetherHint' : 'apartHint')} ${t('fixedLater')}`}</Text>
+          {!folder && (
+            <Choice
+              hideLabel
+              label={t('amongPartners')}
+              options={modes.map((value) => ({ value, label: t(value) }))}
+              value={mode}
+              onChange={(next) => form.setValue('partnersSeeAll', next === 'together', { shouldDirty: true })}
+            />
+          )}
+          <Text variant="second">{`${t(`${mode}Hint`)} ${t('fixedLater')}`}</Text>
         </Card>
       </Section>
     </FormScreen>

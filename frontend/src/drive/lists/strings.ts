@@ -3,11 +3,11 @@ import { defineStrings } from '@/src/i18n';
 export const { useStrings } = defineStrings('drive-lists', {
   ours: { en: 'Our folders', ko: '우리 폴더' },
   received: { en: 'Shared with me', ko: '공유받은 폴더' },
-  company: { en: 'All outside shares', ko: '외부 공유 현황' },
+  company: { en: 'All shares', ko: '외부 공유 현황' },
   deleted: { en: 'Deleted', ko: '삭제한 폴더' },
   searchFolders: { en: 'Search folders', ko: '폴더 검색' },
   searchShares: { en: 'Search by folder or company', ko: '폴더나 회사로 검색' },
-  anyState: { en: 'Any state', ko: '모든 상태' },
+  anyState: { en: 'All', ko: '전체' },
 
   noFolders: { en: 'No shared folders yet', ko: '아직 공유 폴더가 없습니다' },
   noFoldersHint: {
@@ -55,13 +55,14 @@ export const { useStrings } = defineStrings('drive-lists', {
   inCompany: { en: 'In our company', ko: '사내 공개 범위' },
   alwaysOpen: {
     en: 'It is always open to {{name}} and the admins.',
-    ko: '{{name}}님과 관리자는 언제나 열 수 있습니다.',
+    ko: '{{name}} 님과 관리자는 언제나 열 수 있습니다.',
   },
   companyWide: { en: 'Open to the whole company', ko: '회사 전체에 공개' },
   colleagues: { en: 'Colleagues', ko: '구성원' },
   departments: { en: 'Departments', ko: '부서' },
   amongPartners: { en: 'Among partners', ko: '거래처 간 공개' },
-  partnersSeeAll: { en: 'Everybody sees everything', ko: '모든 거래처가 모든 파일 보기' },
+  apart: { en: 'Keep them apart', ko: '거래처별 비공개' },
+  together: { en: 'Everybody sees everything', ko: '모든 거래처에 공개' },
   apartHint: {
     en: 'Each partner’s uploads stay between you and them, as a bid needs.',
     ko: '거래처가 올린 파일은 우리 회사와 그 거래처만 봅니다. 입찰에 알맞습니다.',
@@ -71,7 +72,7 @@ export const { useStrings } = defineStrings('drive-lists', {
     ko: '거래처끼리 서로 올린 파일과 이름을 봅니다. 공동 작업에 알맞습니다.',
   },
   fixedLater: {
-    en: 'This is settled when the folder is created.',
+    en: 'This cannot be changed once the folder exists.',
     ko: '이 설정은 폴더를 만든 뒤에는 바꿀 수 없습니다.',
   },
 });

@@ -1,6 +1,6 @@
 import { addDays } from '@pabal/contract/core/days';
 import { driveApi } from '@pabal/contract/drive';
-import type { Share } from '@pabal/contract/drive/shares';
+import { isOpenState, type Share } from '@pabal/contract/drive/shares';
 import { Button } from '@/src/components/button';
 import { Choice } from '@/src/components/inputs/chips';
 import { DateInput } from '@/src/components/inputs/date-input';
@@ -14,7 +14,9 @@ import { todayIn, useDeadlineWords } from './share-state';
 import { translate, useStrings } from './strings';
 
 const PRESET_DAYS = [3, 7, 14, 30];
+const USUAL_DAYS = 7;
 const EXTENSION_DAYS = [1, 2, 7];
+const NO_EXPIRY = 'never';
 
 function ExpiryInput({
   value,
@@ -24,7 +26,6 @@ function ExpiryInput({
 }: InputProps<string | null> & { timeZone: string }) {
   const t = useStrings();
   const deadline = useDeadlineWords();
-  const choose = (day: string | undefined) => onChange(day || null);
   const presets = PRESET_DAYS.map((count) => ({
     value: addDays(todayIn(timeZone), count),
     label: t('inDays', { count }),
@@ -34,16 +35,17 @@ function ExpiryInput({
     <Column gap="none">
       <DateInput
         {...labels}
-        hint={deadline.exactly(value, timeZone)}
+        hint={value === '' ? undefined : deadline.exactly(value, timeZone)}
         value={value ?? undefined}
-        onChange={choose}
+        // A half-typed day, or 30 February, arrives as no day. That is an error, and not "no expiry".
+        onChange={(day) => onChange(day ?? '')}
       />
       <Choice
         hideLabel
         label={t('lastDayPresets')}
-        options={[...presets, { value: '', label: t('noExpiry') }]}
-        value={value ?? ''}
-        onChange={choose}
+        options={[...presets, { value: NO_EXPIRY, label: t('noExpiry') }]}
+        value={value ?? NO_EXPIRY}
+        onChange={(day) => onChange(day === NO_EXPIRY ? null : day)}
       />
     </Column>
   );
@@ -51,16 +53,23 @@ function ExpiryInput({
 
 export const ExpiryField = fieldOf(ExpiryInput);
 
-/** A day in the past ends the share, so it needs a confirmation. */
-export const confirmIfPast = async (day: string | null | undefined, timeZone: string) =>
-  !day ||
-  day >= todayIn(timeZone) ||
-  confirm({
+/** The deadline that several open shares have in common, as in a bid, or else a week from today. */
+export function usualLastDay(shares: Share[], timeZone: string) {
+  const days = shares.filter((share) => isOpenState(share.state)).map((share) => share.expiresOn);
+  const common = days.find((day, index) => day && days.indexOf(day) < index);
+  return common ?? addDays(todayIn(timeZone), USUAL_DAYS);
+}
+
+/** A day in the past ends the share, so it is submitted only after a confirmation. */
+export function confirmIfPast(day: string | null | undefined, timeZone: string, submit: () => void) {
+  if (!day || day >= todayIn(timeZone)) return submit();
+  void confirm({
     title: translate('pastTitle'),
     text: translate('pastText'),
     action: translate('endShare'),
     danger: true,
-  });
+  }).then((agreed) => agreed && submit());
+}
 
 /** Extends a share in one tap: from its last day or, once that has passed, from today. */
 export function ExtendButtons({ share }: { share: Share }) {

@@ -1,4 +1,4 @@
-import { addDays, DEFAULT_TIME_ZONE } from '@pabal/contract/core/days';
+import { DEFAULT_TIME_ZONE } from '@pabal/contract/core/days';
 import { email } from '@pabal/contract/core/fields';
 import { driveApi } from '@pabal/contract/drive';
 import type { Folder } from '@pabal/contract/drive/folders';
@@ -19,11 +19,10 @@ import { dotted } from '@/src/i18n/format';
 import { FolderGate } from '../folder-gate';
 import { rootNameOf, rootPath } from '../places';
 import { inviteForm, parseAddresses } from './addresses';
-import { confirmIfPast, ExpiryField } from './expiry';
-import { todayIn } from './share-state';
+import { confirmIfPast, ExpiryField, usualLastDay } from './expiry';
 import { useStrings } from './strings';
+import { usePartners } from './use-partners';
 
-const USUAL_DAYS = 7;
 const MOST_SUGGESTIONS = 6;
 
 /** Offers past partners who match the word being typed. A tap puts their address in its place. */
@@ -62,6 +61,7 @@ function InviteForm({ folder }: { folder: Folder }) {
   const t = useStrings();
   const timeZone = useIdentity().org?.timeZone ?? DEFAULT_TIME_ZONE;
   const [partnerEmails] = useUrlState('email');
+  const partners = usePartners(folder).items ?? [];
   const folderId = folder.rootId;
   const form = useSchemaForm(
     inviteForm,
@@ -70,7 +70,7 @@ function InviteForm({ folder }: { folder: Folder }) {
       defaultValues: {
         folderId,
         partnerEmails,
-        expiresOn: addDays(todayIn(timeZone), USUAL_DAYS),
+        expiresOn: usualLastDay(partners, timeZone),
         canUpload: true,
         note: '',
       },
@@ -78,8 +78,7 @@ function InviteForm({ folder }: { folder: Folder }) {
       onDone: () => goBack(rootPath(folder)),
     },
   );
-  const submit = () =>
-    void confirmIfPast(form.getValues('expiresOn'), timeZone).then((agreed) => agreed && form.submit());
+  const submit = () => confirmIfPast(form.getValues('expiresOn'), timeZone, form.submit);
 
   return (
     <FormScreen
@@ -93,6 +92,7 @@ function InviteForm({ folder }: { folder: Folder }) {
         <TextField
           {...keypads.email}
           multiline
+          autoFocus
           form={form}
           name="partnerEmails"
           label={t('addresses')}

@@ -39,10 +39,7 @@ function TermsForm({ share, onClose }: Props) {
       onDone: onClose,
     },
   );
-  const submit = () =>
-    void confirmIfPast(ifChanged(form.getValues('expiresOn')), timeZone).then(
-      (agreed) => agreed && form.submit(),
-    );
+  const submit = () => confirmIfPast(ifChanged(form.getValues('expiresOn')), timeZone, form.submit);
 
   return (
     <Card>

@@ -1,9 +1,8 @@
-import { driveApi } from '@pabal/contract/drive';
 import type { Folder } from '@pabal/contract/drive/folders';
 import type { Share } from '@pabal/contract/drive/shares';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useList, type ListQuery } from '@/src/api/queries';
+import type { ListQuery } from '@/src/api/queries';
 import { Button, type Action } from '@/src/components/button';
 import { Card, Section } from '@/src/components/card';
 import { Column } from '@/src/components/layout';
@@ -18,18 +17,19 @@ import { ExtendButtons } from './expiry';
 import { PartnerDialog } from './partner-dialog';
 import { lookOf, ShareCapsules, useDeadlineWords } from './share-state';
 import { useStrings } from './strings';
+import { usePartners } from './use-partners';
 
 interface ListProps {
   list: ListQuery<Share>;
   onOpen: (id: string) => void;
 }
 
-export const usePartners = ({ rootId, actions }: Folder) =>
-  useList(driveApi.shares, { folderId: rootId, limit: 200 }, { enabled: actions.includes('invite') });
-
 function PartnerRows({ list, onOpen }: ListProps) {
   const t = useStrings();
   const deadline = useDeadlineWords();
+  // Two people of one company go by the same name.
+  const hasNamesake = ({ id, partnerName }: Share) =>
+    list.items?.some((other) => other.id !== id && other.partnerName === partnerName);
   return (
     <InlineList
       list={list}
@@ -41,7 +41,9 @@ function PartnerRows({ list, onOpen }: ListProps) {
           second={deadline.of(share)}
           capsules={<ShareCapsules share={share} />}
           onPress={() => onOpen(share.id)}
-        />
+        >
+          {hasNamesake(share) && <Text variant="second">{share.partnerEmail}</Text>}
+        </Row>
       )}
     />
   );

@@ -18,8 +18,8 @@ export const { useStrings, translate } = defineStrings('drive-partners', {
   revoked: { en: 'Revoked', ko: '해제됨' },
   mailRefused: { en: 'Mail refused', ko: '메일 반송' },
   mailRefusedHint: {
-    en: 'The mail server refused the invite. Check the address, or copy the link and send it yourself.',
-    ko: '메일 서버가 초대 메일을 거부했습니다. 주소를 확인하거나 링크를 복사해 직접 전달하세요.',
+    en: 'The mail server refused the invite. If the address is wrong, revoke this share and invite the right one.',
+    ko: '메일 서버가 초대 메일을 거부했습니다. 주소가 틀렸다면 공유를 해제하고 올바른 주소로 다시 초대하세요.',
   },
   hasUploaded: { en: 'Uploaded', ko: '제출함' },
   wantsTime: { en: 'Asks for time', ko: '연장 요청' },
@@ -30,6 +30,11 @@ export const { useStrings, translate } = defineStrings('drive-partners', {
   inDays: { en: '{{count}} days', ko: '{{count}}일' },
   moreDays: { en: '+{{count}} days', enOne: '+1 day', ko: '{{count}}일 연장' },
   extended: { en: '{{name}} now has until {{day}}', ko: '{{name}}의 기한을 {{day}}까지 연장했습니다' },
+  lastDayForAll: { en: 'Last day for all partners', ko: '전체 기한 변경' },
+  lastDayForAllText: {
+    en: 'Expired shares open again, and revoked ones do not. Partners are told by mail.',
+    ko: '만료된 공유는 다시 열리고, 해제한 공유는 제외됩니다. 거래처에는 메일로 안내합니다.',
+  },
   noExpiry: { en: 'No expiry', ko: '기한 없음' },
   until: { en: 'Until {{day}}', ko: '{{day}}까지' },
   endedOn: { en: 'Ended {{day}}', ko: '{{day}} 만료' },
