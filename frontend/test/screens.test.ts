@@ -6,6 +6,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { randomUUID } from 'node:crypto';
 import { Platform, ScrollView } from 'react-native';
+import { EnrichedText } from 'react-native-enriched-html';
 import { choosePerson, goTo, launchSignedIn, press, pressAndroidBack, settle, type } from './support/app';
 import { api } from './support/fake-api';
 import { emit } from './support/fake-socket';
@@ -76,6 +77,19 @@ describe('a list', () => {
     expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
   });
 });
+
+if (Platform.OS === 'ios')
+  test('a rich body reaches its view and its editor with blank lines and links that iOS can read', async () => {
+    api.answer(noticesApi.read, {
+      body: '<p>하나</p><br /><p><a href="https://a.example/?b&amp;c">R&amp;D</a></p>',
+    });
+    const html = '<html><p>하나</p><br><p><a href="https://a.example/?b&c">R&amp;D</a></p></html>';
+    await launchSignedIn(`/notices/${SAMPLE_ID}`);
+    expect(screen.UNSAFE_getByType(EnrichedText).props.children).toBe(html);
+
+    await press('Edit');
+    expect(screen.getByLabelText('Body')).toHaveProp('defaultValue', html);
+  });
 
 describe('a decision', () => {
   async function decide(button: string) {

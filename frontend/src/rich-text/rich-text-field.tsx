@@ -8,6 +8,7 @@ import { useIsWide } from '@/src/hooks/use-is-wide';
 import { space, tones } from '@/src/theme';
 import { EditorFrame } from './editor-frame';
 import { useRichTextLibrary, type RichTextLibrary } from './library';
+import { libraryHtml } from './library-html';
 import { bodyStyle, htmlStyle } from './look';
 import { Toolbar } from './toolbar';
 
@@ -21,7 +22,7 @@ function Editor({
   onChange,
 }: InputProps<string> & { library: RichTextLibrary }) {
   const input = useRef<EnrichedTextInputInstance>(null);
-  const [initial] = useState(value && !value.startsWith('<html>') ? `<html>${value}</html>` : value);
+  const [initial] = useState(() => libraryHtml(value));
   const [state, setState] = useState<OnChangeStateEvent>();
   const [isFocused, setIsFocused] = useState(false);
   // While it starts, the editor reports an empty text and then its own spelling of the given one.

@@ -3,6 +3,7 @@ import { Card } from '@/src/components/card';
 import { attempt } from '@/src/components/overlays/toasts';
 import { Loaded } from '@/src/components/states';
 import { useRichTextLibrary } from './library';
+import { libraryHtml } from './library-html';
 import { bodyStyle, htmlStyle } from './look';
 
 /** A body that the server has sanitized, on a card. An empty one shows nothing. */
@@ -19,7 +20,7 @@ export function RichText({ html }: { html: string }) {
             htmlStyle={htmlStyle}
             onLinkPress={({ url }) => void attempt(() => Linking.openURL(url))}
           >
-            {`<html>${html}</html>`}
+            {libraryHtml(html)}
           </EnrichedText>
         </Card>
       )}
