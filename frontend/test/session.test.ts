@@ -4,6 +4,7 @@ import { driveApi } from '@pabal/contract/drive';
 import { linksApi } from '@pabal/contract/links';
 import { noticesApi } from '@pabal/contract/notices';
 import { sessionsApi } from '@pabal/contract/sessions';
+import { transferErrors } from '@pabal/contract/transfers/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
@@ -90,6 +91,13 @@ describe('a mailed link', () => {
 
     expect(api.requestsTo(authApi.acceptInvite)).toMatchObject([{ input: { code: 'K7QX' } }]);
     expect(screen).toHavePathname('/');
+  });
+
+  test('to a recalled document gives that reason', async () => {
+    api.refuse(linksApi.read, transferErrors.recalled);
+    await launch(`${SERVER_URL}/open/transfer/${SAMPLE_ID}`);
+    expect(screen.getByText(transferErrors.recalled.en)).toBeVisible();
+    expect(screen.queryByText(/from the mail again/)).not.toBeOnTheScreen();
   });
 
   test('to a share opens its folder after the mailed code', async () => {

@@ -1,8 +1,9 @@
+import { errors } from '@pabal/contract/core/errors';
 import { linkKinds, linksApi, type LinkKind, type MailedLink } from '@pabal/contract/links';
 import type { Membership } from '@pabal/contract/orgs';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { hasStatus } from '@/src/api/api-error';
+import { hasCode, hasStatus } from '@/src/api/api-error';
 import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
 import { currentMemberId, switchMember, useSignIn } from '@/src/api/session';
@@ -81,10 +82,12 @@ export function LinkScreen() {
   const [id] = useUrlState('id');
   const query = useApi(linksApi.read, { kind, id });
   const isBroken = hasStatus(query.error, 404, 422);
+  // Any other refusal, such as a recall, gives its own reason.
+  const isUnknown = hasCode(query.error, errors.notFound) || hasCode(query.error, errors.invalid);
 
   return (
     <PublicPage title={t(isBroken ? 'brokenLink' : kind)} footer={(useSignIn() ?? isBroken) && <WayBack />}>
-      {isBroken ? (
+      {isUnknown ? (
         <EmptyState icon="unlink-outline" title={t('brokenLinkText')} hint={t('brokenLinkHint')} />
       ) : (
         <Loaded query={query}>
