@@ -1,14 +1,20 @@
 import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useId } from 'react';
+import { useCallback, useId, useRef } from 'react';
 import { Platform } from 'react-native';
-import { confirm } from '@/src/components/overlays/prompts';
+import { confirm, dismissPrompts } from '@/src/components/overlays/prompts';
 import { common } from '@/src/i18n/common';
 
 const page = Platform.OS === 'web' ? window : undefined;
 
+const currentEntry = () => ({
+  state: page?.history.state as { id: string } | null,
+  href: page?.location.href,
+});
+type Entry = ReturnType<typeof currentEntry>;
+
 /** Forms on the screen in front that hold unsaved input, each with its entry in the browser's history. */
-const unsaved = new Map<string, { state: unknown; href?: string }>();
+const unsaved = new Map<string, Entry>();
 
 /** Asks first if the screen in front holds unsaved input. */
 export async function mayLeave() {
@@ -27,8 +33,10 @@ page?.addEventListener('beforeunload', (event) => unsaved.size > 0 && event.prev
 
 // The router cannot refuse the browser's Back. This listener is older than its own, so it can undo the step.
 page?.addEventListener('popstate', (event) => {
+  dismissPrompts();
   const [entry] = unsaved.values();
-  if (!entry) return;
+  // On the way back to a form, the router shows it first and only then steps to its entry.
+  if (!entry || entry.state?.id === currentEntry().state?.id) return;
   event.stopImmediatePropagation();
   page.history.pushState(entry.state, '', entry.href);
   void mayLeave().then((agreed) => agreed && page.history.back());
@@ -37,6 +45,7 @@ page?.addEventListener('popstate', (event) => {
 /** Asks before unsaved input is lost to Back, a tab or a reload. Call `letGo` before leaving after a save. */
 export function useLeaveGuard(isUnsaved: boolean) {
   const id = useId();
+  const ownEntry = useRef<Entry>(undefined);
   const navigation = useNavigation();
   usePreventRemove(
     isUnsaved,
@@ -45,8 +54,11 @@ export function useLeaveGuard(isUnsaved: boolean) {
 
   useFocusEffect(
     useCallback(() => {
-      if (isUnsaved) unsaved.set(id, { state: page?.history.state, href: page?.location.href });
-      return () => void unsaved.delete(id);
+      if (isUnsaved) unsaved.set(id, ownEntry.current ?? currentEntry());
+      return () => {
+        unsaved.delete(id);
+        ownEntry.current = currentEntry();
+      };
     }, [id, isUnsaved]),
   );
 

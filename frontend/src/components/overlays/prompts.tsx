@@ -13,21 +13,24 @@ import { ModalFrame } from './modal-frame';
 // iOS drops a picker or a dialog that is presented while the last one is still closing.
 const CLOSING_MS = Platform.OS === 'ios' ? 300 : 0;
 
-const waiting = observable<{ id: number; view: ReactNode }[]>([]);
+const waiting = observable<{ id: number; view: ReactNode; dismiss: () => void }[]>([]);
 let lastId = 0;
 
-/** Shows a view until it calls `answer`. Questions asked together wait their turn. */
+/** Shows a view until it calls `answer` or is dismissed. Questions asked together wait their turn. */
 export function prompt<Answer>(render: (answer: (value: Answer) => void) => ReactNode) {
-  return new Promise<Answer>((resolve) => {
+  return new Promise<Answer | undefined>((resolve) => {
     const id = ++lastId;
-    const view = render((value) => {
+    function answer(value?: Answer) {
       waiting.set(waiting.get().filter((other) => other.id !== id));
       setTimeout(() => resolve(value), CLOSING_MS);
-    });
-    waiting.set([...waiting.get(), { id, view }]);
+    }
+    waiting.set([...waiting.get(), { id, view: render(answer), dismiss: answer }]);
   });
 }
 
+export const dismissPrompts = () => waiting.get().forEach(({ dismiss }) => dismiss());
+
+/** Unlike dismissing, it lets nothing that waits for an answer go on. */
 export const clearPrompts = () => waiting.set([]);
 
 export function Prompts() {
@@ -77,7 +80,7 @@ export function QuestionPanel({ title, text, action, icon, danger, busy, onAnswe
 }
 
 export const confirm = (question: Question) =>
-  prompt<boolean>((answer) => <QuestionPanel {...question} onAnswer={answer} />);
+  prompt<boolean>((answer) => <QuestionPanel {...question} onAnswer={answer} />).then(Boolean);
 
 const offered = (actions: Actions) => actions.filter((action) => !!action);
 
