@@ -6,6 +6,7 @@ import { fileIcon } from '@/src/files/file-icon';
 import { dotted, useFormat } from '@/src/i18n/format';
 import { DocumentCapsules } from './document-capsules';
 import { Highlighted } from './highlighted';
+import { numberLine } from './naming';
 
 interface Props {
   hit: DocumentHit;
@@ -16,15 +17,11 @@ interface Props {
 
 export function DocumentRow({ hit, words, ...row }: Props) {
   const format = useFormat();
-  const { docNumber, received, tags, snippet } = hit;
+  const { tags, snippet } = hit;
   // The line is cut short, so a tag that matches comes before the others.
   const isMatch = (tag: string) => words.some((word) => fold(tag).includes(word));
   const shownTags = [...tags.filter(isMatch), ...tags.filter((tag) => !isMatch(tag))];
-  const second = dotted(
-    docNumber,
-    received && `${received.senderName} ${received.senderNumber}`,
-    shownTags.map((tag) => `#${tag}`).join(' '),
-  );
+  const second = dotted(numberLine(hit), shownTags.map((tag) => `#${tag}`).join(' '));
   return (
     <Row
       {...row}

@@ -9,6 +9,7 @@ import { Text } from '@/src/components/text';
 import { openViewer } from '@/src/files/attachment-list';
 import { useFormat } from '@/src/i18n/format';
 import { DocumentCapsules } from './document-capsules';
+import { numberLine } from './naming';
 import { PrintDialog } from './print-dialog';
 import { StandingBanners } from './standing-banners';
 import { useStrings } from './strings';
@@ -29,7 +30,7 @@ export function VersionSummary({ document, action }: { document: DocumentDetail;
         date={format.date(document.date)}
       >
         <Text variant="second" selectable>
-          {document.docNumber}
+          {numberLine(document)}
         </Text>
         {tags.length > 0 && (
           <ChipGroup>
