@@ -1,7 +1,7 @@
 import { archiveLetter, readAs, sendLetter } from '@pabal/backend/test/transfer';
 import { unique } from '@pabal/backend/test/server';
 import { documentsApi } from '@pabal/contract/documents';
-import { button, expect, mailed, shown, test } from './support/fixtures';
+import { button, expect, mailed, pickFiles, shown, test } from './support/fixtures';
 
 const LETTER = /^정기총회 개최 안내/;
 const group = (page, name) => page.getByRole('group', { name, exact: true });
@@ -105,6 +105,10 @@ test('a clerk sends to a pasted roster, mends an address, corrects the letter an
     button(page, 'Receipt report (PDF)').click(),
   ]);
   expect(report.suggestedFilename()).toBe(`${document.docNumber} Receipt report.pdf`);
+
+  await button(page, 'Export').click();
+  await page.goBack();
+  await expect(page.getByRole('dialog'), 'Back closes an open menu').toHaveCount(0);
 });
 
 test('an edited document is sent as a correction to fewer recipients, and both archives link to it', async ({
@@ -136,19 +140,23 @@ test('an edited document is sent as a correction to fewer recipients, and both a
   await expect(button(recipient, 'Reply with a document')).toBeVisible();
 });
 
-test('a recipient replies with a document, and the sender recalls it from another', async ({
+test('a recipient replies with a new document, and the sender recalls it from another', async ({
   pabal,
   open,
 }) => {
   const [host, partner, other] = await Promise.all([1, 2, 3].map(() => pabal.company()));
   const transfer = await sendLetter(host.admin, [partner, other]);
-  await archiveLetter(partner.admin, { title: '위임장' });
+  const proxyForm = { name: '위임장.txt', mimeType: 'text/plain', buffer: Buffer.from('위임합니다') };
 
   const replier = await open(partner.admin, `/transfers/${transfer.id}`, { width: 'pc' });
   await button(replier, 'Reply with a document').click();
-  await button(replier, 'Document').click();
-  await button(dialog(replier), /^위임장/).click();
+  await replier.getByLabel('Note (optional)').fill('We cannot attend');
+  await button(replier, 'Register a new document').click();
+  await pickFiles(replier, button(replier, 'Choose a file'), proxyForm);
+  await expect(button(replier, 'Remove 위임장.txt')).toBeVisible();
+  await button(replier, 'Register').click();
   await reviewAndSend(replier, host.name);
+  await expect(shown(replier, 'We cannot attend')).toBeVisible();
 
   const page = await open(host.admin, `/transfers/${transfer.id}?box=outbox`, { width: 'pc' });
   await expect(group(page, 'Linked transfers')).toContainText('위임장');

@@ -84,3 +84,16 @@ test('a recall leaves no stale copy: whoever has one has opened it, and cannot b
   });
   expect(await searchAll(unopened.admin)).toEqual([]);
 });
+
+test('a correction that was recalled from everyone can be corrected, and the first copy leads to that', async () => {
+  const partner = await pabal.company();
+  const first = await sendLetter(sender, [partner]);
+  const id = await receive(partner.admin, first);
+  const mistaken = await correct(first, [partner]);
+  await sender.call(transfersApi.recallUnopened, { id: mistaken.id });
+  expect(await correctionOf(partner.admin, id)).not.toHaveProperty('transferId');
+  expect((await readAs(sender, mistaken)).actions).toEqual(['correct']);
+
+  const right = await correct(mistaken, [{ recipientsOf: first.id }]);
+  expect(await correctionOf(partner.admin, id)).toMatchObject({ transferId: right.id });
+});

@@ -90,7 +90,8 @@ export async function readTransfer(ctx: Context, actor: Actor, { id }: { id: str
     actions: allowed({
       open: needsOpening,
       reply: !sent && !needsOpening && isStaff(actor) && actor.orgId !== transfer.fromOrgId,
-      correct: Boolean(current?.total),
+      // Those who hold the first letter still need a correction in place of a recalled one.
+      correct: Boolean(current && (current.total || transfer.supersedesId)),
       remind: Boolean(current?.remindable) && !wasRemindedToday(ctx, transfer, actor.timeZone),
       resend: Boolean(current?.refused),
       recall: Boolean(sent) && transfer.received < transfer.total,

@@ -78,7 +78,7 @@ function TransferLinks({ document: { id, received, actions } }: Props) {
   );
 }
 
-function VoidButton({ document: { id } }: Props) {
+function VoidButton({ document: { id, actions } }: Props) {
   const t = useStrings();
   const refresh = useRefresh();
   const ask = () =>
@@ -86,7 +86,7 @@ function VoidButton({ document: { id } }: Props) {
       danger: true,
       icon: 'ban-outline',
       title: t('markVoid'),
-      text: t('voidText'),
+      text: t('voidText') + (actions.includes('trackSent') ? ` ${t('voidLeavesSent')}` : ''),
       label: t('reason'),
       action: t('markVoid'),
       save: (reason) => call(documentsApi.markVoid, { id, reason }).then(refresh),

@@ -1,6 +1,6 @@
 import type { OutputOf } from '@pabal/contract/core/endpoint';
 import { documentsApi } from '@pabal/contract/documents';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
 import { Card } from '@/src/components/card';
@@ -25,6 +25,7 @@ interface Props {
 
 function RegisterForm({ types, source }: Props) {
   const t = useStrings();
+  const { toSend, ...sendParams } = useLocalSearchParams();
   const form = useSchemaForm(
     documentForm,
     (values, idempotencyKey) => call(documentsApi.register, values, { idempotencyKey }),
@@ -41,7 +42,9 @@ function RegisterForm({ types, source }: Props) {
       },
       onDone({ id, docNumber }) {
         toast(t('registered', { number: docNumber }));
-        router.replace(`/documents/${id}`);
+        if (toSend)
+          router.dismissTo({ pathname: '/transfers/new', params: { ...sendParams, documentId: id } });
+        else router.replace(`/documents/${id}`);
       },
     },
   );
@@ -68,7 +71,7 @@ function RegisterForm({ types, source }: Props) {
   );
 }
 
-/** With `?fileId=`, it starts from a file that is elsewhere in the app. */
+/** With `?fileId=`, it starts from a file that is elsewhere. With `?toSend=`, it returns to the send form. */
 export function RegisterScreen() {
   const t = useStrings();
   const [fileId] = useUrlState('fileId');

@@ -138,6 +138,10 @@ export const { useStrings, translate } = defineStrings('documents', {
     en: 'It leaves search results and stays on record. This cannot be undone.',
     ko: '검색 결과에서 빠지고 기록으로만 남습니다. 되돌릴 수 없습니다.',
   },
+  voidLeavesSent: {
+    en: 'Its recipients are not told: recall the transfer, or send a correction.',
+    ko: '이미 발송한 수신처에는 알리지 않으니 회수하거나 정정 발송해 주세요.',
+  },
   reason: { en: 'Reason', ko: '사유' },
   voidedBy: {
     en: 'Marked void by {{name}} on {{date}}: {{reason}}',

@@ -1,11 +1,11 @@
 import { documentsApi } from '@pabal/contract/documents';
-import { transfersApi } from '@pabal/contract/transfers';
 import type { Transfer } from '@pabal/contract/transfers/records';
 import { router } from 'expo-router';
 import range from 'lodash/range';
 import { useState } from 'react';
 import { messageOf } from '@/src/api/api-error';
 import { useApi } from '@/src/api/queries';
+import { Button } from '@/src/components/button';
 import { FieldButton } from '@/src/components/inputs/field-button';
 import { useField } from '@/src/components/inputs/fields';
 import { Labelled } from '@/src/components/inputs/labelled';
@@ -14,24 +14,9 @@ import { Banner } from '@/src/components/states';
 import { DocumentPicker } from '@/src/documents/document-picker';
 import { StandingBanners } from '@/src/documents/standing-banners';
 import type { Form } from '@/src/hooks/use-form';
+import { EarlierSends } from './earlier-sends';
 import { useSendStrings } from './send-strings';
 import type { SendValues } from './use-send-form';
-
-/** Sent plainly, an edited document would leave the earlier transfer standing beside it. */
-function CorrectionOffer({ documentId, version }: { documentId: string; version: number }) {
-  const t = useSendStrings();
-  const [earlier] = useApi(transfersApi.list, { box: 'outbox', documentId, limit: 1 }).data?.items ?? [];
-  if (!earlier?.total || earlier.isSuperseded || earlier.version === version) return null;
-  return (
-    <Banner
-      text={t('sentBefore', { version: earlier.version ?? 1 })}
-      action={{
-        label: t('correctIt'),
-        onPress: () => router.replace(`/transfers/new?supersedesId=${earlier.id}`),
-      }}
-    />
-  );
-}
 
 /** Which document goes out, and at which version. */
 export function DocumentFields({ form, corrected }: { form: Form<SendValues>; corrected?: Transfer }) {
@@ -43,7 +28,7 @@ export function DocumentFields({ form, corrected }: { form: Form<SendValues>; co
   const { data: document, error: failure } = useApi(documentsApi.read, { id }, { enabled: Boolean(id) });
   const latest = document?.latestVersion ?? 0;
   const version = (versionField.value as number | undefined) ?? latest;
-  const isSequel = Boolean(corrected ?? form.getValues('replyToId'));
+  const { supersedesId, replyToId } = form.getValues();
 
   const refusal =
     document && !document.isVoid && !document.actions.includes('send') ? t('mayNotSend') : undefined;
@@ -73,11 +58,24 @@ export function DocumentFields({ form, corrected }: { form: Form<SendValues>; co
           onChange={(chosen) => versionField.onChange(Number(chosen) || undefined)}
         />
       )}
-      {!isSequel && latest > 1 && version === latest && <CorrectionOffer documentId={id} version={version} />}
+      {!replyToId && latest > 1 && version === latest && (
+        <EarlierSends documentId={id} version={version} correctedId={supersedesId} />
+      )}
       {corrected?.documentId === id && corrected.version === version && (
         <Banner
           text={t('unchanged')}
           action={{ label: t('editDocument'), onPress: () => router.push(`/documents/${id}`) }}
+        />
+      )}
+      {(!id || corrected) && (
+        <Button
+          small
+          kind="outline"
+          icon="add"
+          label={t('registerNew')}
+          onPress={() =>
+            router.push({ pathname: '/documents/new', params: { toSend: 'true', supersedesId, replyToId } })
+          }
         />
       )}
     </>

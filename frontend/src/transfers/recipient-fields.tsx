@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useWholeList } from '@/src/api/use-whole-list';
 import { MultiPickerField, TextField } from '@/src/components/inputs/fields';
 import { keypads } from '@/src/components/inputs/text-box';
+import { Banner } from '@/src/components/states';
 import type { Form } from '@/src/hooks/use-form';
 import { useSendStrings } from './send-strings';
 import { toPickerValue, useRecipientOptions } from './use-recipient-options';
@@ -23,7 +24,7 @@ function ExceptField({ form, transferId }: { form: Form<SendValues>; transferId:
 export function RecipientFields({ form, corrected }: { form: Form<SendValues>; corrected?: Transfer }) {
   const t = useSendStrings();
   const picked = useWatch({ control: form.control, name: 'picked' });
-  const { id = '', total = 0 } = corrected ?? {};
+  const { id = '', total = 0, recalled = 0 } = corrected ?? {};
   const mayLeaveOut = total > 1 && picked.includes(toPickerValue({ recipientsOf: id }));
   return (
     <>
@@ -34,6 +35,7 @@ export function RecipientFields({ form, corrected }: { form: Form<SendValues>; c
         hint={t('recipientsHint')}
         options={useRecipientOptions(corrected)}
       />
+      {recalled > 0 && <Banner tone="grey" text={t('recalledLeftOut', { count: recalled })} />}
       {mayLeaveOut && <ExceptField form={form} transferId={id} />}
       <TextField
         multiline

@@ -1,5 +1,6 @@
 import { transfersApi } from '@pabal/contract/transfers';
 import type { Transfer } from '@pabal/contract/transfers/records';
+import { router } from 'expo-router';
 import { useApi } from '@/src/api/queries';
 import { Tabs } from '@/src/components/inputs/chips';
 import { SearchBox } from '@/src/components/inputs/search-box';
@@ -11,6 +12,8 @@ import { useCommon } from '@/src/i18n/common';
 import { ChaseButtons } from './chase-buttons';
 import { useChaseStrings } from './chase-strings';
 import { RecalledRecipients, RefusedRecipients, StandingRecipients } from './recipient-lists';
+import { SupersededBanner } from './superseded-banner';
+import { recipientsPath } from './transfer-state';
 
 /** Up to this many are taken in at a glance, and need neither search nor a tab for each list. */
 const FEW_RECIPIENTS = 6;
@@ -37,6 +40,7 @@ function Recipients({ transfer }: { transfer: Transfer }) {
 
   return (
     <>
+      <SupersededBanner transfer={transfer} onOpen={(id) => router.push(recipientsPath(id))} />
       <ChaseButtons transfer={transfer} />
       {(areMany || q !== '') && <SearchBox label={t('search')} value={q} onChange={setQ} />}
       {tabs.length > 0 && (

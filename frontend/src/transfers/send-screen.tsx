@@ -51,11 +51,11 @@ interface SequelProps {
 function CorrectionForm({ title, earlier }: SequelProps) {
   const t = useSendStrings();
   const today = useToday();
-  const { id, documentId = '', openBy } = earlier;
+  const { id, documentId = '', openBy, total } = earlier;
   const start = {
     documentId,
     supersedesId: id,
-    picked: [toPickerValue({ recipientsOf: id })],
+    picked: total ? [toPickerValue({ recipientsOf: id })] : [],
     openBy: openBy && openBy >= today ? openBy : undefined,
   };
   return (

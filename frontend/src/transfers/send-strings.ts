@@ -2,13 +2,11 @@ import { defineStrings } from '@/src/i18n';
 
 export const { useStrings: useSendStrings } = defineStrings('transfer-send', {
   document: { en: 'Document', ko: '문서' },
-  documentHint: {
-    en: 'From the archive. To send a new file, register it there first.',
-    ko: '문서함에서 고릅니다. 새 파일은 먼저 문서함에 등록해 주세요.',
-  },
+  documentHint: { en: 'From the archive.', ko: '문서함에서 고릅니다.' },
+  registerNew: { en: 'Register a new document', ko: '새 문서 등록' },
   mayNotSend: {
-    en: 'Only its author, managers and document handlers can send this document',
-    ko: '이 문서는 작성자, 관리자, 문서 담당자만 발송할 수 있습니다',
+    en: 'Only its author, managers, admins and document handlers can send this document',
+    ko: '이 문서는 등록자, 부서장, 관리자, 문서 담당자만 발송할 수 있습니다',
   },
   version: { en: 'Version', ko: '버전' },
   versionNumber: { en: 'Version {{version}}', ko: '버전 {{version}}' },
@@ -41,6 +39,16 @@ export const { useStrings: useSendStrings } = defineStrings('transfer-send', {
   sentBefore: {
     en: 'Version {{version}} was sent earlier. Only a correction replaces it.',
     ko: '버전 {{version}} 발송 내역이 있습니다. 대체하려면 정정으로 보내세요.',
+  },
+  othersStand: {
+    en: 'An earlier version also went out in {{count}} other transfers. Correct each of them too.',
+    enOne: 'An earlier version also went out in another transfer. Correct that one too.',
+    ko: '이전 버전을 따로 발송한 내역이 {{count}}건 더 있습니다. 해당 발송도 정정해 주세요.',
+  },
+  recalledLeftOut: {
+    en: 'It was recalled from {{count}} recipients. They get the correction only if you add them.',
+    enOne: 'It was recalled from 1 recipient, who gets the correction only if you add them.',
+    ko: '회수한 {{count}}곳은 기존 수신처에서 빠져 있습니다. 정정 문서가 필요한 곳은 다시 추가하세요.',
   },
   correctIt: { en: 'Correct it', ko: '정정 발송' },
   unchanged: { en: 'This is the version that was already sent.', ko: '이미 발송한 것과 같은 버전입니다.' },

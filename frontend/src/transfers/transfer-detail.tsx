@@ -12,6 +12,7 @@ import { FileRow } from '@/src/files/attachment-list';
 import { dotted, useFormat } from '@/src/i18n/format';
 import { RelatedTransfers } from './related-transfers';
 import { useStrings } from './strings';
+import { SupersededBanner } from './superseded-banner';
 import { recipientsPath, stateOf, TransferCapsules, useRecipientLine } from './transfer-state';
 import { useOpenedTransfer } from './use-opened-transfer';
 
@@ -24,21 +25,16 @@ function Headline({ transfer }: Props) {
   const format = useFormat();
   const { select } = useSelection('/transfers');
   const { deadline } = stateOf(transfer);
-  const correction = transfer.related.find(({ relation }) => relation === 'correctedBy');
   return (
     <>
-      {transfer.isSuperseded && (
-        <Banner
-          text={t('supersededNote')}
-          action={correction && { label: t('openCorrection'), onPress: () => select(correction.id) }}
-        />
-      )}
+      <SupersededBanner transfer={transfer} onOpen={select} />
       <FeaturedCard
         headline={transfer.title}
         capsules={<TransferCapsules transfer={transfer} />}
         date={format.dateTime(transfer.sentAt)}
         deadline={deadline && t('openBy', { date: format.weekday(deadline) })}
       >
+        {transfer.readAt && <Text variant="second">{transfer.fromOrgName}</Text>}
         {transfer.note ? <Text selectable>{transfer.note}</Text> : null}
       </FeaturedCard>
     </>

@@ -26,14 +26,8 @@ export function useRecipientOptions(corrected?: Transfer) {
 
   return useMemo(
     () => [
-      ...(corrected
-        ? [
-            option(
-              { recipientsOf: corrected.id },
-              'repeat',
-              t('sameRecipients', { count: corrected.total ?? 0 }),
-            ),
-          ]
+      ...(corrected?.total
+        ? [option({ recipientsOf: corrected.id }, 'repeat', t('sameRecipients', { count: corrected.total }))]
         : []),
       ...groups.map(({ value, icon, label, second }) => option({ groupId: value }, icon, label, second)),
       ...(known?.communities ?? []).map(({ id, name }) =>

@@ -2,9 +2,11 @@ import { newTransfer, transfersApi } from '@pabal/contract/transfers';
 import { transferErrors } from '@pabal/contract/transfers/rules';
 import { rule } from '@pabal/contract/core/fields';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import * as z from 'zod';
 import { call } from '@/src/api/client';
 import { useSchemaForm } from '@/src/hooks/use-form';
+import { useUrlState } from '@/src/hooks/use-url-state';
 import { confirmSending } from './confirm-sending';
 import { useSendStrings } from './send-strings';
 import { addressText, parseAddresses } from './typed-addresses';
@@ -34,10 +36,20 @@ async function confirmAndSend({ picked, except, to, ...values }: SendValues, ide
 
 export function useSendForm(start: Partial<SendValues>) {
   const t = useSendStrings();
-  return useSchemaForm(sendForm, confirmAndSend, {
+  const form = useSchemaForm(sendForm, confirmAndSend, {
     defaultValues: { picked: [], except: [], to: '', note: '', ...start },
     success: t('sent'),
     onError: (error) => error instanceof Declined,
     onDone: ({ id }) => router.replace(`/transfers/${id}?box=outbox`),
   });
+
+  // A document that was registered from this form comes back in the URL.
+  const [documentId] = useUrlState('documentId');
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    if (!documentId || documentId === getValues('documentId')) return;
+    setValue('documentId', documentId, { shouldValidate: true });
+    setValue('version', undefined);
+  }, [documentId, getValues, setValue]);
+  return form;
 }
