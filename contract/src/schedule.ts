@@ -111,7 +111,7 @@ export const scheduleApi = {
   read: endpoint({
     method: 'GET',
     path: '/events/:id',
-    summary: 'One event, with the times of its occurrence `on` a day, or else of its first',
+    summary: 'One event, with the times of its occurrence `on` or next after a day, or else of its first',
     caller: 'member',
     input: byId.extend({ on: day.optional() }),
     output: scheduleEvent,

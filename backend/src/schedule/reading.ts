@@ -133,6 +133,12 @@ export async function listTodaysOccurrences(
   return { items: unroll(candidates, period).slice(0, limit).map(withDays) };
 }
 
+/** The occurrence on a day, or else the next one, or else the first. */
+function occurrenceFrom<Event extends typeof events.$inferSelect>(event: Event, day: string) {
+  const through = (lastDay: string) => occurrencesOf(event, periodOf(day, lastDay, event.timeZone));
+  return through(day).at(-1) ?? through(addDays(day, LONGEST_REPEAT_DAYS))[0] ?? event;
+}
+
 export async function readEvent(ctx: Context, actor: Actor, { id, on }: { id: string; on?: string }) {
   const event = found(
     await ctx.db
@@ -148,10 +154,9 @@ export async function readEvent(ctx: Context, actor: Actor, { id, on }: { id: st
     .where(and(eq(eventAttendees.eventId, id), eq(members.status, 'active')))
     .orderBy(members.name);
 
-  const [occurrence = event] = on ? occurrencesOf(event, periodOf(on, on, event.timeZone)).slice(-1) : [];
   const isOwner = event.ownerId === actor.memberId;
   return {
-    ...withDays(occurrence),
+    ...withDays(on ? occurrenceFrom(event, on) : event),
     attendees: attending.map(({ person }) => person),
     attendeeIds: attending.map(({ person }) => person.id),
     actions: allowed({ edit: isOwner, delete: isOwner }),

@@ -98,6 +98,12 @@ test('a weekly event repeats through its last day, and each repeat can be opened
   });
 });
 
+test('a repeating event opened on a day between repeats shows the next one', async () => {
+  const { admin } = await pabal.company();
+  const { id } = await plan(admin, { recurrence: 'monthly' });
+  expect((await admin.call(scheduleApi.read, { id, on: '2027-03-12' })).firstDay).toBe('2027-04-11');
+});
+
 test.for([
   ['01', ['2028-02-01', '2028-03-01', '2028-04-01']],
   ['30', ['2028-02-29', '2028-03-30', '2028-04-30']],

@@ -9,6 +9,7 @@ import { DetailScreen } from '@/src/components/screens/screen';
 import { goBack } from '@/src/components/screens/screen-head';
 import { Text } from '@/src/components/text';
 import { useAction } from '@/src/hooks/use-action';
+import { useUrlDay } from '@/src/hooks/use-url-day';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { useFormat } from '@/src/i18n/format';
@@ -48,7 +49,7 @@ export function EventScreen() {
   const nameOf = usePersonName();
   const when = useWhen();
   const [id] = useUrlState('id');
-  const [on] = useUrlState('on');
+  const [on] = useUrlDay('on');
 
   return (
     <DetailScreen

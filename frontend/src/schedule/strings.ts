@@ -50,8 +50,8 @@ export const { useStrings } = defineStrings('schedule', {
   repeatUntil: { en: 'Repeat until', ko: '반복 종료일' },
   repeatUntilHint: { en: 'Leave it empty to go on without end.', ko: '비워 두면 계속 반복합니다.' },
   editsSeries: {
-    en: 'Changes apply to every repeat of this event.',
-    ko: '변경한 내용은 반복 일정 전체에 적용됩니다.',
+    en: 'Changes apply to every repeat, past ones too. The dates below are those of the first.',
+    ko: '변경한 내용은 지난 일정을 포함한 반복 일정 전체에 적용됩니다. 아래 날짜는 첫 회 기준입니다.',
   },
 
   deleteTitle: { en: 'Delete this event?', ko: '일정을 삭제할까요?' },
