@@ -122,6 +122,9 @@ test('a log under a new project is rejected, corrected, approved and counted', a
   await desk.getByLabel('From').fill('2026-03-10');
   await button(desk, 'Apply').click();
   await expect(shown(desk, 'No approved work in this period')).toBeVisible();
+  await button(desk, /^Period/).click();
+  await button(desk, 'Last month').click();
+  await expect(button(desk, 'Period: Last month')).toBeVisible();
 });
 
 async function writeOffline(open, author) {

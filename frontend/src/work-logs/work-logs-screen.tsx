@@ -18,7 +18,8 @@ import { StateCapsule, stateTones } from './log-parts';
 import { useStrings } from './strings';
 
 const write = (date: string) => router.push(`/work-logs/edit?date=${date}`);
-const outline = (entries: { activity: string }[]) => entries.map((entry) => entry.activity).join(', ');
+const outline = (entries: { activity: string }[]) =>
+  entries.flatMap((entry) => entry.activity || []).join(', ');
 
 function LogList() {
   const t = useStrings();

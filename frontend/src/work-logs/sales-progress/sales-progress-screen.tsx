@@ -29,7 +29,8 @@ function HoursBar({ share }: { share: number }) {
 
 function Filters() {
   const t = useStrings();
-  const { scope, periodName } = useScope();
+  const { scope, periodName, preset } = useScope();
+  const label = preset?.label ?? periodName;
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <Inline wrap gap="none" style={styles.filters}>
@@ -41,12 +42,12 @@ function Filters() {
       <Chip
         icon="calendar-outline"
         trailingIcon="chevron-down"
-        label={periodName}
-        aria-label={t('periodIs', { period: periodName })}
+        label={label}
+        aria-label={t('periodIs', { period: label })}
         chosen={Boolean(scope.from ?? scope.to)}
         onPress={() => setIsChoosing(true)}
       />
-      {isChoosing && <PeriodDialog current={scope} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <PeriodDialog onClose={() => setIsChoosing(false)} />}
     </Inline>
   );
 }

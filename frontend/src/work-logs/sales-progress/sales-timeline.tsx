@@ -74,7 +74,7 @@ export function SalesTimeline({ id }: { id: string }) {
       joined
       title={t(scope.by)}
       second={t('salesProgress')}
-      back="/sales-progress"
+      back={`/sales-progress?${new URLSearchParams(scope)}`}
       header={group && <Summary group={group} />}
       list={{ ...list, items: days }}
       empty={{ icon: 'bar-chart-outline', title: t('noProgress'), hint: t('noProgressHint') }}

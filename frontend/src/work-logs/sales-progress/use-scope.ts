@@ -1,9 +1,18 @@
 import { day } from '@pabal/contract/core/fields';
 import { salesGroupings, type SalesScope } from '@pabal/contract/work-logs/sales-progress';
+import dayjs from 'dayjs';
 import { useLocalSearchParams } from 'expo-router';
+import { useToday } from '@/src/hooks/use-today';
 import { useUrlChoice } from '@/src/hooks/use-url-state';
 import { useFormat } from '@/src/i18n/format';
 import { useStrings } from '../strings';
+
+export type Period = Pick<SalesScope, 'from' | 'to'>;
+
+const whole = (unit: 'month' | 'year', around: dayjs.Dayjs) => ({
+  from: around.startOf(unit).format('YYYY-MM-DD'),
+  to: around.endOf(unit).format('YYYY-MM-DD'),
+});
 
 /** The grouping and the period that the URL names. */
 export function useScope() {
@@ -21,5 +30,14 @@ export function useScope() {
           .join(' – ')
           .trim()
       : t('allTime');
-  return { scope, periodName };
+
+  const today = dayjs(useToday());
+  const presets: (Period & { label: string })[] = [
+    { label: t('allTime') },
+    { label: t('thisMonth'), ...whole('month', today) },
+    { label: t('lastMonth'), ...whole('month', today.subtract(1, 'month')) },
+    { label: t('thisYear'), ...whole('year', today) },
+  ];
+  const preset = presets.find((option) => option.from === from && option.to === to);
+  return { scope, periodName, presets, preset };
 }
