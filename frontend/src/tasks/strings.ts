@@ -10,7 +10,7 @@ export const { useStrings } = defineStrings('tasks', {
   state: { en: 'State', ko: '진행 상태' },
   box: { en: 'Whose orders', ko: '지시 구분' },
   'box.all': { en: 'All my orders', ko: '내 업무 전체' },
-  'box.assigned': { en: 'Assigned to me', ko: '받은 업무' },
+  'box.assigned': { en: 'Given to me', ko: '받은 업무' },
   'box.issued': { en: 'Issued by me', ko: '지시한 업무' },
   noneOpen: { en: 'No open task orders', ko: '미결 업무지시가 없습니다' },
   none: { en: 'No task orders here', ko: '해당하는 업무지시가 없습니다' },

@@ -28,6 +28,7 @@ function CommentForm({ id }: { id: string }) {
         multiline
         label={t('comment')}
         placeholder={t('commentPrompt')}
+        style={{ minHeight: 68 }}
       />
       {errors.root && <FormError form={form} />}
       <Button kind="outline" label={t('addComment')} busy={isSubmitting} onPress={form.submit} />
