@@ -1,9 +1,10 @@
 import { usePathname } from 'expo-router';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge } from '@/src/components/capsule';
 import { Icon } from '@/src/components/icon';
 import { layout } from '@/src/components/layout';
+import { Sideways } from '@/src/components/sideways';
 import { Text } from '@/src/components/text';
 import { Touchable } from '@/src/components/touchable';
 import { palette, space, tones, TOUCH_SIZE } from '@/src/theme';
@@ -54,11 +55,10 @@ export function DestinationStrip({ sections }: { sections: Section[] }) {
   if (!section || section.destinations.length < 2) return null;
 
   return (
-    <ScrollView
-      horizontal
+    <Sideways
       role="navigation"
       aria-label={t(section.name)}
-      showsHorizontalScrollIndicator={false}
+      showsEnd={section.destinations.at(-1)?.isActive}
       style={styles.strip}
       contentContainerStyle={styles.places}
     >
@@ -79,7 +79,7 @@ export function DestinationStrip({ sections }: { sections: Section[] }) {
           <Badge count={count} />
         </Touchable>
       ))}
-    </ScrollView>
+    </Sideways>
   );
 }
 
@@ -92,13 +92,7 @@ const styles = StyleSheet.create({
   },
   tab: { height: 66, gap: 2 },
   badge: { position: 'absolute', top: 6, left: '55%' },
-  strip: {
-    flexGrow: 0,
-    flexShrink: 0,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.edge,
-    backgroundColor: palette.bar,
-  },
+  strip: { borderBottomWidth: 1, borderBottomColor: palette.edge, backgroundColor: palette.bar },
   places: { flexGrow: 1, paddingHorizontal: space.xs },
   place: {
     flexGrow: 1,

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { corner, palette, space, tones, TOUCH_SIZE } from '@/src/theme';
 import { Badge } from '../capsule';
 import { Icon, type IconName } from '../icon';
 import { layout } from '../layout';
+import { Sideways } from '../sideways';
 import { Text } from '../text';
 import { Touchable, type TouchableProps } from '../touchable';
 import { Labelled, type InputProps, type Option } from './labelled';
@@ -50,19 +51,20 @@ export function ChipGroup({
 }
 
 /** Chips in a list's head. They scroll sideways under a thumb, and wrap for a mouse. */
-export function ChipBar({ children, role }: { children: ReactNode; role?: 'tablist' }) {
+export function ChipBar({
+  children,
+  role,
+  showsEnd,
+}: {
+  children: ReactNode;
+  role?: 'tablist';
+  showsEnd?: boolean;
+}) {
   if (useIsWide()) return <ChipGroup role={role}>{children}</ChipGroup>;
   return (
-    <ScrollView
-      horizontal
-      role={role}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.group}
-    >
+    <Sideways role={role} showsEnd={showsEnd} contentContainerStyle={styles.group}>
       {children}
-    </ScrollView>
+    </Sideways>
   );
 }
 
@@ -75,7 +77,7 @@ interface TabsProps<Value extends string> {
 /** Switches between the boxes or views of one screen. */
 export function Tabs<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
   return (
-    <ChipBar role="tablist">
+    <ChipBar role="tablist" showsEnd={value === options.at(-1)?.value}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -137,5 +139,4 @@ const styles = StyleSheet.create({
   chosen: { borderColor: tones.green.edge, backgroundColor: tones.green.wash },
   label: { fontWeight: '700' },
   group: { columnGap: 6 },
-  bar: { flexGrow: 0, flexShrink: 0 },
 });
