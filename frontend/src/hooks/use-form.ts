@@ -52,9 +52,11 @@ export function useSchemaForm<Values extends FieldValues, Result>(
 
   function showError(error: unknown, authorId?: string) {
     if (isTransient(error) && !hasStatus(error, 401, 429)) return toastError(error, submit, authorId);
-    form.setError('root', { message: messageOf(error) });
-    const fields = Object.entries(error instanceof ApiError ? error.fields : {});
-    for (const [name, message] of fields) if (name) form.setError(name as Path<Values>, { message });
+    const fields = Object.entries(error instanceof ApiError ? error.fields : {}) as [Path<Values>, string][];
+    for (const [name, message] of fields) if (name) form.setError(name, { message });
+    // Only a field that is drawn has a `ref`, and it says what is wrong itself.
+    if (!fields.some(([name]) => form.getFieldState(name).error?.ref))
+      form.setError('root', { message: messageOf(error) });
   }
 
   const showHolds = () => holds.forEach((message, name) => form.setError(name, { message }));
