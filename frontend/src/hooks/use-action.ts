@@ -17,15 +17,19 @@ export function useRefresh() {
   return () => void client.invalidateQueries();
 }
 
-/** A change made by a button. A failure shows a toast, with a retry where one could help. */
+/**
+ * A change made by a button. It is pending until the screen has been reread, so that a button which no longer
+ * applies cannot be pressed again. A failure shows a toast, with a retry where one could help.
+ */
 export function useAction<E extends Endpoint>(
   endpoint: E,
   { success, onDone }: ActionOptions<OutputOf<E>> = {},
 ) {
+  const client = useQueryClient();
   const { mutate, isPending } = useMutation({
     mutationFn: ({ input, ...options }: { input: InputOf<E> } & CallOptions) =>
       call(endpoint, input, options),
-    onSettled: useRefresh(),
+    onSettled: () => client.invalidateQueries(),
     onError: (error, attempt): void => toastError(error, () => mutate(attempt), attempt.as),
     onSuccess(result) {
       if (success) toast(success);
