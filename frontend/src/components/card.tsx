@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { usePageTitle } from '@/src/hooks/use-page-title';
 import { corner, halo, palette, space, tones } from '@/src/theme';
 import { Button, type Action } from './button';
 import { Column, Inline, layout } from './layout';
@@ -14,11 +15,20 @@ interface FeaturedProps {
   capsules?: ReactNode;
   date?: string;
   deadline?: string | false | null;
+  namesTab?: boolean;
   children?: ReactNode;
 }
 
-/** The card that opens a detail. */
-export function FeaturedCard({ headline, capsules, date, deadline, children }: FeaturedProps) {
+/** The card that opens a detail. Its headline names the browser's tab. */
+export function FeaturedCard({
+  headline,
+  capsules,
+  date,
+  deadline,
+  namesTab = true,
+  children,
+}: FeaturedProps) {
+  usePageTitle(namesTab && headline);
   return (
     <Card featured>
       {Boolean(capsules || date) && (

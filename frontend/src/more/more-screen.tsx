@@ -89,7 +89,7 @@ export function MoreScreen() {
 
   return (
     <Screen title={t('more')} maxWidth={720}>
-      <FeaturedCard headline={member.name} capsules={<MemberCapsules member={member} />}>
+      <FeaturedCard namesTab={false} headline={member.name} capsules={<MemberCapsules member={member} />}>
         <Text variant="second">{dotted(org?.name, member.email)}</Text>
       </FeaturedCard>
       <PermissionBanner />
