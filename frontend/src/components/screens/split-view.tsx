@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '@/src/hooks/use-is-wide';
+import { mayLeave } from '@/src/hooks/use-leave-guard';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { palette } from '@/src/theme';
@@ -16,7 +17,13 @@ export const BesideList = createContext(false);
 export function useSelection(path: string) {
   const isWide = useIsWide();
   const [selectedId, setSelectedId] = useUrlState('id');
-  return { selectedId, select: (id: string) => (isWide ? setSelectedId(id) : router.push(`${path}/${id}`)) };
+
+  function select(id: string) {
+    if (!isWide) router.push(`${path}/${id}`);
+    else if (id !== selectedId) void mayLeave().then((agreed) => agreed && setSelectedId(id));
+  }
+
+  return { selectedId, select };
 }
 
 interface Props {
