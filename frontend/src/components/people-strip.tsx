@@ -20,7 +20,7 @@ export interface StripPerson {
 
 function initialsOf(name: string) {
   const [first = '', second = ''] = name
-    .replace(/\(.*?\)|㈜/g, '')
+    .replace(/\(.*?\)|㈜|(주식|유한)회사|(사단|재단)법인/g, '')
     .trim()
     .split(/\s+/);
   return /^[a-z]/i.test(first)

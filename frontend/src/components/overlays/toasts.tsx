@@ -116,5 +116,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: palette.opaque,
   },
-  text: { paddingVertical: space.md },
+  text: { marginVertical: space.md },
 });
