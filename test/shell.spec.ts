@@ -20,6 +20,9 @@ test('tabs replace each other, and Back, Forward and reload keep the place @both
   await page.reload();
   await expect(page).toHaveTitle('Archive · Pabal');
   await expect(page.getByRole('searchbox')).toHaveValue('계약');
+
+  await page.goto('/sales-progress');
+  await expect(page.getByRole('link', { name: 'Sales Progress' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a changed form asks before Back or a tab leaves it, and Escape returns the focus', async ({
@@ -45,13 +48,17 @@ test('a changed form asks before Back or a tab leaves it, and Escape returns the
   await expect(page).toHaveTitle('Messages · Pabal');
 });
 
-test('Enter submits, but not while Hangul is being composed, and Space works a switch', async ({
+test('Enter submits and keeps the focus, but not while Hangul is being composed, and Space works a switch', async ({
   pabal,
   open,
 }) => {
   const page = await open((await pabal.company()).admin, '/drive/new');
   await page.getByRole('switch').first().press('Space');
   await expect(page.getByRole('switch').first()).toBeChecked();
+
+  await page.getByLabel('Folder name').press('Enter');
+  await expect(shown(page, 'Check the marked fields')).toBeVisible();
+  await expect(page.getByLabel('Folder name')).toBeFocused();
 
   const keyboard = await page.context().newCDPSession(page);
   await page.getByLabel('Folder name').fill('도');
@@ -103,7 +110,7 @@ test('a list shows what arrived while its first page was on the way', async ({ p
   await expect(button(page, /^Lunch/)).toBeVisible();
 });
 
-test('Home counts what arrives while it is open, and its lines open their records', async ({
+test('Home counts what arrives while it is open, and its lines open their records, which name the tab', async ({
   pabal,
   open,
 }) => {
@@ -116,6 +123,7 @@ test('Home counts what arrives while it is open, and its lines open their record
   for (const title of ['Day off', 'Call the forwarder', 'Spring bid']) {
     await button(page, new RegExp(`^${title}`)).click();
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await expect(page).toHaveTitle(`${title} · Pabal`);
     await page.goBack();
   }
 });
@@ -135,7 +143,10 @@ test("an admin hands a leaver's work over, and the leaver's open app leaves the 
     'Waiting approval steps1',
   );
   await button(page, 'Successor').click();
-  await page.getByRole('radio', { name: successor.name }).click();
+  await page.getByRole('dialog').getByLabel('Search').fill(successor.name);
+  await expect(page.getByRole('radio')).toHaveCount(1);
+  await page.keyboard.press('Enter');
+  await expect(button(page, `Successor: ${successor.name}`)).toBeFocused();
   await button(page, 'Hand over and remove').click();
   await expect(shown(page, `${member.name} has been removed`)).toBeVisible();
 

@@ -27,6 +27,10 @@
         scrollbar-width: thin;
         scrollbar-color: #ffffff33 transparent;
       }
+      textarea {
+        field-sizing: content;
+        max-height: 60vh;
+      }
       :focus-visible {
         outline: 2px solid #ffffff;
         outline-offset: -2px;

@@ -32,7 +32,12 @@ export function ScrollArea({
   });
 
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...rest}>
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      {...rest}
+    >
       <View ref={origin} collapsable={false} style={styles.origin} />
       <FaultsContext value={faults}>{children}</FaultsContext>
     </ScrollView>

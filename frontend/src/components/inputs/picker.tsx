@@ -40,6 +40,13 @@ export function PickerDialog({ title, options, chosen, multiple, onPick, onClose
     `${label} ${second}`.toLowerCase().includes(wanted),
   );
 
+  function pickOnlyMatch() {
+    const [only, another] = matches;
+    if (!only || another) return;
+    setTyped('');
+    onPick(only.value);
+  }
+
   return (
     <Dialog
       scrolls={false}
@@ -56,6 +63,7 @@ export function PickerDialog({ title, options, chosen, multiple, onPick, onClose
         placeholder={t('search')}
         value={typed}
         onChange={setTyped}
+        onSubmit={pickOnlyMatch}
       />
       <FlatList
         data={matches}

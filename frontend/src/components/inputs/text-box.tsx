@@ -30,6 +30,7 @@ export function TextBox({
   ...rest
 }: Props) {
   const [isFocused, setIsFocused] = useState(false);
+  const isWide = useIsWide();
   const reportTyping = use(TypingContext);
   return (
     <Labelled label={label} hint={hint} error={error} hideLabel={hideLabel}>
@@ -43,6 +44,10 @@ export function TextBox({
             onChange(text);
           }}
           onSubmitEditing={rest.multiline ? undefined : onSubmit}
+          // On a phone, Enter also puts the keyboard away. On a PC the focus stays.
+          blurOnSubmit={isWide ? false : undefined}
+          // iOS leaves a box that scrolls by itself under the keyboard, so this one grows.
+          scrollEnabled={!rest.multiline}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);
@@ -53,7 +58,7 @@ export function TextBox({
           keyboardAppearance="dark"
           style={[
             fieldBox(error),
-            fieldText(useIsWide()),
+            fieldText(isWide),
             isFocused && styles.focused,
             rest.multiline && styles.multiline,
             icon && styles.afterIcon,

@@ -1,5 +1,5 @@
-import { createContext, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, palette, space } from '@/src/theme';
 import { layout } from '../layout';
@@ -18,10 +18,19 @@ interface Props {
 /** How a text box tells the panel around it that it has been typed in. */
 export const TypingContext = createContext<((hasTyped: true) => void) | undefined>(undefined);
 
+// On the web, Modal notes its opener too late: a box with `autoFocus` has the focus by then.
+function useFocusReturn() {
+  const [opener] = useState(() =>
+    Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null,
+  );
+  useEffect(() => () => opener?.focus(), [opener]);
+}
+
 /** A centred panel. Escape and Android's back button close it, as a tap outside does until it is typed in. */
 export function ModalFrame({ label, maxWidth = 380, onClose, above, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const [hasTyped, setHasTyped] = useState(false);
+  useFocusReturn();
   return (
     <Modal
       transparent
