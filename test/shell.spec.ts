@@ -88,6 +88,10 @@ test('a failing server looks like a failure, and Retry recovers', async ({ pabal
   await page.unrouteAll();
   await button(toast, 'Retry').click();
   await expect(shown(page, 'No notices yet')).toBeVisible();
+
+  await page.route(/\/api\/directory/, (route) => route.fulfill({ status: 500, json: { error } }));
+  await page.goto('/approvals/new');
+  await expect(toast).toBeVisible();
 });
 
 test('a list shows what arrived while its first page was on the way', async ({ pabal, open }) => {

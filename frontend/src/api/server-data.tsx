@@ -10,7 +10,8 @@ import memoize from 'lodash/memoize';
 import throttle from 'lodash/throttle';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { hasStatus } from './api-error';
+import { toastError } from '@/src/components/overlays/toasts';
+import { ApiError, hasStatus } from './api-error';
 import { persistCache } from './cache-persistence';
 import { online } from './connection';
 import { RereadingClient } from './rereading-client';
@@ -18,12 +19,15 @@ import { keepSocketOpen } from './socket';
 
 const EVENT_BURST_MS = 250;
 
-const createQueryClient = (gcTime: number) =>
-  new RereadingClient({
+function createQueryClient(gcTime: number) {
+  const rereadFailed = (): unknown =>
+    client.invalidateQueries({ predicate: ({ state }) => state.status === 'error' });
+  const client = new RereadingClient({
     queryCache: new QueryCache({
-      // The cache stands in for an unreachable server, never for one that says no.
       onError(error, query) {
+        // The cache stands in for an unreachable server, never for one that says no.
         if (hasStatus(error, 403, 404)) query.setState({ data: undefined });
+        if (error instanceof ApiError && error.status >= 500) toastError(error, rereadFailed);
       },
     }),
     defaultOptions: {
@@ -31,6 +35,8 @@ const createQueryClient = (gcTime: number) =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return client;
+}
 
 function keepFresh(client: QueryClient) {
   // The first event of a kind refreshes at once; a burst of them, only a few times a second.

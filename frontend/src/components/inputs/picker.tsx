@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useIsOnline } from '@/src/api/connection';
 import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useCommon } from '@/src/i18n/common';
 import { corner, palette, space } from '@/src/theme';
@@ -39,6 +40,7 @@ export function PickerDialog({ title, options, chosen, multiple, onPick, onClose
   const matches = options.filter(({ label, second = '' }) =>
     `${label} ${second}`.toLowerCase().includes(wanted),
   );
+  const whyNone = useIsOnline() ? 'nothingToChoose' : 'unreachable';
 
   function pickOnlyMatch() {
     const [only, another] = matches;
@@ -72,7 +74,7 @@ export function PickerDialog({ title, options, chosen, multiple, onPick, onClose
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         ListEmptyComponent={
-          <EmptyState icon="search-outline" title={t(wanted ? 'noMatch' : 'nothingToChoose')} />
+          <EmptyState icon="search-outline" title={t(options.length > 0 ? 'noMatch' : whyNone)} />
         }
         renderItem={({ item: { value, label, second, icon } }) => (
           <Touchable

@@ -1,21 +1,11 @@
-import {
-  Fragment,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Fragment, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
-import { ApiError } from '@/src/api/api-error';
 import type { ListQuery } from '@/src/api/queries';
 import { useCommon } from '@/src/i18n/common';
 import { space, tones } from '@/src/theme';
 import { Button } from '../button';
 import { SearchBox, type SearchProps } from '../inputs/search-box';
 import { Column, layout } from '../layout';
-import { toastError } from '../overlays/toasts';
 import { EmptyState, ErrorState, Skeleton, StaleBanner, type EmptyProps } from '../states';
 import { ScreenHead, type HeadProps } from './screen-head';
 
@@ -57,10 +47,6 @@ export function ListScreen<Item extends { id: string }>(props: ScreenProps<Item>
   const count = list.items
     ? t(list.hasMore ? 'itemCountOrMore' : 'itemCount', { count: list.items.length })
     : ' ';
-
-  const hasServerFault = list.error instanceof ApiError && list.error.status >= 500;
-  const announceFault = useEffectEvent(() => toastError(list.error, list.refetch));
-  useEffect(() => void (hasServerFault && announceFault()), [hasServerFault]);
 
   function pull() {
     setIsPulled(true);
