@@ -90,7 +90,11 @@ function RowBody({
         {Boolean(capsules || date) && (
           <Inline wrap style={styles.meta}>
             {capsules}
-            {date ? <Text variant="meta">{date}</Text> : null}
+            {date ? (
+              <Text variant="meta" numberOfLines={1}>
+                {date}
+              </Text>
+            ) : null}
           </Inline>
         )}
       </View>
