@@ -8,6 +8,7 @@ import type { Http } from '../../core/http/route';
 import { refuseUnless } from '../../core/refusal';
 import type { StoredFile } from '../policy';
 import { askReader } from '../readers/ask-reader';
+import { ranOutOfTime } from '../readers/reader-process';
 import { openFile } from '../service';
 import type { FileVersion } from './service';
 import { thumbnails } from './tables';
@@ -25,7 +26,9 @@ async function thumbnailOf(ctx: Context, file: StoredFile) {
   const [kept] = await keptThumbnail(ctx.db).execute({ blobId });
   if (kept) return kept.jpeg;
 
-  const { value: jpeg = null } = await askReader(ctx, file, 'thumbnail');
+  const outcome = await askReader(ctx, file, 'thumbnail');
+  if (ranOutOfTime(outcome)) return null;
+  const { value: jpeg = null } = outcome;
   await ctx.db.insert(thumbnails).values({ blobId, jpeg }).onConflictDoNothing();
   return jpeg;
 }

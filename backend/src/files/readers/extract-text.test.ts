@@ -81,6 +81,16 @@ test("a sheet's shared strings, dates and amounts read as they are shown", async
   expect(await textOf('a.xlsx', file)).toBe('[견적]\n금형\t2026-01-15\t4,800,000');
 });
 
+test('a blank cell keeps its place in a row', async () => {
+  const file = zipOf({
+    'xl/workbook.xml': '<workbook><sheet name="출납" r:id="a"/></workbook>',
+    'xl/_rels/workbook.xml.rels': '<r><Relationship Id="a" Target="one.xml"/></r>',
+    'xl/one.xml':
+      '<s><row><c r="A1"><v>1</v></c><c r="C1"><v>500</v></c></row><row><c/><c><v>700</v></c></row></s>',
+  });
+  expect(await textOf('a.xlsx', file)).toBe('[출납]\n1\t\t500\n\t700');
+});
+
 test.for([
   [0.1 + 0.2, 'General', '0.3'],
   [1023456789, '', '1023456789'],

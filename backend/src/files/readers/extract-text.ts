@@ -1,5 +1,6 @@
 import type { Context } from '../../core/context';
 import { askReader, type ReadableFile } from './ask-reader';
+import { ranOutOfTime } from './reader-process';
 
 interface ExtractedText {
   /** `none` is a picture, a scan or a format without a reader; `failed` is damaged or over the limits. */
@@ -9,8 +10,10 @@ interface ExtractedText {
 
 const stateFor = { locked: 'locked', unsupported: 'none', damaged: 'failed', too_large: 'failed' } as const;
 
-/** A file's text, in NFC and fit to store. It throws when storage fails, and never because of the file. */
+/** A file's text, in NFC and fit to store. It throws when a later try may do better: storage failed, or time ran out. */
 export async function extractText(ctx: Context, file: ReadableFile): Promise<ExtractedText> {
-  const { value: text = '', reason } = await askReader(ctx, file, 'text');
+  const outcome = await askReader(ctx, file, 'text');
+  if (ranOutOfTime(outcome)) throw new Error(`Reading ${file.blobId} took too long`);
+  const { value: text = '', reason } = outcome;
   return { state: text ? 'ready' : stateFor[reason ?? 'unsupported'], text };
 }

@@ -63,6 +63,18 @@ test('a reader that does not answer in time is ended', async () => {
   expect(reader.isAlive).toBe(false);
 });
 
+test('running out of time throws, so that a busy hour does not leave a file unread for good', async () => {
+  const file = await stored('a.txt', '계약서');
+  await askReader(ctx, file, 'outline');
+  vi.spyOn(ReaderProcess.prototype, 'ask').mockResolvedValueOnce({
+    reason: 'too_large',
+    cause: 'out of time',
+  });
+
+  await expect(extractText(ctx, file)).rejects.toThrow('took too long');
+  expect((await extractText(ctx, file)).text).toBe('계약서');
+});
+
 test('a failure of storage throws, and the next try reads the file', async () => {
   const file = await stored('a.txt', '계약서를 송부합니다');
   const down = withStorage(() => Promise.reject(new Error('storage is down')));

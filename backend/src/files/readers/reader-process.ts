@@ -8,6 +8,11 @@ import type { Tasks } from './tasks';
 const { dir, ext } = path.parse(fileURLToPath(import.meta.url));
 const wholeFileTasks = new Set<TaskName>(['text', 'pagesAsPdf', 'textAsPdf', 'join']);
 
+const OUT_OF_TIME = 'out of time';
+
+/** A busy server may be to blame, so this is no verdict on the file. */
+export const ranOutOfTime = (outcome: Outcome<unknown>) => outcome.reason && outcome.cause === OUT_OF_TIME;
+
 /** A child process that does one task at a time, and is killed when one goes over its limits. */
 export class ReaderProcess {
   isAlive = true;
@@ -42,7 +47,7 @@ export class ReaderProcess {
   async ask<Name extends TaskName>(task: Name, ...args: Parameters<Tasks[Name]>) {
     if (!this.isAlive) throw new Error('The reader has ended');
     const allowedMs = wholeFileTasks.has(task) ? limits.wholeFileMs : limits.openingMs;
-    const deadline = setTimeout(() => this.stop('out of time', true), allowedMs);
+    const deadline = setTimeout(() => this.stop(OUT_OF_TIME, true), allowedMs);
     try {
       return (await new Promise<Outcome<unknown>>((settle) => {
         this.#settle = settle;

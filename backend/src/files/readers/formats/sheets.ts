@@ -1,6 +1,13 @@
 import path from 'node:path';
+import clamp from 'lodash/clamp.js';
 import { builtInFormat, formatNumber } from './number-format';
 import type { XmlParts, XmlVisitor } from './xml-parts';
+
+const MOST_BLANKS = 30;
+
+/** `AB12` is in column 28. */
+const columnOf = (place: string) =>
+  [...place.replace(/[^A-Z]/g, '')].reduce((column, letter) => column * 26 + parseInt(letter, 36) - 9, 0);
 
 async function readWorkbook(parts: XmlParts) {
   const partOf = new Map<string | undefined, string>();
@@ -59,8 +66,21 @@ export async function* sheetsText(parts: XmlParts) {
     return type === 'n' ? formatNumber(Number(value), formats[Number(style)] ?? '', countsFrom1904) : value;
   }
 
+  let column = 0;
+  let lastFilled = 0;
   const cells: XmlVisitor = {
-    open: (name, attributes) => void (name === 'c' && (cell = attributes)),
+    open(name, attributes) {
+      if (name === 'row') column = lastFilled = 0;
+      if (name === 'c') {
+        cell = attributes;
+        column = Math.max(columnOf(attributes.r ?? ''), column + 1);
+      }
+      if (name !== 'v' && name !== 'is') return '';
+      // Without its blank cells, a ledger's withdrawal would stand under the deposits.
+      const blanks = clamp(column - lastFilled - 1, 0, MOST_BLANKS);
+      lastFilled = column;
+      return '\t'.repeat(blanks);
+    },
     text: (text, parent) => (parent === 'v' ? shownValue(text) : parent === 't' ? text : ''),
     close: (name) => (name === 'row' ? '\n' : name === 'v' || name === 'is' ? '\t' : ''),
   };
