@@ -1,7 +1,7 @@
 import type { FileRecord } from '@pabal/contract/files';
 import { isPicture, previewsApi } from '@pabal/contract/previews';
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '@/src/components/icon';
 import { corner } from '@/src/theme';
 import { fileIcon } from './file-icon';
@@ -18,11 +18,16 @@ export function Thumbnail({ file }: { file: Pick<FileRecord, 'id' | 'version' | 
     (signal) => readBlob(previewsApi.thumbnail, { id, version }, { signal }).then(dataUriOf),
     { keptMs: KEPT_MS, enabled: isPicture(file) },
   );
-  if (data) return <Image source={data} accessibilityLabel="" cachePolicy="none" style={styles.square} />;
-
   const { icon, tone } = fileIcon(file.name);
-  return <IconCircle name={icon} tone={tone} />;
+  return (
+    <View>
+      <IconCircle name={icon} tone={tone} />
+      {data ? <Image source={data} accessibilityLabel="" cachePolicy="none" style={styles.square} /> : null}
+    </View>
+  );
 }
 
-// Larger than the icon, in the same room, so that titles line up and nothing moves when it arrives.
-const styles = StyleSheet.create({ square: { width: 40, height: 40, margin: -4, borderRadius: corner.sm } });
+// It covers the icon, so that titles line up and nothing moves or blinks when it arrives.
+const styles = StyleSheet.create({
+  square: { position: 'absolute', top: -4, left: -4, width: 40, height: 40, borderRadius: corner.sm },
+});
