@@ -8,7 +8,7 @@ import { linkOf } from './share-views';
 
 export type Addressed = Pick<
   Parties,
-  'id' | 'folderName' | 'hostName' | 'timeZone' | 'partnerEmail' | 'language' | 'expiresOn'
+  'id' | 'folderName' | 'hostName' | 'timeZone' | 'partnerEmail' | 'language' | 'expiresOn' | 'replyTo'
 >;
 
 function deadlineOf({ expiresOn, timeZone }: Addressed): Localized {
@@ -29,13 +29,13 @@ const letterTo = (
   ...more: Letter['paragraphs']
 ): Letter => ({
   to: share.partnerEmail,
+  replyTo: share.replyTo ?? undefined,
   language: share.language,
   subject,
   paragraphs: [opening, deadlineOf(share), ...more],
   action: { label: { en: 'Open the folder', ko: '폴더 열기' }, url: linkOf(ctx, share.id) },
 });
 
-// The mail comes from the server's own address, so it says whom to write to.
 const contactOf = ({ name, email }: Actor): Localized => ({
   en: `Questions go to ${name} (${email}).`,
   ko: `문의: ${name} (${email})`,
@@ -44,12 +44,12 @@ const contactOf = ({ name, email }: Actor): Localized => ({
 export function inviteLetter(
   ctx: Context,
   sender: Actor,
-  share: Addressed & Pick<Parties, 'note' | 'canUpload'>,
+  share: Omit<Addressed, 'replyTo'> & Pick<Parties, 'note' | 'canUpload'>,
 ) {
   const { hostName, folderName, canUpload } = share;
   return letterTo(
     ctx,
-    share,
+    { ...share, replyTo: sender.email },
     {
       en: `${hostName} shared “${folderName}” with you`,
       ko: `[${hostName}] ‘${folderName}’ 폴더를 공유합니다`,
@@ -90,7 +90,7 @@ export const endingLetter = (ctx: Context, share: Addressed) =>
 export const pleaseDownloadLetter = (ctx: Context, sender: Actor, share: Addressed, fileName: string) =>
   letterTo(
     ctx,
-    share,
+    { ...share, replyTo: sender.email },
     {
       en: `${share.hostName} asks you to download the latest “${fileName}”`,
       ko: `[${share.hostName}] ‘${fileName}’ 최신본을 내려받아 주세요`,

@@ -21,6 +21,10 @@ const selectParties = (db: Db, now: Date | SQLWrapper) =>
       hostIds: sql<string[]>`array(
         select ${members.id} from ${members} left join ${departments} on ${departments.id} = ${members.deptId}
         where ${members.id} in (${roots.ownerId}, ${shares.invitedBy}) and ${isActiveHost})`,
+      /** Whoever sent the invite, while they are still with the company. */
+      replyTo: sql<string | null>`(
+        select ${members.email} from ${members}
+        where ${members.id} = ${shares.invitedBy} and ${members.status} = 'active')`,
       /** Someone with no account yet reads the language of whoever invited them. */
       language: sql<Language>`coalesce(
         (select ${users.language} from ${users} where ${users.email} = ${shares.partnerEmail}),

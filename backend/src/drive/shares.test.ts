@@ -220,6 +220,14 @@ describe('invites', () => {
       expect(text).toContain(part);
   });
 
+  test('an answer to any mail about a share reaches whoever sent the invite', async () => {
+    const { company, host, solo } = await bidOf(pabal);
+    await company.admin.call(driveApi.changeShare, { id: solo.share.id, expiresOn: '2099-01-15' });
+    const { rows } = await pabal.ctx.db.execute(sql`
+      select payload from graphile_worker._private_jobs where payload #>> '{letter,to}' = ${solo.email}`);
+    expect(rows.map(({ payload }) => payload.letter.replyTo)).toEqual([host.email, host.email]);
+  });
+
   test('a mail that the server refuses shows on the share, until it is resent', async () => {
     const { host, folder } = await bidOf(pabal);
     const { id, partnerEmail } = await folder.invite(`${unique()}@test.example`);
