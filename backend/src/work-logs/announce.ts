@@ -1,33 +1,30 @@
 import type { Localized } from '@pabal/contract/core/language';
-import dayjs from 'dayjs';
 import type { Context } from '../core/context';
+import { spellDay } from '../core/mail/letter';
 import { publish } from '../core/realtime/publish';
 import { notify } from '../notifications/notify';
 import type { workLogs } from './tables';
 
-const dayInEnglish = (date: string) => dayjs(date).format('MMM D');
-const dayInKorean = (date: string) => dayjs(date).format('M월 D일');
-
 export const logNews = {
   submitted: (name: string, date: string) => ({
-    en: `${name} submitted the work log for ${dayInEnglish(date)}`,
-    ko: `${name} 님이 ${dayInKorean(date)} 업무일지를 상신했습니다`,
+    en: `${name} submitted the work log for ${spellDay(date).en}`,
+    ko: `${name} 님이 ${spellDay(date).ko} 업무일지를 상신했습니다`,
   }),
   approved: (name: string, date: string) => ({
-    en: `${name} approved your work log for ${dayInEnglish(date)}`,
-    ko: `${name} 님이 ${dayInKorean(date)} 업무일지를 승인했습니다`,
+    en: `${name} approved your work log for ${spellDay(date).en}`,
+    ko: `${name} 님이 ${spellDay(date).ko} 업무일지를 승인했습니다`,
   }),
   rejected: (name: string, date: string) => ({
-    en: `${name} rejected your work log for ${dayInEnglish(date)}`,
-    ko: `${name} 님이 ${dayInKorean(date)} 업무일지를 반려했습니다`,
+    en: `${name} rejected your work log for ${spellDay(date).en}`,
+    ko: `${name} 님이 ${spellDay(date).ko} 업무일지를 반려했습니다`,
   }),
   handedOver: (date: string) => ({
-    en: `A work log for ${dayInEnglish(date)} was handed over to you to approve`,
-    ko: `${dayInKorean(date)} 업무일지 결재를 인계받았습니다`,
+    en: `A work log for ${spellDay(date).en} was handed over to you to approve`,
+    ko: `${spellDay(date).ko} 업무일지 결재를 인계받았습니다`,
   }),
   returned: (date: string) => ({
-    en: `The approver of your work log for ${dayInEnglish(date)} has left. Submit it to someone else`,
-    ko: `결재자가 퇴사하여 ${dayInKorean(date)} 업무일지가 회수되었습니다. 다른 결재자에게 상신해 주세요`,
+    en: `The approver of your work log for ${spellDay(date).en} has left. Submit it to someone else`,
+    ko: `결재자가 퇴사하여 ${spellDay(date).ko} 업무일지가 회수되었습니다. 다른 결재자에게 상신해 주세요`,
   }),
 };
 

@@ -82,7 +82,9 @@ test('a save and submit that is sent twice happens once', async () => {
   const send = () => save([entry(3)], { submitTo: manager.id }, { 'Idempotency-Key': 'queued' });
 
   expect(await send()).toEqual(await send());
-  expect(await newsOf(manager)).toEqual([expect.stringContaining('submitted the work log for Jan 11')]);
+  expect(await newsOf(manager)).toEqual([
+    expect.stringContaining('submitted the work log for January 11, 2027'),
+  ]);
 });
 
 test('submitting needs an entry, and a manager or admin of the company who is not the author', async () => {
