@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import { observable, useObservable } from '@/src/utils/observable';
 import { apiUrl } from './server-url';
 
@@ -8,6 +9,10 @@ const PROBE_MS = 3000;
 export const online = observable(true);
 
 export const useIsOnline = () => useObservable(online);
+
+// NetInfo ignores these wherever `navigator.connection` exists, and that does not always report the change.
+if (Platform.OS === 'web')
+  for (const event of ['online', 'offline']) window.addEventListener(event, () => void NetInfo.refresh());
 
 /** Follows the device's network, and keeps calling `probe` while offline. Returns the way to stop. */
 export function watchConnection(probe: () => void) {
