@@ -1,6 +1,6 @@
 import { communityOf } from '@pabal/backend/test/community';
 import { tasksApi } from '@pabal/contract/tasks';
-import { button, expect, shown, test } from './support/fixtures';
+import { button, expect, mailed, shown, test } from './support/fixtures';
 
 test('acceptance 7: a partner resolves a task, the issuer confirms, and it leaves the Open list', async ({
   pabal,
@@ -74,4 +74,26 @@ test('an overdue order takes comments, is reopened with a reason, and is cancell
     await expect(shown(phone, reason)).toBeVisible();
   }
   await expect(button(phone, 'Resolve')).toBeHidden();
+});
+
+test('someone with no company gets from the mail to the order, and is asked before another row replaces a comment', async ({
+  pabal,
+  open,
+}) => {
+  const [company, outsider] = [await pabal.company(), await pabal.outsider()];
+  const { id: communityId } = await communityOf(company, outsider);
+  const issue = (title) =>
+    company.admin.call(tasksApi.create, { title, assigneeIds: [outsider.id], communityId });
+  await issue('Check the translation');
+
+  const page = await open(undefined, await mailed(pabal, outsider.email, /http\S+\/tasks\/\S+/));
+  await page.getByLabel('E-mail').fill(outsider.email);
+  await button(page, 'Send me a code').click();
+  await page.getByLabel('Six-digit code').fill(await mailed(pabal, outsider.email, /^\d{6}/));
+  await page.getByLabel('Comment').fill('Half done');
+
+  await issue('Send the invoice');
+  await button(page, /^Send the invoice/).click();
+  await button(page.getByRole('dialog', { name: 'Leave without saving?' }), 'Cancel').click();
+  await expect(page.getByLabel('Comment')).toHaveValue('Half done');
 });

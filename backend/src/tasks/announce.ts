@@ -7,6 +7,7 @@ import { one } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
 import { notify } from '../notifications/notify';
 import { nameWithOrg } from '../orgs/people';
+import { mailOutsiders } from './letters';
 import { taskAssignees, tasks } from './tables';
 
 const deeds: Record<TaskMove | 'issue' | 'comment', Localized> = {
@@ -20,7 +21,7 @@ const deeds: Record<TaskMove | 'issue' | 'comment', Localized> = {
   comment: { en: 'commented on a task order', ko: '진행 의견을 남겼습니다' },
 };
 
-/** Refreshes the screens of an order's issuer and assignees, and notifies them. */
+/** Refreshes the screens of an order's issuer and assignees, and notifies them. Returns what it said. */
 export async function announceTask(ctx: Context, id: string, news: Localized, exceptId?: string) {
   const rows = await ctx.db
     .select({ title: tasks.title, issuerId: tasks.issuerId, assigneeId: taskAssignees.memberId })
@@ -29,18 +30,20 @@ export async function announceTask(ctx: Context, id: string, news: Localized, ex
     .where(eq(tasks.id, id));
   const { title, issuerId } = one(rows);
   const parties = [issuerId, ...rows.map((row) => row.assigneeId)];
+  const text = { en: `${news.en}: ${title}`, ko: `${news.ko}: ${title}` };
 
   await notify(ctx, {
     to: parties.filter((memberId) => memberId !== exceptId),
     kind: 'task',
-    text: { en: `${news.en}: ${title}`, ko: `${news.ko}: ${title}` },
+    text,
     subjectId: id,
     link: `/tasks/${id}`,
   });
   await publish(ctx, { event: 'task.updated', id, to: parties });
+  return text;
 }
 
-export function announceDeed(
+export async function announceDeed(
   ctx: Context,
   actor: Actor,
   deed: keyof typeof deeds,
@@ -48,5 +51,6 @@ export function announceDeed(
 ) {
   const name = communityId ? nameWithOrg(actor) : { en: actor.name, ko: actor.name };
   const news = { en: `${name.en} ${deeds[deed].en}`, ko: `${name.ko} 님이 ${deeds[deed].ko}` };
-  return announceTask(ctx, id, news, actor.memberId);
+  const text = await announceTask(ctx, id, news, actor.memberId);
+  if (['issue', 'reopen', 'cancel'].includes(deed)) await mailOutsiders(ctx, actor, id, text);
 }

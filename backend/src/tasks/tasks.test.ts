@@ -1,3 +1,4 @@
+import { notificationsApi } from '@pabal/contract/notifications';
 import { taskErrors, tasksApi } from '@pabal/contract/tasks';
 import { and, eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -95,6 +96,25 @@ test("news of an order through a community names the other party's company", asy
 
   expect(await newsOf(outsider)).toEqual([`${issuer.name} (${company.name}) gave you a task order: Quote`]);
   expect(await newsOf(issuer)).toEqual([`${outsider.name} accepted a task order: Quote`]);
+});
+
+test('an assignee with no company is mailed when work is given or taken back, until they turn that off', async () => {
+  const { company, issuer, assignee, issue } = await office();
+  const outsider = await pabal.outsider();
+  const { id: communityId } = await communityOf(company, outsider);
+  const order = await issue({ assigneeIds: [outsider.id, assignee.id], communityId });
+  await issuer.call(tasksApi.comment, { id: order.id, text: 'Any news?' });
+  await make(issuer, order, 'cancel');
+  await outsider.call(notificationsApi.setKind, { kind: 'task', enabled: false });
+  await issue({ assigneeIds: [outsider.id], communityId });
+  await pabal.runJobs();
+
+  const mails = pabal.mailTo(outsider.email).filter(({ text }) => text.includes('/tasks/'));
+  expect(mails.map(({ subject }) => subject).sort()).toEqual([
+    `${issuer.name} (${company.name}) cancelled a task order: Quote`,
+    `${issuer.name} (${company.name}) gave you a task order: Quote`,
+  ]);
+  expect(pabal.mailTo(assignee.email)).toEqual([]);
 });
 
 test('an order is overdue once its due day has ended in Seoul, and each party hears so once', async () => {
