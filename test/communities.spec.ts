@@ -12,6 +12,10 @@ test('a host creates a community and appoints a firm, which answers a private th
   const [host, firm] = [await pabal.company(), await pabal.company()];
   const hostPage = await open(host.admin, '/communities');
   await button(hostPage, 'Create a community').click();
+  await hostPage.getByLabel('Community name').fill('Mold');
+  await hostPage.keyboard.press('Enter');
+  await button(hostPage, 'Actions for Mold').click();
+  await button(hostPage, 'Rename').click();
   await hostPage.getByLabel('Community name').fill('Mold makers');
   await hostPage.keyboard.press('Enter');
 
@@ -19,7 +23,7 @@ test('a host creates a community and appoints a firm, which answers a private th
   await button(hostPage, 'Invite').click();
   await hostPage.getByLabel('Organization code').fill('WRONG');
   await button(hostPage, 'Send invitation').click();
-  await expect(shown(hostPage, 'No organization has this code').first()).toBeVisible();
+  await expect(shown(hostPage, 'No organization has this code')).toHaveCount(1);
   await hostPage.getByLabel('Organization code').fill(firm.code);
   await button(hostPage, 'Send invitation').click();
   await expect(shown(hostPage, 'Invited', { exact: true })).toBeVisible();

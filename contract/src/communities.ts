@@ -22,9 +22,11 @@ const community = communitySummary.extend({
   adviserNames: z.array(z.string()),
   /** The membership that the caller may end by leaving: their personal one before their organization's. */
   ownMembershipId: id.nullable(),
-  actions: z.array(z.enum(['invite'])),
+  actions: z.array(z.enum(['invite', 'rename'])),
 });
 export type Community = z.output<typeof community>;
+
+const named = z.object({ name: requiredText(80) });
 
 export const communitiesApi = {
   list: endpoint({
@@ -41,7 +43,7 @@ export const communitiesApi = {
     path: '/communities',
     summary: "Creates a community that the caller's organization hosts",
     caller: 'admin',
-    input: z.object({ name: requiredText(80) }),
+    input: named,
     output: community,
   }),
   read: endpoint({
@@ -52,6 +54,14 @@ export const communitiesApi = {
     input: byId,
     output: community,
     refreshOn: ['community.updated'],
+  }),
+  rename: endpoint({
+    method: 'PATCH',
+    path: '/communities/:id',
+    summary: "Renames a community that the caller's organization hosts",
+    caller: 'admin',
+    input: named.extend({ id }),
+    output: nothing,
   }),
   people: endpoint({
     method: 'GET',

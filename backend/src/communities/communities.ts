@@ -4,10 +4,10 @@ import { allowed, type Actor, type Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
-import { found } from '../core/refusal';
+import { found, refuseUnless } from '../core/refusal';
 import { orgs } from '../orgs/tables';
 import { announceToCommunity } from './audience';
-import { answererOf, belongsTo, isAnsweredBy, isHostedBy } from './policy';
+import { answererOf, belongsTo, isAnsweredBy, isHostedBy, requireCommunity } from './policy';
 import { communities, memberships } from './tables';
 
 const hasJoined = sql`seat.community_id = ${communities.id} and seat.state = 'active'`;
@@ -54,7 +54,7 @@ export async function readCommunity(ctx: Context, actor: Actor, { id }: { id: st
       .innerJoin(orgs, eq(orgs.id, communities.hostOrgId))
       .where(and(eq(communities.id, id), belongsTo(actor, communities.id))),
   );
-  return { ...community, actions: allowed({ invite: community.isHosted }) };
+  return { ...community, actions: allowed({ invite: community.isHosted, rename: community.isHosted }) };
 }
 
 export function createCommunity(ctx: Context, actor: Staff, { name }: { name: string }) {
@@ -68,6 +68,14 @@ export function createCommunity(ctx: Context, actor: Staff, { name }: { name: st
       .values({ communityId: id, orgId: actor.orgId, state: 'active', createdAt });
     await announceToCommunity(ctx, id);
     return id;
+  });
+}
+
+export function renameCommunity(ctx: Context, actor: Staff, { id, name }: { id: string; name: string }) {
+  return transaction(ctx, async (ctx) => {
+    refuseUnless((await requireCommunity(ctx, actor, id)).hostOrgId === actor.orgId);
+    await ctx.db.update(communities).set({ name }).where(eq(communities.id, id));
+    await announceToCommunity(ctx, id);
   });
 }
 

@@ -64,7 +64,7 @@ test('an unknown code is refused beside its field, and two invitations at once m
   expect(answers.map((answer) => answer.status).sort()).toEqual([201, 409]);
 });
 
-test("only the host's admins invite, see who is invited, appoint and remove", async () => {
+test("only the host's admins invite, see who is invited, appoint, remove and rename", async () => {
   const [host, guest, other] = await companies(3);
   const community = await communityOf(host, guest, other);
   const { id } = community;
@@ -79,6 +79,7 @@ test("only the host's admins invite, see who is invited, appoint and remove", as
   await refused(guest.admin.call(api.invite, { id, email: 'friend@test.example' }), 403);
   await refused(guest.admin.call(api.endMembership, community.membershipOf(other)), 403);
   await refused(guest.admin.call(api.setAdviser, { ...community.membershipOf(guest), isAdviser: true }), 403);
+  await refused(guest.admin.call(api.rename, { id, name: 'Ours' }), 403);
 });
 
 test('the host can neither leave nor appoint itself', async () => {

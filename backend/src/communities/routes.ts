@@ -1,7 +1,7 @@
 import { communitiesApi } from '@pabal/contract/communities';
 import { creatingRoute } from '../core/http/idempotency';
 import { route, type Feature } from '../core/http/route';
-import { createCommunity, listCommunities, readCommunity } from './communities';
+import { createCommunity, listCommunities, readCommunity, renameCommunity } from './communities';
 import { inviteToCommunity } from './invite';
 import {
   acceptInvitation,
@@ -20,6 +20,7 @@ export const communitiesFeature: Feature = {
     route(communitiesApi.list, listCommunities),
     creatingRoute(communitiesApi.create, createCommunity, readCommunity),
     route(communitiesApi.read, readCommunity),
+    route(communitiesApi.rename, renameCommunity),
     route(communitiesApi.people, listCommunityPeople),
 
     creatingRoute(communitiesApi.invite, inviteToCommunity, readMembership),

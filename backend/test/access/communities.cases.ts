@@ -34,6 +34,7 @@ export const cases = [
   [api.list, within(({ community }) => ({ ...openToMembers({}, community.name), openTo: anyMember }))],
   [api.create, ({ host }) => ({ as: host.admin, input: { name: 'Ours' }, openTo: ['otherAdmin'] })],
   [api.read, within(({ community: { id, name } }) => openToMembers({ id }, name))],
+  [api.rename, within(({ community: { id } }) => ({ input: { id, name: 'Renamed' } }))],
   [api.people, within(({ partner }) => ({ ...openToMembers({}, partner.admin.id), openTo: anyMember }))],
 
   [api.invite, within(({ community: { id } }) => ({ input: { id, email: 'new@test.example' } }))],

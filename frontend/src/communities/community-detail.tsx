@@ -1,13 +1,15 @@
 import { communitiesApi } from '@pabal/contract/communities';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
 import { Section } from '@/src/components/card';
 import { Tabs } from '@/src/components/inputs/chips';
+import { askText } from '@/src/components/overlays/ask-text';
 import { confirm } from '@/src/components/overlays/prompts';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { Banner } from '@/src/components/states';
-import { useAction } from '@/src/hooks/use-action';
+import { useAction, useRefresh } from '@/src/hooks/use-action';
 import { useUrlChoice } from '@/src/hooks/use-url-state';
 import { MembersTab } from './members-tab';
 import { PostsTab } from './posts-tab';
@@ -34,6 +36,7 @@ export function CommunityDetail({ id, meetings }: MeetingsSlot & { id: string })
   const t = useStrings();
   const [tab, setTab] = useUrlChoice('tab', tabs);
   const query = useApi(communitiesApi.read, { id });
+  const refresh = useRefresh();
   const end = useAction(communitiesApi.endMembership, { onDone: () => router.replace('/communities') });
 
   const community = query.data;
@@ -44,7 +47,16 @@ export function CommunityDetail({ id, meetings }: MeetingsSlot & { id: string })
       </DetailScreen>
     );
 
-  const { name, hostOrgName, ownMembershipId, adviserNames } = community;
+  const { name, hostOrgName, ownMembershipId, adviserNames, actions } = community;
+
+  const rename = () =>
+    askText({
+      title: t('rename'),
+      label: t('name'),
+      action: t('rename'),
+      initial: name,
+      save: (name) => call(communitiesApi.rename, { id, name }).then(refresh),
+    });
 
   async function leave(membershipId: string) {
     const question = { title: t('leaveTitle', { name }), text: t('accessEnds'), action: t('leaveAction') };
@@ -56,6 +68,7 @@ export function CommunityDetail({ id, meetings }: MeetingsSlot & { id: string })
     second: t('hostedBy', { name: hostOrgName }),
     back: '/communities',
     menu: [
+      actions.includes('rename') && { label: t('rename'), icon: 'create-outline', onPress: rename },
       ownMembershipId !== null && {
         label: t('leave'),
         icon: 'exit-outline',

@@ -68,7 +68,7 @@ export function PostScreen() {
             <Text variant="second">{format.person(post.author)}</Text>
             <Text selectable>{post.body}</Text>
           </FeaturedCard>
-          <Replies postId={id} count={post.replyCount} />
+          {!deletion.isPending && <Replies postId={id} count={post.replyCount} />}
         </>
       )}
     </DetailScreen>

@@ -18,6 +18,7 @@ export const { useStrings } = defineStrings('communities', {
     ko: '우리 조직이 운영하며 회원을 초대합니다.',
   },
   name: { en: 'Community name', ko: '커뮤니티 이름' },
+  rename: { en: 'Rename', ko: '이름 변경' },
   hostedBy: { en: 'Hosted by {{name}}', ko: '{{name}} 운영' },
   memberCount: { en: '{{count}} members', enOne: '1 member', ko: '회원 {{count}}' },
   partialList: {
