@@ -19,6 +19,7 @@ export async function screens({ pabal, demo }) {
     { name: 'scan', as: employee, path: `/documents/${(await find({ q: '승인 도면' })).id}` },
     { name: 'restricted', as: admin, path: `/documents/${payroll.id}` },
     { name: 'void', as: admin, path: `/documents/${(await find({ void: true })).id}?void=true` },
+    { name: 'superseded', as: admin, path: `/documents/${(await find({ q: '정기총회' })).id}` },
     { name: 'version', as: admin, path: `${path}/versions/1` },
     { name: 'compare', as: employee, path: `${path}/compare?from=1&to=3` },
     { name: 'edit', as: admin, path: `${path}/edit` },
