@@ -61,6 +61,7 @@ async function newestWithinReach(ctx: Context, actor: Staff, supersededId: strin
 
 export const corrections: Links['corrections'] = {
   async supersededAmong(ctx, ids) {
+    if (ids.length === 0) return [];
     const rows = await selectSuperseded(ctx.db).execute({ ids });
     return rows.map(({ documentId }) => documentId);
   },

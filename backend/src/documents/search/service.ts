@@ -9,7 +9,7 @@ import type { Context } from '../../core/context';
 import { isAnyOf } from '../../core/db/columns';
 import { prepared } from '../../core/db/database';
 import { decodeCursor, encodeCursor } from '../../core/db/keyset';
-import { files } from '../../files/tables';
+import { blobs, files } from '../../files/tables';
 import { standingOf } from '../read';
 import { documents, documentVersions } from '../tables';
 import { isLatestVersion, textStateOf } from '../version-store';
@@ -38,11 +38,13 @@ const rowsInOrder = prepared((db) => {
       ...{ id, orgId, docNumber, createdAt, audience, voidedAt, transferId, senderName, senderNumber },
       ...{ version, title, type, tags, date, fileId },
       fileName: files.name,
+      isFromOutside: sql<boolean>`${transferId} is not null or ${blobs.accountId} <> ${orgId}`,
       textState: textStateOf(detailsIndex.outcome),
     })
     .from(documents)
     .innerJoin(documentVersions, isLatestVersion)
     .innerJoin(files, eq(files.id, fileId))
+    .innerJoin(blobs, eq(blobs.id, files.blobId))
     .innerJoin(detailsIndex, eq(detailsIndex.documentId, id))
     .where(sql`${id} = any(${ids})`)
     .orderBy(sql`array_position(${ids}, ${id})`)
@@ -84,7 +86,10 @@ export async function searchDocuments(ctx: Context, actor: Staff, input: SearchI
   const ids = idsOf(found.slice(0, limit));
   const rows = await rowsInOrder(ctx.db).execute({ ids });
   const snippets = await snippetsFor(ctx, ids.slice(byDetails.length), words);
-  const superseded = await ctx.links.corrections.supersededAmong(ctx, ids);
+  const superseded = await ctx.links.corrections.supersededAmong(
+    ctx,
+    idsOf(rows.filter((row) => row.isFromOutside)),
+  );
   const last = found.length > limit ? found[limit - 1] : undefined;
   return {
     items: rows.map((row) =>
