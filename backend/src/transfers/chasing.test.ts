@@ -1,3 +1,4 @@
+import { documentsApi } from '@pabal/contract/documents';
 import { filesApi } from '@pabal/contract/files';
 import { transfersApi } from '@pabal/contract/transfers';
 import { expect, test } from 'vitest';
@@ -120,6 +121,18 @@ test('the automatic reminder goes out once, on the morning before the open-by da
     await pabal.runJobs();
     expect([waiting, corrected, chased].map(remindersTo)).toEqual([1, 0, 1]);
   }
+});
+
+test('nobody is automatically reminded to open a document that has since been marked void', async () => {
+  const waiting = await pabal.outsider();
+  pabal.clock.set('2027-01-11T08:30+09:00');
+  const transfer = await sendLetter(sender, [waiting], { openBy: '2027-01-15' });
+  await sender.call(documentsApi.markVoid, { id: transfer.documentId, reason: 'Wrong sum' });
+  expect((await readAs(sender, transfer)).remindAt).toBeNull();
+
+  pabal.clock.set('2027-01-14T09:00+09:00');
+  await pabal.runJobs(remindBeforeOpenBy);
+  expect(remindersTo(waiting)).toBe(0);
 });
 
 test('an address cannot be corrected to one that already has it', async () => {

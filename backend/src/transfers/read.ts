@@ -5,7 +5,14 @@ import type { Context } from '../core/context';
 import { one } from '../core/db/database';
 import { documents } from '../documents/tables';
 import { attachmentsOf } from '../files/attachments';
-import { isLive, isOnSendersSide, sidesOf, wasReceivedBy, wasRemindedToday } from './policy';
+import {
+  isLive,
+  isOnSendersSide,
+  sidesOf,
+  wasReceivedBy,
+  wasRemindedToday,
+  type SentTransfer,
+} from './policy';
 import { canBeReminded, isRefused } from './recipients';
 import { envelopeOf } from './summary';
 import { transferRecipients as recipients, transfers, type RecipientRow, type TransferRow } from './tables';
@@ -45,8 +52,9 @@ async function contentOf(ctx: Context, { id, note }: TransferRow) {
   return { note, files, fileId: one(files).id };
 }
 
-async function sendersView(ctx: Context, transfer: TransferRow) {
-  const { id, documentId, version, received, total, remindAt, remindedAt } = transfer;
+async function sendersView(ctx: Context, transfer: SentTransfer) {
+  const { id, documentId, version, received, total, remindedAt } = transfer;
+  const remindAt = transfer.document.voidedAt ? null : transfer.remindAt;
   const tally = one(
     await ctx.db
       .select({
