@@ -1,4 +1,5 @@
 import { faxSmsApi } from '@pabal/contract/fax-sms';
+import { orgsApi } from '@pabal/contract/orgs';
 import { sessionsApi } from '@pabal/contract/sessions';
 import { screen } from '@testing-library/react-native';
 import { goTo, launchSignedIn, press, settle } from './support/app';
@@ -34,4 +35,20 @@ test.each([
 
   await press('Stop sending');
   expect(screen.getByText(words)).toBeVisible();
+});
+
+test('a removed member leaves the list, even when a slow read of it began before the removal', async () => {
+  api.answer(orgsApi.listMembers, { items: [{ name: 'Leaver' }] });
+  await launchSignedIn('/members');
+  api.delay(orgsApi.listMembers, 4000);
+  emit('member.updated');
+  await settle();
+  await goTo(`/members/${SAMPLE_ID}/remove`);
+  await press('Successor');
+  await press(/Sample name/, 'radio');
+
+  api.answer(orgsApi.listMembers, { items: [{ name: 'Stayer' }] });
+  await press('Hand over and remove');
+  await settle(4000);
+  expect(screen.getByText(/Leaver|Stayer/)).toHaveTextContent('Stayer');
 });

@@ -1,11 +1,12 @@
 import { QueryClient, type InvalidateOptions, type InvalidateQueryFilters } from '@tanstack/react-query';
 
 /**
- * React Query lets a first load that is under way stand in for an invalidation, though it may have been answered
- * before the change. This client reads such a list or record once more.
+ * React Query lets a read that is under way stand in for an invalidation, though it may have been answered before
+ * the change. This client repeats such a first load, and drops a covered screen's read so that its return starts anew.
  */
 export class RereadingClient extends QueryClient {
   override async invalidateQueries(filters?: InvalidateQueryFilters, options?: InvalidateOptions) {
+    void this.cancelQueries({ ...filters, type: 'inactive', fetchStatus: 'fetching' });
     const firstLoads = this.getQueryCache()
       .findAll({ ...filters, fetchStatus: 'fetching' })
       .filter(({ meta = {}, state }) => 'refreshOn' in meta && state.data === undefined);
