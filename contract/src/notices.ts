@@ -18,6 +18,8 @@ export const noticeSummary = z.object({
   createdAt: timestamp,
   /** When the caller first opened it. */
   readAt: timestamp.nullable(),
+  /** One from before the caller was invited is unread only while it is pinned. */
+  isUnread: z.boolean(),
 });
 export type NoticeSummary = z.output<typeof noticeSummary>;
 
@@ -26,7 +28,7 @@ const notice = noticeSummary.extend({
   editedAt: timestamp.nullable(),
   attachmentIds: z.array(id),
   attachments: z.array(fileRecord),
-  /** For admins: how many of today's members have read it, the author aside. */
+  /** For admins: how many have read it, of those and the members for whom it is unread. */
   readers: z.object({ read: z.number(), total: z.number() }).nullable(),
   actions: z.array(z.enum(['edit', 'delete'])),
 });

@@ -56,10 +56,10 @@ test('everyone but the author is told, and the screens of the whole company', as
   expect((await admin.call(notificationsApi.list)).items).toEqual([]);
 });
 
-test('only the first opening sets the receipt, and later hires count as readers', async () => {
+test('only the first opening sets the receipt, and a pinned notice awaits later hires too', async () => {
   const { admin, hire } = await pabal.company();
   const reader = await hire();
-  const notice = await admin.call(noticesApi.create, { title: 'Rules' });
+  const notice = await admin.call(noticesApi.create, { title: 'Rules', pinned: true });
   const { id } = notice;
   const newcomer = await hire();
   expect(await reader.call(noticesApi.read, { id })).toMatchObject({
@@ -79,6 +79,27 @@ test('only the first opening sets the receipt, and later hires count as readers'
   expect(await listed('not-confirmed')).toMatchObject([{ id: newcomer.id, readAt: null }]);
   const unread = [admin, reader, newcomer].map(({ actor }) => countUnreadNotices(pabal.ctx, actor));
   expect(await Promise.all(unread)).toEqual([0, 0, 1]);
+});
+
+test('an unpinned notice is not unread for a later hire, who counts only after opening it', async () => {
+  const { admin, hire } = await pabal.company();
+  const old = await admin.call(noticesApi.create, { title: 'Old' });
+  pabal.clock.advance({ minutes: 1 });
+  const newcomer = await hire();
+  await admin.call(noticesApi.create, { title: 'New' });
+  const { id } = old;
+
+  expect(await countUnreadNotices(pabal.ctx, newcomer.actor)).toBe(1);
+  expect((await newcomer.call(noticesApi.list)).items).toMatchObject([
+    { title: 'New', isUnread: true },
+    { title: 'Old', isUnread: false, readAt: null },
+  ]);
+  expect((await admin.call(noticesApi.read, { id })).readers).toEqual({ read: 0, total: 0 });
+  expect((await admin.call(noticesApi.recipients, { id, state: 'not-confirmed' })).items).toEqual([]);
+
+  await open(newcomer, old);
+  expect((await admin.call(noticesApi.read, { id })).readers).toEqual({ read: 1, total: 1 });
+  expect(await countUnreadNotices(pabal.ctx, newcomer.actor)).toBe(1);
 });
 
 test('an edit changes only what it names, and a removed attachment is gone', async () => {

@@ -13,6 +13,10 @@ export const maySeeNotice = ({ orgId }: { orgId: Actor['orgId'] | SQLWrapper }) 
 export const isAddressedBy = ({ orgId, authorId }: { orgId: string; authorId: string }) =>
   and(isActiveIn(orgId), ne(members.id, authorId));
 
+/** On `notices`. A newcomer is asked to read the pinned ones, and not years of others. */
+export const asksToBeRead = (memberSince: SQLWrapper) =>
+  sql`(${notices.pinned} or ${notices.createdAt} >= ${memberSince})`;
+
 const selectNotice = (ctx: Context, actor: Actor, id: string) =>
   ctx.db
     .select({ id: notices.id, orgId: notices.orgId, authorId: notices.authorId })

@@ -1,5 +1,5 @@
 import type { PageInput } from '@pabal/contract/core/fields';
-import { and, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, count, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import { allowed, type Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, prepared } from '../core/db/database';
@@ -7,11 +7,19 @@ import { keyset } from '../core/db/keyset';
 import { found } from '../core/refusal';
 import { attachmentsOf } from '../files/attachments';
 import { personOf } from '../orgs/people';
-import { maySeeNotice } from './policy';
+import { members } from '../orgs/tables';
+import { asksToBeRead, maySeeNotice } from './policy';
 import { countReaders } from './receipts';
 import { noticeReceipts, notices } from './tables';
 
 const anyReader = { orgId: sql.placeholder('orgId'), memberId: sql.placeholder('memberId') };
+
+const receiptOf = (memberId: string | SQLWrapper) =>
+  sql`(select read_at from ${noticeReceipts} where notice_id = ${sql`${notices.id}`} and recipient_id = ${memberId})`;
+
+const isUnreadBy = (memberId: string | SQLWrapper) => sql<boolean>`
+  ${asksToBeRead(sql`(select created_at from ${members} where id = ${memberId})`)}
+  and not exists ${receiptOf(memberId)}`;
 
 const summaryFor = ({ memberId }: { memberId: string | SQLWrapper }) => ({
   id: notices.id,
@@ -21,10 +29,8 @@ const summaryFor = ({ memberId }: { memberId: string | SQLWrapper }) => ({
   title: notices.title,
   pinned: notices.pinned,
   createdAt: notices.createdAt,
-  readAt: sql`(
-    select read_at from ${noticeReceipts} where notice_id = ${sql`${notices.id}`} and recipient_id = ${memberId})`.mapWith(
-    (value: string): Date | null => new Date(value),
-  ),
+  readAt: receiptOf(memberId).mapWith((value: string): Date | null => new Date(value)),
+  isUnread: isUnreadBy(memberId),
 });
 
 export async function listNotices(ctx: Context, actor: Staff, input: PageInput) {
@@ -70,15 +76,13 @@ const latestThree = prepared((db) =>
 export const latestNotices = (ctx: Context, { orgId, memberId }: Staff) =>
   latestThree(ctx.db).execute({ orgId, memberId });
 
-// Two counts that each read one index cost far less than looking for every notice's receipt.
-const unreadCount = prepared((db) => {
-  const receipts = db.$count(noticeReceipts, eq(noticeReceipts.recipientId, anyReader.memberId));
-  return db
-    .select({ unread: sql`count(*) - ${receipts}`.mapWith(Number) })
+const unreadCount = prepared((db) =>
+  db
+    .select({ unread: count() })
     .from(notices)
-    .where(maySeeNotice(anyReader))
-    .prepare('unread_notices');
-});
+    .where(and(maySeeNotice(anyReader), isUnreadBy(anyReader.memberId)))
+    .prepare('unread_notices'),
+);
 
 export const countUnreadNotices = async (ctx: Context, { orgId, memberId }: Staff) =>
   one(await unreadCount(ctx.db).execute({ orgId, memberId })).unread;

@@ -1,6 +1,6 @@
 import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { noticesApi } from '@pabal/contract/notices';
-import { and, count, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
@@ -9,13 +9,16 @@ import { publish } from '../core/realtime/publish';
 import { adminIdsOf } from '../orgs/members';
 import { departments, members } from '../orgs/tables';
 import type { OpenItem } from '../receipts/routes';
-import { isAddressedBy, lockNotice, requireNotice } from './policy';
-import { noticeReceipts } from './tables';
+import { asksToBeRead, isAddressedBy, lockNotice, requireNotice } from './policy';
+import { noticeReceipts, notices } from './tables';
 
 type Notice = Awaited<ReturnType<typeof requireNotice>>;
 
 const isReceiptOf = (noticeId: string, memberId: string | typeof members.id) =>
   and(eq(noticeReceipts.noticeId, noticeId), eq(noticeReceipts.recipientId, memberId));
+
+const hasReadOrShould = (notice: Notice) =>
+  and(isAddressedBy(notice), or(isNotNull(noticeReceipts.readAt), asksToBeRead(members.createdAt)));
 
 export const openNotice: OpenItem = (ctx, actor, id) =>
   transaction(ctx, async (ctx) => {
@@ -41,8 +44,9 @@ export const countReaders = async (ctx: Context, notice: Notice) =>
     await ctx.db
       .select({ read: count(noticeReceipts.readAt), total: count() })
       .from(members)
+      .innerJoin(notices, eq(notices.id, notice.id))
       .leftJoin(noticeReceipts, isReceiptOf(notice.id, members.id))
-      .where(isAddressedBy(notice)),
+      .where(hasReadOrShould(notice)),
   );
 
 export async function listReaders(
@@ -56,9 +60,10 @@ export async function listReaders(
   const rows = await ctx.db
     .select({ id: members.id, name: members.name, detail: departments.name, readAt: noticeReceipts.readAt })
     .from(members)
+    .innerJoin(notices, eq(notices.id, notice.id))
     .leftJoin(departments, eq(departments.id, members.deptId))
     .leftJoin(noticeReceipts, isReceiptOf(notice.id, members.id))
-    .where(and(isAddressedBy(notice), isInState(noticeReceipts.recipientId), page.where))
+    .where(and(hasReadOrShould(notice), isInState(noticeReceipts.recipientId), page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);
   return page.toPage(rows, (row) => [row.name, row.id]);

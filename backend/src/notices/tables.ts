@@ -21,7 +21,7 @@ export const notices = pgTable(
   ],
 );
 
-/** A notice is for whoever works there today, so only those who have read it have a row. */
+/** Whom a notice awaits changes with the staff, so only those who have read it have a row. */
 export const noticeReceipts = pgTable(
   'notice_receipts',
   {

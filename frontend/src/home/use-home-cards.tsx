@@ -28,11 +28,11 @@ export function useHomeCards({
       icon: 'megaphone-outline',
       href: '/notices',
       empty: t('noNotices'),
-      lines: notices.map(({ id, title, author, createdAt, readAt }) => ({
+      lines: notices.map(({ id, title, author, createdAt, isUnread }) => ({
         href: `/notices/${id}`,
         title,
         second: dotted(author.name, format.recent(createdAt)),
-        capsule: !readAt && <Capsule tone="green" label={t('unread')} />,
+        capsule: isUnread && <Capsule tone="green" label={t('unread')} />,
       })),
     },
     {

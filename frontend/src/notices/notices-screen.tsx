@@ -15,21 +15,21 @@ import { NoticeDetail } from './notice-detail';
 import { NOTICE_DRAFT, type NoticeValues } from './notice-forms';
 import { useStrings } from './strings';
 
-function NoticeRow({ notice: { id, title, author, pinned, readAt, createdAt } }: { notice: NoticeSummary }) {
+function NoticeRow({ id, title, author, pinned, isUnread, createdAt }: NoticeSummary) {
   const t = useStrings();
   const format = useFormat();
   const { selectedId, select } = useSelection('/notices');
   return (
     <Row
       icon={pinned ? 'pin-outline' : 'megaphone-outline'}
-      tone={readAt ? 'grey' : 'green'}
+      tone={isUnread ? 'green' : 'grey'}
       title={title}
       second={author.name}
       date={format.recent(createdAt)}
       capsules={
         <>
           {pinned && <Capsule tone="amber" label={t('pinned')} />}
-          {!readAt && <Capsule tone="green" label={t('unread')} />}
+          {isUnread && <Capsule tone="green" label={t('unread')} />}
         </>
       }
       selected={id === selectedId}
@@ -63,7 +63,7 @@ function NoticeList() {
         hint: t(mayPost ? 'emptyAdminHint' : 'emptyHint'),
         action: add,
       }}
-      renderItem={(notice) => <NoticeRow notice={notice} />}
+      renderItem={(notice) => <NoticeRow {...notice} />}
     />
   );
 }
