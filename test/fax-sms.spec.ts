@@ -63,7 +63,11 @@ test('an employee reads a fax as it arrives, and faxes a camera scan back', asyn
     mimeType: 'image/png',
     buffer: await drawnPng(),
   });
-  await button(page, 'Make PDF').click();
+  await test.step('Back throws no scanned page away', async () => {
+    await expect(button(page, 'Make PDF')).toBeVisible();
+    await page.goBack();
+    await button(page, 'Make PDF').click();
+  });
   await expect(button(page, /^Remove .*\.pdf$/)).toBeVisible();
   await page.getByLabel('Cover note').fill('Signed, as agreed.');
   await button(page, 'Send now').click();

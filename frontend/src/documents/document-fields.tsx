@@ -10,7 +10,7 @@ import { Card } from '@/src/components/card';
 import { DateField, TextField } from '@/src/components/inputs/fields';
 import { Banner } from '@/src/components/states';
 import { FilesField } from '@/src/files/files-field';
-import { scanToPdf } from '@/src/files/scan';
+import { useScan } from '@/src/files/scan';
 import type { Form } from '@/src/hooks/use-form';
 import { numberAndTitle, titleFromFileName } from './naming';
 import { useStrings } from './strings';
@@ -58,13 +58,11 @@ export function DocumentFields({ form, documentId, known, children }: Props) {
     if (!form.getValues('title')) fill('title', titleFromFileName(file.name));
   }
 
-  async function scan() {
-    const file = await scanToPdf();
-    if (!file) return;
+  const scan = useScan((file) => {
     setScans([file]);
     fill('fileId', file.id);
     suggestTitle(file);
-  }
+  });
 
   return (
     <>

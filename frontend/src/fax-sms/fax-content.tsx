@@ -10,7 +10,7 @@ import { Inline } from '@/src/components/layout';
 import { attempt } from '@/src/components/overlays/toasts';
 import { DocumentPicker } from '@/src/documents/document-picker';
 import { FilesField } from '@/src/files/files-field';
-import { scanToPdf } from '@/src/files/scan';
+import { useScan } from '@/src/files/scan';
 import type { Form } from '@/src/hooks/use-form';
 import { useStrings } from './strings';
 
@@ -26,12 +26,12 @@ export function FaxContent<Values extends { body?: string; fileId?: string }>({
   const [known, setKnown] = useState<FileRecord[]>([]);
   const [isPicking, setIsPicking] = useState(false);
 
-  function take(file: FileRecord | undefined) {
-    if (!file) return;
+  function take(file: FileRecord) {
     setKnown([file]);
     onChange(file.id);
   }
 
+  const scan = useScan(take);
   const takeDocument = ({ id }: { id: string }) =>
     void attempt(async () => take((await call(documentsApi.read, { id })).file));
 
@@ -46,13 +46,7 @@ export function FaxContent<Values extends { body?: string; fileId?: string }>({
           label={t('fromArchive')}
           onPress={() => setIsPicking(true)}
         />
-        <Button
-          grow
-          kind="outline"
-          icon="camera-outline"
-          label={t('scan')}
-          onPress={async () => take(await scanToPdf())}
-        />
+        <Button grow kind="outline" icon="camera-outline" label={t('scan')} onPress={scan} />
       </Inline>
       <TextField
         multiline

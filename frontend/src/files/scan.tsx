@@ -10,6 +10,7 @@ import { TextBox } from '@/src/components/inputs/text-box';
 import { prompt, QuestionPanel } from '@/src/components/overlays/prompts';
 import { toastError } from '@/src/components/overlays/toasts';
 import { Banner } from '@/src/components/states';
+import { useLeaveGuard } from '@/src/hooks/use-leave-guard';
 import { currentLanguage } from '@/src/i18n';
 import type { LocalFile } from './local-file';
 import { takePhoto } from './pick-files';
@@ -94,9 +95,20 @@ function ScanPanel({ first, onDone }: { first: LocalFile[]; onDone: (pdf?: FileR
   );
 }
 
-/** Takes shots until the person is done, and makes them one PDF upload. Undefined when they give up. */
-export async function scanToPdf(): Promise<FileRecord | undefined> {
+async function scanToPdf() {
   const first = await takePhoto().catch(toastError);
   if (!first?.length) return undefined;
   return prompt<FileRecord | undefined>((answer) => <ScanPanel first={first} onDone={answer} />);
+}
+
+/** The way to take shots until the person is done, and make them one PDF upload. */
+export function useScan(onScanned: (pdf: FileRecord) => void) {
+  const [isScanning, setIsScanning] = useState(false);
+  useLeaveGuard(isScanning);
+  return async () => {
+    setIsScanning(true);
+    const pdf = await scanToPdf();
+    setIsScanning(false);
+    if (pdf) onScanned(pdf);
+  };
 }

@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useId, useRef } from 'react';
 import { Platform } from 'react-native';
-import { confirm, dismissPrompts } from '@/src/components/overlays/prompts';
+import { confirm, dismissPrompts, isPrompting } from '@/src/components/overlays/prompts';
 import { common } from '@/src/i18n/common';
 
 const page = Platform.OS === 'web' ? window : undefined;
@@ -33,13 +33,13 @@ page?.addEventListener('beforeunload', (event) => unsaved.size > 0 && event.prev
 
 // The router cannot refuse the browser's Back. This listener is older than its own, so it can undo the step.
 page?.addEventListener('popstate', (event) => {
-  dismissPrompts();
   const [entry] = unsaved.values();
   // On the way back to a form, the router shows it first and only then steps to its entry.
-  if (!entry || entry.state?.id === currentEntry().state?.id) return;
+  if (!entry || entry.state?.id === currentEntry().state?.id) return dismissPrompts();
   event.stopImmediatePropagation();
   page.history.pushState(entry.state, '', entry.href);
-  void mayLeave().then((agreed) => agreed && page.history.back());
+  // An open question may hold input of its own, so it is answered first.
+  if (!isPrompting()) void mayLeave().then((agreed) => agreed && page.history.back());
 });
 
 /** Asks before unsaved input is lost to Back, a tab or a reload. Call `letGo` before leaving after a save. */

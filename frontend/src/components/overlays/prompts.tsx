@@ -28,6 +28,8 @@ export function prompt<Answer>(render: (answer: (value: Answer) => void) => Reac
   });
 }
 
+export const isPrompting = () => waiting.get().length > 0;
+
 export const dismissPrompts = () => waiting.get().forEach(({ dismiss }) => dismiss());
 
 /** Unlike dismissing, it lets nothing that waits for an answer go on. */
