@@ -134,6 +134,16 @@ describe('a form', () => {
     ]);
   });
 
+  test('keeps a chosen person when Enter is pressed in the search that found them', async () => {
+    await launchSignedIn('/approvals/new');
+    await press('Approval line');
+    await type('Search', 'Sample');
+    await press(/Sample name/, 'checkbox');
+    fireEvent(screen.getByLabelText('Search'), 'submitEditing');
+    await settle();
+    expect(screen.getByRole('checkbox', { name: /Sample name/ })).toBeChecked();
+  });
+
   if (Platform.OS === 'android')
     test('asks before the back button throws its text away, and back goes on as far as Home', async () => {
       await launchSignedIn('/tasks');

@@ -46,7 +46,8 @@ export function PickerDialog({ title, options, chosen, multiple, onPick, onClose
     const [only, another] = matches;
     if (!only || another) return;
     setTyped('');
-    onPick(only.value);
+    // Enter also puts a phone's keyboard away, so it must not undo the tap before it.
+    if (!(multiple && chosen.includes(only.value))) onPick(only.value);
   }
 
   return (
