@@ -100,10 +100,13 @@ describe('an upload', () => {
   });
 });
 
-test('a form says so when the picker cannot read a file', async () => {
+test.each([
+  ['/documents/new', 'Choose a file'],
+  ['/messages/new', 'Add files'],
+])('the form at %s says so when the picker cannot read a file', async (path, opener) => {
   documentPicker.getDocumentAsync.mockRejectedValueOnce(new Error('Failed to read the selected document'));
-  await launchSignedIn('/documents/new');
-  await press('Choose a file');
+  await launchSignedIn(path);
+  await press(opener);
   await press('Files');
   expect(screen.getByText(common('unexpected'))).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { filesApi } from '@pabal/contract/files';
-import { messagesApi } from '@pabal/contract/messages';
+import { messageErrors, messagesApi } from '@pabal/contract/messages';
 import { noticesApi } from '@pabal/contract/notices';
 import { screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
@@ -51,4 +51,13 @@ test('acceptance 12: a message sent offline is queued with its attachment, and g
   ]);
   expect(sent()).toMatchObject([{ memberIds: [expect.any(String)], attachmentIds: [expect.any(String)] }]);
   expect(kept.exists).toBe(false);
+});
+
+test('a draft that is refused for one field says so once', async () => {
+  api.refuse(messagesApi.send, messageErrors.unreachable, 'memberIds');
+  await launchSignedIn('/messages/new');
+  await choosePerson('To');
+  await type('Subject', '견적서 송부');
+  await press('Send');
+  expect(screen.getAllByText(messageErrors.unreachable.en).length).toBe(1);
 });

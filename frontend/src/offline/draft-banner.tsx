@@ -18,7 +18,7 @@ export function DraftBanner<Values extends FieldValues>({
   const { isSubmitting, errors } = useFormState({ control: form.control });
 
   // The form's own buttons and errors speak for a submit that it made.
-  if (!draft || isSubmitting || errors.root) return null;
+  if (!draft || isSubmitting || Object.keys(errors).length > 0) return null;
   if (draft.reason) return <Banner tone="red" icon="alert-circle-outline" text={draft.reason} />;
   if (isQueued(draft)) return <Banner icon="time-outline" text={t('queuedHint')} />;
   return draft.wasTried ? <Banner text={t('triedHint')} /> : null;

@@ -3,7 +3,7 @@ import type { Path } from 'react-hook-form';
 import { Button, IconButton } from '@/src/components/button';
 import { useField } from '@/src/components/inputs/fields';
 import { Labelled } from '@/src/components/inputs/labelled';
-import { toast } from '@/src/components/overlays/toasts';
+import { attempt, toast } from '@/src/components/overlays/toasts';
 import { Row } from '@/src/components/row';
 import { chooseFiles } from '@/src/files/choose-files';
 import { DropZone } from '@/src/files/drop-zone';
@@ -95,7 +95,7 @@ export function DraftFilesField<Values extends Attachments>({ form, known = [] }
           kind="outline"
           icon="attach"
           label={t('addFiles')}
-          onPress={async () => add(await chooseFiles())}
+          onPress={() => attempt(() => chooseFiles().then(add))}
         />
       </Labelled>
     </DropZone>

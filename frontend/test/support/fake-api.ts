@@ -63,8 +63,11 @@ const success =
   };
 
 const failure =
-  ({ status, code, en }: ErrorSpec): Reply =>
-  ({ method }) => ({ status, data: method === 'HEAD' ? '' : { error: { code, message: en } } });
+  ({ status, code, en }: ErrorSpec, field?: string): Reply =>
+  ({ method }) => ({
+    status,
+    data: method === 'HEAD' ? '' : { error: { code, message: en, fields: field && { [field]: en } } },
+  });
 
 /** The server's shapes with none of its rules. An endpoint answers with a sample until a test says otherwise. */
 class FakeApi {
@@ -82,8 +85,8 @@ class FakeApi {
     this.replies.set(endpoint, success(fields));
   }
 
-  refuse(endpoint: Endpoint, error: ErrorSpec) {
-    this.replies.set(endpoint, failure(error));
+  refuse(endpoint: Endpoint, error: ErrorSpec, field?: string) {
+    this.replies.set(endpoint, failure(error, field));
   }
 
   refuseOnce(endpoint: Endpoint, error: ErrorSpec) {
