@@ -31,5 +31,8 @@ export async function mailOutsiders(ctx: Context, issuer: Actor, id: string, sub
       url: `${ctx.publicUrl}/sign-in?by=code&next=/tasks/${id}`,
     },
   };
-  await queueMails(ctx, outsiders.map((outsider) => ({ ...letter, ...outsider })));
+  await queueMails(
+    ctx,
+    outsiders.map((outsider) => ({ ...letter, ...outsider })),
+  );
 }
