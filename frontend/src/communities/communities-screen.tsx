@@ -10,7 +10,6 @@ import { Row } from '@/src/components/row';
 import { InlineList, ListScreen } from '@/src/components/screens/list-screen';
 import { SplitView, useSelection } from '@/src/components/screens/split-view';
 import { useRefresh } from '@/src/hooks/use-action';
-import { useIsWide } from '@/src/hooks/use-is-wide';
 import { dotted } from '@/src/i18n/format';
 import { newId } from '@/src/utils/new-id';
 import { CommunityDetail, type MeetingsSlot } from './community-detail';
@@ -51,7 +50,7 @@ function CommunityList() {
   return (
     <ListScreen
       title={t('title')}
-      back={useIsWide() ? undefined : '/more'}
+      phoneBack="/more"
       add={mayCreate && { label: t('create'), onPress: askForName }}
       list={communities}
       empty={empty}

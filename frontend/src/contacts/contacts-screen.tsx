@@ -6,7 +6,6 @@ import { Tabs } from '@/src/components/inputs/chips';
 import { Row } from '@/src/components/row';
 import { ListScreen } from '@/src/components/screens/list-screen';
 import { SplitView, useSelection } from '@/src/components/screens/split-view';
-import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { useCommon } from '@/src/i18n/common';
 import { ContactDetail } from './contact-detail';
@@ -33,7 +32,7 @@ function ContactList() {
   return (
     <ListScreen
       title={t('contacts')}
-      back={useIsWide() ? undefined : '/more'}
+      phoneBack="/more"
       add={{
         label: common('add'),
         onPress: () => router.push({ pathname: '/contacts/new', params: groupId ? { groupId } : {} }),

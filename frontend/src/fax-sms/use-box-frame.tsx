@@ -7,7 +7,6 @@ import { useIdentity } from '@/src/api/session';
 import type { Action } from '@/src/components/button';
 import { Tabs } from '@/src/components/inputs/chips';
 import { showMenu } from '@/src/components/overlays/prompts';
-import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useCommon } from '@/src/i18n/common';
 import { NotSetUp } from './not-set-up';
 import { useStrings } from './strings';
@@ -42,7 +41,7 @@ export function useBoxFrame(box: string) {
   return {
     title: t('title'),
     second: lines?.fax ? t('ourNumber', { number: formatPhoneNumber(lines.fax) }) : undefined,
-    back: useIsWide() ? undefined : '/more',
+    phoneBack: '/more',
     add: send,
     filters: (
       <>

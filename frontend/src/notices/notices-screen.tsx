@@ -7,7 +7,6 @@ import { Capsule } from '@/src/components/capsule';
 import { Row } from '@/src/components/row';
 import { ListScreen } from '@/src/components/screens/list-screen';
 import { SplitView, useSelection } from '@/src/components/screens/split-view';
-import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useFormat } from '@/src/i18n/format';
 import { DraftRow } from '@/src/offline/draft-row';
 import { useDrafts } from '@/src/offline/use-drafts';
@@ -53,7 +52,7 @@ function NoticeList() {
   return (
     <ListScreen
       title={t('notices')}
-      back={useIsWide() ? undefined : '/'}
+      phoneBack="/"
       add={add}
       header={drafts.length > 0 && drafts}
       list={useList(noticesApi.list, {})}

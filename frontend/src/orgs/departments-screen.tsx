@@ -11,7 +11,6 @@ import { FormButtons } from '@/src/components/screens/form-screen';
 import { ListScreen } from '@/src/components/screens/list-screen';
 import { useAction } from '@/src/hooks/use-action';
 import { useSchemaForm } from '@/src/hooks/use-form';
-import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useCommon } from '@/src/i18n/common';
 import { space } from '@/src/theme';
 import { DepartmentField } from './department-field';
@@ -102,7 +101,7 @@ export function DepartmentsScreen() {
       <ListScreen
         title={t('departments')}
         second={list.items && t('departmentCount', { count: list.items.length })}
-        back={useIsWide() ? undefined : '/more'}
+        phoneBack="/more"
         add={{ label: common('add'), onPress: add }}
         list={list}
         empty={{

@@ -5,7 +5,6 @@ import { Tabs } from '@/src/components/inputs/chips';
 import { Row } from '@/src/components/row';
 import { ListScreen } from '@/src/components/screens/list-screen';
 import { SplitView, useSelection } from '@/src/components/screens/split-view';
-import { useIsWide } from '@/src/hooks/use-is-wide';
 import { useUrlChoice, useUrlState } from '@/src/hooks/use-url-state';
 import { dotted } from '@/src/i18n/format';
 import { MemberCapsules, toneOf } from './member-capsules';
@@ -29,7 +28,7 @@ function MemberList() {
       second={
         list.items && t(list.hasMore ? 'memberCountOrMore' : 'memberCount', { count: list.items.length })
       }
-      back={useIsWide() ? undefined : '/more'}
+      phoneBack="/more"
       add={invite}
       search={{ label: t('searchMembers'), value: q, onChange: setQ }}
       filters={

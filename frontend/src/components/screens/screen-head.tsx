@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { use, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { useIsWide } from '@/src/hooks/use-is-wide';
 import { usePageTitle } from '@/src/hooks/use-page-title';
 import { useCommon } from '@/src/i18n/common';
 import { space } from '@/src/theme';
@@ -22,6 +23,8 @@ export interface HeadProps {
   second?: string;
   /** Shows a back button, which leads here when there is no earlier screen. */
   back?: string;
+  /** The same, for a screen that a PC reaches from its sidebar. */
+  phoneBack?: string;
   add?: Action | false;
   menu?: Actions;
   /** Other controls at the right. */
@@ -32,7 +35,8 @@ export function ScreenHead({
   title,
   titleView,
   second,
-  back,
+  back: alwaysBack,
+  phoneBack,
   add,
   menu,
   tools,
@@ -40,6 +44,7 @@ export function ScreenHead({
 }: HeadProps & { onDoubleTap?: () => void }) {
   const t = useCommon();
   const isBesideList = use(BesideList);
+  const back = useIsWide() ? alwaysBack : (alwaysBack ?? phoneBack);
   const lastTap = useRef(0);
   usePageTitle(title);
 

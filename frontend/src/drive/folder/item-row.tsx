@@ -1,6 +1,5 @@
 import type { DriveItem } from '@pabal/contract/drive/items';
 import type { ComponentProps } from 'react';
-import { useIdentity } from '@/src/api/session';
 import { IconButton } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { Chip } from '@/src/components/inputs/chips';
@@ -10,6 +9,7 @@ import { Row, TableCell, type RowProps } from '@/src/components/row';
 import { Text } from '@/src/components/text';
 import { Thumbnail } from '@/src/files/thumbnail';
 import { dotted, useFormat } from '@/src/i18n/format';
+import { usePersonName } from '@/src/orgs/use-person-name';
 import { space, TOUCH_SIZE } from '@/src/theme';
 import { TableHead } from '../table-head';
 import { useStrings } from './strings';
@@ -95,7 +95,7 @@ export function ItemRow(props: Props) {
   const { item, isTable, picked, actions } = props;
   const t = useStrings();
   const format = useFormat();
-  const { org } = useIdentity();
+  const nameOf = usePersonName();
   const isFile = item.kind === 'file';
   const isPicked = picked.items.includes(item);
   const size = isFile ? format.bytes(item.size) : '';
@@ -119,7 +119,7 @@ export function ItemRow(props: Props) {
       <>
         <Column gap="none" style={{ width: widths.uploader }}>
           <Text variant="second" numberOfLines={1}>
-            {item.uploader.orgName === org?.name ? item.uploader.name : format.person(item.uploader)}
+            {nameOf(item.uploader)}
           </Text>
           <Text variant="meta">{date}</Text>
         </Column>
