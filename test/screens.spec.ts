@@ -1,9 +1,10 @@
 import { readdirSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { seedDemo } from '@pabal/dev/demo/seed';
+import axe from 'axe-core';
 import memoize from 'lodash/memoize.js';
 import { test as base, expect } from './support/fixtures';
 import { viewports } from './support/viewports';
+import { visit } from './support/visit';
 
 // `SCREENS=drive` tours one feature, and `SHOTS=<folder>` saves a picture of each screen.
 const { SCREENS, SHOTS } = process.env;
@@ -39,17 +40,8 @@ function textBeyondTheEdge() {
     .map((element) => element.textContent || element.ariaLabel);
 }
 
-async function settle(page) {
-  await page.waitForLoadState('networkidle');
-  await expect(page).toHaveTitle(/ · (Pabal|파발)$/);
-  await expect(page.getByRole('progressbar', { name: /^(Loading|불러오는 중)$/ })).toHaveCount(0);
-}
-
-async function seriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+async function seriousViolations() {
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`);
@@ -64,21 +56,25 @@ for (const feature of features) {
     }) => {
       test.slow();
       const { screens } = await import(`./screens/${feature}.screens.ts`);
-      const pageOf = memoize((as) =>
-        open(as && { userId: as.userId, id: as.memberId }, 'about:blank', { width, language }),
-      );
+      const pageOf = memoize(async (as) => {
+        const page = await open(as && { userId: as.userId, id: as.memberId }, 'about:blank', {
+          width,
+          language,
+        });
+        await page.addInitScript(axe.source);
+        return page;
+      });
       for (const { name, as, path } of await screens({ pabal, demo })) {
         const page = await pageOf(as);
         await page.setViewportSize(viewports[width]);
-        await page.goto(path);
-        await settle(page);
+        await visit(page, path);
         if (SHOTS) await page.screenshot({ path: `${SHOTS}/${width}-${feature}-${name}.png` });
 
         const text = await page.locator('#root').innerText();
         expect
           .soft(text, name)
           .not.toMatch(/[\da-f]{8}-[\da-f]{4}-|\{\{|undefined|NaN|Invalid Date|\[object/);
-        expect.soft(await seriousViolations(page), name).toEqual([]);
+        expect.soft(await page.evaluate(seriousViolations), name).toEqual([]);
         await page.setViewportSize({ ...viewports[width], width: narrowest });
         await expect.poll(() => page.evaluate(textBeyondTheEdge), name).toEqual([]);
       }
