@@ -10,10 +10,9 @@ interface ExtractedText {
 
 const stateFor = { locked: 'locked', unsupported: 'none', damaged: 'failed', too_large: 'failed' } as const;
 
-/** A file's text, in NFC and fit to store. It throws when a later try may do better: storage failed, or time ran out. */
+/** A file's text, in NFC and fit to store. It throws when storage fails, and never because of the file. */
 export async function extractText(ctx: Context, file: ReadableFile): Promise<ExtractedText> {
-  const outcome = await askReader(ctx, file, 'text');
-  if (ranOutOfTime(outcome)) throw new Error(`Reading ${file.blobId} took too long`);
-  const { value: text = '', reason } = outcome;
+  const first = await askReader(ctx, file, 'text');
+  const { value: text = '', reason } = ranOutOfTime(first) ? await askReader(ctx, file, 'text') : first;
   return { state: text ? 'ready' : stateFor[reason ?? 'unsupported'], text };
 }

@@ -63,16 +63,15 @@ test('a reader that does not answer in time is ended', async () => {
   expect(reader.isAlive).toBe(false);
 });
 
-test('running out of time throws, so that a busy hour does not leave a file unread for good', async () => {
+test('a file that runs out of time gets a second try, and no third', async () => {
   const file = await stored('a.txt', '계약서');
   await askReader(ctx, file, 'outline');
-  vi.spyOn(ReaderProcess.prototype, 'ask').mockResolvedValueOnce({
-    reason: 'too_large',
-    cause: 'out of time',
-  });
-
-  await expect(extractText(ctx, file)).rejects.toThrow('took too long');
+  const outOfTime = { reason: 'too_large', cause: 'out of time' };
+  const ask = vi.spyOn(ReaderProcess.prototype, 'ask').mockResolvedValueOnce(outOfTime);
   expect((await extractText(ctx, file)).text).toBe('계약서');
+
+  ask.mockResolvedValueOnce(outOfTime).mockResolvedValueOnce(outOfTime);
+  expect((await extractText(ctx, file)).state).toBe('failed');
 });
 
 test('a failure of storage throws, and the next try reads the file', async () => {
