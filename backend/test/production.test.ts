@@ -52,6 +52,14 @@ test('the built server names its missing settings and exits', async () => {
   });
 });
 
+test('the built server says in one line that its database does not exist', async () => {
+  const missing = Object.assign(new URL(pabal.settings.DATABASE_URL), { pathname: '/pabal_missing' });
+  expect(await runBuilt('main', { ...pabal.settings, DATABASE_URL: missing.href })).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^Pabal cannot use the database .*pabal_missing.*\n$/),
+  });
+});
+
 test('the built server starts empty, and serves the app precompressed and cached', async () => {
   const server = await startBuiltServer(pabal);
   onTestFinished(() => server.stop('SIGKILL'));
