@@ -71,6 +71,9 @@ beforeAll(async () => {
     seed: 8,
   })) {
     const server = await startBuiltServer(pabal);
+    // On a slow machine, a cold server would be killed before it had acknowledged anything.
+    for (const [kind, work] of Object.entries(workloads))
+      acknowledged[kind].push(await work(server.as(admin)));
     await Promise.all([
       ...Object.keys(workloads).map((kind) => workUntilCut(server.as(admin), kind)),
       setTimeout(lifeMs).then(() => server.stop('SIGKILL')),
