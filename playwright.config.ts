@@ -13,8 +13,9 @@ export default defineConfig({
   reporter: 'list',
   use: { launchOptions: chromiumOptions, actionTimeout: 15_000, screenshot: 'only-on-failure' },
   projects: [
-    { name: 'pc', use: { viewport: viewports.pc } },
+    { name: 'pc', use: { viewport: viewports.pc }, testIgnore: 'screens.spec.ts' },
     // Other flows choose their own widths, so they run once.
     { name: 'phone', use: { viewport: viewports.phone }, grep: /acceptance \d+:|@both-widths/ },
+    { name: 'screens', testMatch: 'screens.spec.ts' },
   ],
 });

@@ -1,20 +1,29 @@
-import { spawnSync } from 'node:child_process';
+import { exec, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+const { all } = parseArgs({ options: { all: { type: 'boolean' } } }).values;
+const unlessAll = (selection: string) => (all ? '' : selection);
 
 const report = path.resolve('.cache/test-report.json');
 
-const steps = [
-  'npx prettier --check --log-level warn .',
-  'npm run lint',
+const checks = [
   'npm run types',
+  'npm run lint',
+  'npx prettier --check --log-level warn .',
   'npm run imports',
+];
+
+const steps = [
   'npm run build',
   'npm run unused',
   'npm run build:phones -w frontend',
-  `npm run test:server -- --reporter=default --reporter=json --outputFile="${report}"`,
+  `npm run test:server -- --reporter=default --reporter=json --outputFile="${report}" ${unlessAll('--project server --project isolated')}`,
   `npm run test:app -- --json --outputFile="${report}"`,
-  'npx playwright test --reporter=list,json',
+  `npx playwright test --reporter=list,json ${unlessAll('--project pc --project phone')}`,
 ];
 
 /** Jest and Vitest write the first pair of counts, and Playwright the second. */
@@ -26,24 +35,44 @@ interface Report {
 
 let passed = 0;
 let failed = 0;
-mkdirSync(path.dirname(report), { recursive: true });
+const failedCommands: string[] = [];
 
-for (const step of steps) {
-  console.time(step);
-  rmSync(report, { force: true });
-  const { status } = spawnSync(step, {
-    shell: true,
-    stdio: 'inherit',
-    env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report },
-  });
-  console.timeEnd(step);
-  const counts = (existsSync(report) ? JSON.parse(readFileSync(report, 'utf8')) : {}) as Report;
+/** A command that fails without naming a test counts as one failure. */
+function tally(command: string, succeeded: boolean, counts: Report = {}) {
   passed += counts.numPassedTests ?? counts.stats?.expected ?? 0;
-  if (status === 0) continue;
-  // A step that fails without naming a test counts as one failure.
+  if (succeeded) return;
   failed += counts.numFailedTests || counts.stats?.unexpected || 1;
-  console.error(`Failed: ${step}`);
+  failedCommands.push(command);
 }
 
+/** They have no time limits, so they take only the processor time that the steps leave unused. */
+async function runChecks() {
+  for (const check of checks) {
+    const child = exec(check, (_error, stdout, stderr) => process.stdout.write(stdout + stderr));
+    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    await once(child, 'close');
+    tally(check, child.exitCode === 0);
+  }
+}
+
+async function runSteps() {
+  for (const step of steps) {
+    console.time(step);
+    rmSync(report, { force: true });
+    const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report };
+    const child = spawn(step, { shell: true, stdio: 'inherit', env });
+    await once(child, 'close');
+    console.timeEnd(step);
+    const counts = (existsSync(report) ? JSON.parse(readFileSync(report, 'utf8')) : {}) as Report;
+    tally(step, child.exitCode === 0, counts);
+  }
+}
+
+mkdirSync(path.dirname(report), { recursive: true });
+console.time('In all');
+await Promise.all([runChecks(), runSteps()]);
+console.timeEnd('In all');
+
+for (const command of failedCommands) console.error(`Failed: ${command}`);
 console.log(`${passed} passed, ${failed} failed`);
 process.exitCode = failed > 0 ? 1 : 0;
