@@ -215,6 +215,7 @@ test('an invite waits in "Shared with me", an upload for one partner reaches onl
   await hostPage.getByLabel('E-mail addresses').fill('대양');
   await button(hostPage, /^대양금속/).click();
   await button(hostPage, 'Send invites').click();
+  await expect(button(hostPage, new RegExp(`${guest.email}.*Invited`))).toBeVisible();
 
   await button(hostPage, 'Add for: All partners').click();
   await button(hostPage.getByRole('dialog'), guest.email).click();
