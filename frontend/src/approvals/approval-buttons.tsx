@@ -1,7 +1,7 @@
 import { approvalsApi, type Approval } from '@pabal/contract/approvals';
 import { router } from 'expo-router';
 import { Button } from '@/src/components/button';
-import { confirm } from '@/src/components/overlays/prompts';
+import { ConfirmButton } from '@/src/components/overlays/confirm-button';
 import { useAction } from '@/src/hooks/use-action';
 import { useCommon } from '@/src/i18n/common';
 import { discardDraft } from '@/src/offline/draft-store';
@@ -17,20 +17,14 @@ interface Props {
 function WithdrawButton({ approval: { id } }: Props) {
   const t = useStrings();
   const { run, isPending } = useAction(approvalsApi.withdraw, { success: t('withdrew') });
-  const question = {
-    title: t('withdrawTitle'),
-    text: t('withdrawText'),
-    action: t('withdraw'),
-    danger: true,
-  };
   return (
-    <Button
-      kind="outline"
+    <ConfirmButton
       tone="amber"
       icon="arrow-undo-outline"
       label={t('withdraw')}
       busy={isPending}
-      onPress={async () => (await confirm(question)) && run({ id })}
+      question={{ title: t('withdrawTitle'), text: t('withdrawText') }}
+      onPress={() => run({ id })}
     />
   );
 }
@@ -65,15 +59,13 @@ function DeleteButton({ approval: { id, requesterId } }: Props) {
       return discardDraft({ authorId: requesterId, kind: REQUEST_DRAFT, id });
     },
   });
-  const question = { title: t('deleteTitle'), action: common('delete'), danger: true };
   return (
-    <Button
-      kind="outline"
-      tone="red"
+    <ConfirmButton
       icon="trash-outline"
       label={common('delete')}
       busy={isPending}
-      onPress={async () => (await confirm(question)) && run({ id })}
+      question={{ title: t('deleteTitle') }}
+      onPress={() => run({ id })}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useApi } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { FeaturedCard } from '@/src/components/card';
-import { confirm } from '@/src/components/overlays/prompts';
+import { ConfirmButton } from '@/src/components/overlays/confirm-button';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { Text } from '@/src/components/text';
 import { useAction } from '@/src/hooks/use-action';
@@ -19,11 +19,6 @@ export function InvitationScreen() {
   const query = useApi(communitiesApi.membership, { id });
   const accept = useAction(communitiesApi.accept, { success: t('joined') });
   const end = useAction(communitiesApi.endMembership, { onDone: () => router.replace('/communities') });
-
-  async function decline() {
-    const question = { title: t('declineTitle'), text: t('needsNewInvitation'), action: t('decline') };
-    if (await confirm({ ...question, danger: true })) end.run({ id });
-  }
 
   if (query.data?.state === 'active') return <Redirect href={`/communities/${query.data.communityId}`} />;
   return (
@@ -41,7 +36,13 @@ export function InvitationScreen() {
             <Button label={t('accept')} busy={accept.isPending} onPress={() => accept.run({ id })} />
           )}
           {actions.includes('decline') && (
-            <Button kind="outline" tone="grey" label={t('decline')} onPress={decline} />
+            <ConfirmButton
+              tone="grey"
+              label={t('decline')}
+              busy={end.isPending}
+              question={{ title: t('declineTitle'), text: t('needsNewInvitation') }}
+              onPress={() => end.run({ id })}
+            />
           )}
         </>
       )}

@@ -1,4 +1,4 @@
-import { createContext, useRef, useState, type RefObject } from 'react';
+import { createContext, use, useEffect, useRef, useState, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { space } from '@/src/theme';
 
@@ -9,6 +9,12 @@ interface Faults {
 }
 
 export const FaultsContext = createContext<Faults | undefined>(undefined);
+
+/** Scrolls to the first faulty field after each submit. */
+export function useRevealFault(submitCount: number) {
+  const faults = use(FaultsContext);
+  useEffect(() => void (submitCount > 0 && faults?.revealFirst()), [submitCount, faults]);
+}
 
 const topOf = (view: View) => new Promise<number>((resolve) => view.measureInWindow((_x, y) => resolve(y)));
 

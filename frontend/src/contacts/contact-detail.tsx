@@ -6,7 +6,7 @@ import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { FeaturedCard } from '@/src/components/card';
 import { Facts } from '@/src/components/facts';
-import { confirm } from '@/src/components/overlays/prompts';
+import { ConfirmButton } from '@/src/components/overlays/confirm-button';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { goBack } from '@/src/components/screens/screen-head';
 import { useAction } from '@/src/hooks/use-action';
@@ -27,11 +27,6 @@ export function ContactDetail({ id }: { id: string }) {
     onDone: () =>
       isWide ? router.replace({ pathname: '/contacts', params: { q, groupId } }) : goBack('/contacts'),
   });
-
-  async function askToRemove(name: string) {
-    const question = { title: t('deleteContact', { name }), text: t('deleteContactText') };
-    if (await confirm({ ...question, action: common('delete'), danger: true })) remove.run({ id });
-  }
 
   return (
     <DetailScreen title={t('contact')} back="/contacts" query={query}>
@@ -63,12 +58,11 @@ export function ContactDetail({ id }: { id: string }) {
             />
           )}
           {contact.actions.includes('delete') && (
-            <Button
-              kind="outline"
-              tone="red"
+            <ConfirmButton
               label={common('delete')}
               busy={remove.isPending}
-              onPress={() => askToRemove(contact.name)}
+              question={{ title: t('deleteContact', { name: contact.name }), text: t('deleteContactText') }}
+              onPress={() => remove.run({ id })}
             />
           )}
         </>

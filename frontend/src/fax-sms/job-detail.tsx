@@ -2,11 +2,10 @@ import { faxSmsApi } from '@pabal/contract/fax-sms';
 import { sendStatuses, type SendJob, type SendResult } from '@pabal/contract/fax-sms/records';
 import { formatPhoneNumber } from '@pabal/contract/phone-numbers';
 import { useApi } from '@/src/api/queries';
-import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { FeaturedCard } from '@/src/components/card';
 import { Choice } from '@/src/components/inputs/chips';
-import { confirm } from '@/src/components/overlays/prompts';
+import { ConfirmButton } from '@/src/components/overlays/confirm-button';
 import { toast } from '@/src/components/overlays/toasts';
 import { Row } from '@/src/components/row';
 import { ListScreen } from '@/src/components/screens/list-screen';
@@ -46,20 +45,13 @@ function StopButton({ id }: { id: string }) {
     onDone: ({ stopped }) =>
       stopped ? toast(t('stopped', { count: stopped })) : toast(t('tooLateToStop'), { tone: 'red' }),
   });
-
-  async function askToStop() {
-    if (await confirm({ title: t('stopTitle'), text: t('stopText'), action: t('stop'), danger: true }))
-      stop.run({ id });
-  }
-
   return (
-    <Button
-      kind="outline"
-      tone="red"
+    <ConfirmButton
       icon="stop-circle-outline"
       label={t('stop')}
       busy={stop.isPending}
-      onPress={askToStop}
+      question={{ title: t('stopTitle'), text: t('stopText') }}
+      onPress={() => stop.run({ id })}
     />
   );
 }

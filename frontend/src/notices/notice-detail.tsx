@@ -6,7 +6,7 @@ import { Button } from '@/src/components/button';
 import { Capsule } from '@/src/components/capsule';
 import { FeaturedCard } from '@/src/components/card';
 import { Facts } from '@/src/components/facts';
-import { confirm } from '@/src/components/overlays/prompts';
+import { ConfirmButton } from '@/src/components/overlays/confirm-button';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { Text } from '@/src/components/text';
 import { AttachmentList } from '@/src/files/attachment-list';
@@ -29,11 +29,6 @@ function OpenNotice({ notice }: { notice: Notice }) {
     success: t('deleted'),
     onDone: () => router.dismissTo('/notices'),
   });
-
-  async function askToDelete() {
-    const question = { title: t('deleteTitle'), text: t('deleteText'), action: common('delete') };
-    if (await confirm({ ...question, danger: true })) remove.run({ id });
-  }
 
   return (
     <>
@@ -66,13 +61,12 @@ function OpenNotice({ notice }: { notice: Notice }) {
         />
       )}
       {notice.actions.includes('delete') && (
-        <Button
-          kind="outline"
-          tone="red"
+        <ConfirmButton
           icon="trash-outline"
           label={common('delete')}
           busy={remove.isPending}
-          onPress={askToDelete}
+          question={{ title: t('deleteTitle'), text: t('deleteText') }}
+          onPress={() => remove.run({ id })}
         />
       )}
     </>

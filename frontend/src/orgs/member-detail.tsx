@@ -4,7 +4,7 @@ import { useApi } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
 import { FeaturedCard } from '@/src/components/card';
 import { Facts } from '@/src/components/facts';
-import { confirm } from '@/src/components/overlays/prompts';
+import { ConfirmButton } from '@/src/components/overlays/confirm-button';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { Banner } from '@/src/components/states';
 import { useAction } from '@/src/hooks/use-action';
@@ -22,11 +22,6 @@ function MemberButtons({ id, name, actions }: ManagedMember) {
     success: t('inviteCancelled'),
     onDone: () => router.replace('/members'),
   });
-
-  async function askToCancel() {
-    const question = { title: t('cancelTitle', { name }), text: t('cancelText'), action: t('cancelInvite') };
-    if (await confirm({ ...question, danger: true })) cancel.run({ id });
-  }
 
   return (
     <>
@@ -47,12 +42,11 @@ function MemberButtons({ id, name, actions }: ManagedMember) {
         />
       )}
       {actions.includes('cancelInvite') && (
-        <Button
-          kind="outline"
-          tone="red"
+        <ConfirmButton
           label={t('cancelInvite')}
           busy={cancel.isPending}
-          onPress={askToCancel}
+          question={{ title: t('cancelTitle', { name }), text: t('cancelText') }}
+          onPress={() => cancel.run({ id })}
         />
       )}
       {actions.includes('remove') && (

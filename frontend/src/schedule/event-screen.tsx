@@ -4,7 +4,7 @@ import { useApi } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
 import { FeaturedCard } from '@/src/components/card';
 import { Facts } from '@/src/components/facts';
-import { confirm } from '@/src/components/overlays/prompts';
+import { ConfirmButton } from '@/src/components/overlays/confirm-button';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { goBack } from '@/src/components/screens/screen-head';
 import { Text } from '@/src/components/text';
@@ -23,21 +23,13 @@ function DeleteButton({ event }: { event: ScheduleEvent }) {
   const t = useStrings();
   const label = useCommon()('delete');
   const remove = useAction(scheduleApi.delete, { success: t('deleted'), onDone: () => goBack('/schedule') });
-
-  async function ask() {
-    const text = t(event.recurrence ? 'deleteSeriesText' : 'deleteText');
-    if (await confirm({ title: t('deleteTitle'), text, action: label, danger: true }))
-      remove.run({ id: event.id });
-  }
-
   return (
-    <Button
-      kind="outline"
-      tone="red"
+    <ConfirmButton
       icon="trash-outline"
       label={label}
       busy={remove.isPending}
-      onPress={ask}
+      question={{ title: t('deleteTitle'), text: t(event.recurrence ? 'deleteSeriesText' : 'deleteText') }}
+      onPress={() => remove.run({ id: event.id })}
     />
   );
 }

@@ -1,10 +1,10 @@
-import { use, useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import type { Form } from '@/src/hooks/use-form';
 import { useCommon } from '@/src/i18n/common';
 import { Button } from '../button';
 import { Column, Inline } from '../layout';
-import { FaultsContext } from '../scroll-area';
+import { useRevealFault } from '../scroll-area';
 import { Banner, type Loadable } from '../states';
 import { DetailScreen, Screen } from './screen';
 import { goBack, type HeadProps } from './screen-head';
@@ -34,8 +34,7 @@ export function FormButtons<Values extends FieldValues>({
 }: ButtonsProps<Values> & { onCancel?: () => void }) {
   const t = useCommon();
   const { isSubmitting, submitCount } = useFormState({ control: form.control });
-  const faults = use(FaultsContext);
-  useEffect(() => void (submitCount > 0 && faults?.revealFirst()), [submitCount, faults]);
+  useRevealFault(submitCount);
   return (
     <Column>
       <FormError form={form} />

@@ -1,7 +1,7 @@
 import { workLogErrors, workLogsApi, type WorkLog } from '@pabal/contract/work-logs';
 import { MAX_DAY_HOURS, tooManyHours, totalHours } from '@pabal/contract/work-logs/hours';
 import { router } from 'expo-router';
-import { use, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/src/components/button';
 import { Card } from '@/src/components/card';
@@ -9,7 +9,7 @@ import { PickerField } from '@/src/components/inputs/fields';
 import { Inline } from '@/src/components/layout';
 import { toast } from '@/src/components/overlays/toasts';
 import { FormError } from '@/src/components/screens/form-screen';
-import { FaultsContext } from '@/src/components/scroll-area';
+import { useRevealFault } from '@/src/components/scroll-area';
 import { Banner } from '@/src/components/states';
 import { Text } from '@/src/components/text';
 import { useIsWide } from '@/src/hooks/use-is-wide';
@@ -64,8 +64,7 @@ export function LogForm({ date, log, slot, choices }: Props) {
   const isOverfull = hours > MAX_DAY_HOURS;
   // Typing rechecks only its own field, which would leave the total's error standing.
   useEffect(() => void (isSubmitted && trigger('entries')), [isOverfull, isSubmitted, trigger]);
-  const faults = use(FaultsContext);
-  useEffect(() => void (submitCount > 0 && faults?.revealFirst()), [submitCount, faults]);
+  useRevealFault(submitCount);
 
   const isWide = useIsWide();
   const [hasAdded, setHasAdded] = useState(false);
