@@ -12,7 +12,6 @@ import { prepared } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { sendCsv } from '../core/http/attachment';
 import type { Http } from '../core/http/route';
-import { personOf } from '../orgs/people';
 import { openAsHost, openItem, type Access } from './access';
 import { anyId, isUsualPage, USUAL_LIMIT, withLimit } from './first-page';
 import { activity } from './tables';
@@ -58,22 +57,20 @@ async function readPage(ctx: Context, actor: Actor, { root, share }: Access, inp
 export const listActivity = async (ctx: Context, actor: Actor, input: PageRequest) =>
   readPage(ctx, actor, await openItem(ctx, actor, input.id, 'folder'), input);
 
+/** Each is named as in their latest row. */
 export async function listActivityPeople(ctx: Context, actor: Staff, { id }: { id: string }) {
   const { root } = await openAsHost(ctx, actor, id, 'folder');
   const firstActor = (where: SQL) =>
     sql`(select actor_id from ${activity} where root_id = ${root.id} and ${where} order by actor_id limit 1)`;
   // Hops through the index from one person to the next, where `distinct` would read every row.
-  const { rows } = await ctx.db.execute<{ person: Person }>(sql`
+  const { rows } = await ctx.db.execute<Person>(sql`
     with recursive seen(id) as (
       select ${firstActor(sql`true`)}
       union all select ${firstActor(sql`actor_id > seen.id`)} from seen where seen.id is not null)
-    select ${personOf(sql`seen.id`)} as person from seen where seen.id is not null`);
-  return {
-    people: sortBy(
-      rows.map((row) => row.person),
-      'name',
-    ),
-  };
+    select seen.id, latest.* from seen, lateral (
+      select actor_name as name, actor_org_name as "orgName" from ${activity}
+      where root_id = ${root.id} and actor_id = seen.id order by at desc, seq desc limit 1) latest`);
+  return { people: sortBy(rows, 'name') };
 }
 
 export async function exportActivity(

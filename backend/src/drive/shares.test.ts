@@ -170,6 +170,8 @@ describe('invites', () => {
 
     expect((await bid.files(admin)).map((file) => file.privateTo).sort()).toEqual(emails);
     expect((await bid.log({ action: 'upload' })).map((row) => row.actorName).sort()).toEqual(emails);
+    const { people } = await admin.call(driveApi.activityPeople, { id: bid.id });
+    expect(people.map((person) => person.name)).toEqual([admin.name, ...emails]);
     const newsOf = async (who) => JSON.stringify(await who.call(notificationsApi.list));
     expect(await newsOf(admin)).toContain(`${emails[1]} uploaded`);
     expect(await newsOf(bidders[0])).toContain('sales uploaded');

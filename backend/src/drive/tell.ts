@@ -5,6 +5,7 @@ import type { Letter } from '../core/mail/letter';
 import { queueMail } from '../core/mail/queue';
 import { publish } from '../core/realtime/publish';
 import { notify } from '../notifications/notify';
+import { nameWithOrg } from '../orgs/people';
 import type { Access } from './access';
 import { nameForHost } from './log';
 import { partiesTo, type Parties } from './parties';
@@ -39,14 +40,13 @@ export async function notifyOfUpload(
   if (root.area === 'fileroom') return;
   const hostIds = share ? (await partiesTo(ctx, share.id)).hostIds : [root.ownerId];
   // Other partners never learn an address.
-  const name = root.partnersSeeAll ? actor.name : nameForHost(actor);
-  const who = actor.orgName ? `${name} (${actor.orgName})` : name;
+  const who = nameWithOrg(root.partnersSeeAll ? actor : { ...actor, name: nameForHost(actor) });
   await notify(ctx, {
     to: [...hostIds, ...partnerIds].filter((id): id is string => id !== actor.memberId),
     kind: 'drive',
     text: {
-      en: `${who} uploaded to “${root.name}”`,
-      ko: `${who} 님이 ‘${root.name}’ 폴더에 파일을 올렸습니다`,
+      en: `${who.en} uploaded to “${root.name}”`,
+      ko: `${who.ko} 님이 ‘${root.name}’ 폴더에 파일을 올렸습니다`,
     },
     subjectId: root.id,
     link: `/drive/${folder.id}`,

@@ -2,7 +2,6 @@ import { day } from '@pabal/contract/core/fields';
 import { driveApi } from '@pabal/contract/drive';
 import { activityActions, activityLabels } from '@pabal/contract/drive/activity';
 import type { Folder } from '@pabal/contract/drive/folders';
-import type { Person } from '@pabal/contract/people';
 import { StyleSheet, View } from 'react-native';
 import { useApi, useList } from '@/src/api/queries';
 import { Button } from '@/src/components/button';
@@ -19,7 +18,6 @@ import { useLanguage } from '@/src/i18n';
 import { useFormat } from '@/src/i18n/format';
 import { space } from '@/src/theme';
 import { FolderGate } from '../folder-gate';
-import { usePartners } from '../partners/use-partners';
 import { rootNameOf, rootPath } from '../places';
 import { ActivityStep, ActivityTableHead, ActivityTableRow } from './activity-row';
 import { useStrings } from './strings';
@@ -62,11 +60,6 @@ function Filters({ folder }: { folder: Folder }) {
   const isHost = folder.host !== null;
   const people =
     useApi(driveApi.activityPeople, { id: folder.rootId }, { enabled: isHost }).data?.people ?? [];
-  const partners = usePartners(folder).items;
-  const nameOf = (person: Person) =>
-    person.orgName
-      ? format.person(person)
-      : (partners?.find((share) => share.partnerMemberId === person.id)?.partnerName ?? person.name);
 
   return (
     <Inline wrap style={styles.filters}>
@@ -75,7 +68,7 @@ function Filters({ folder }: { folder: Folder }) {
           name="actorId"
           label={t('person')}
           none={t('everyone')}
-          options={people.map((person) => ({ value: person.id, label: nameOf(person) }))}
+          options={people.map((person) => ({ value: person.id, label: format.person(person) }))}
         />
       )}
       <SelectFilter
