@@ -1,11 +1,11 @@
 import { fork } from 'node:child_process';
+import { createRequire } from 'node:module';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { limits } from './limits';
 import type { Answer, Outcome, OutcomeOf, Question, TaskName } from './messages';
 import type { Tasks } from './tasks';
 
-const { dir, ext } = path.parse(fileURLToPath(import.meta.url));
+const worker = createRequire(import.meta.url).resolve('#reader');
 const wholeFileTasks = new Set<TaskName>(['text', 'pagesAsPdf', 'textAsPdf', 'join']);
 
 const OUT_OF_TIME = 'out of time';
@@ -19,9 +19,9 @@ export class ReaderProcess {
   isWorn = false;
   #settle?: (outcome: Outcome<unknown>) => void;
 
-  readonly #child = fork(path.join(dir, `reader.worker${ext}`), {
-    cwd: dir,
-    execArgv: ext === '.ts' ? ['--import', 'tsx'] : [],
+  readonly #child = fork(worker, {
+    cwd: path.dirname(worker),
+    execArgv: [],
     // It parses strangers' files, so it gets none of the server's settings.
     env: {
       PANGOCAIRO_BACKEND: 'fontconfig',
