@@ -12,4 +12,8 @@ const executablePath =
 
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
-export const chromiumOptions = { executablePath, args: ['--disable-quic', '--disable-gpu'] };
+export const chromiumOptions = {
+  executablePath,
+  // With site isolation, each person would also get a spare renderer process.
+  args: ['--disable-quic', '--disable-gpu', '--disable-site-isolation-trials'],
+};

@@ -47,37 +47,36 @@ async function seriousViolations() {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 200)}`);
 }
 
-for (const feature of features) {
-  for (const { width, language, narrowest } of views) {
-    test(`${feature} screens fit, read and are accessible: ${width}, ${language}`, async ({
-      pabal,
-      demo,
-      open,
-    }) => {
-      test.slow();
-      const { screens } = await import(`./screens/${feature}.screens.ts`);
-      const pageOf = memoize(async (as) => {
-        const page = await open(as && { userId: as.userId, id: as.memberId }, 'about:blank', {
-          width,
-          language,
-        });
-        await page.addInitScript(axe.source);
-        return page;
+async function inspect(page, name, narrowest) {
+  const text = await page.locator('#root').innerText();
+  expect.soft(text, name).not.toMatch(/[\da-f]{8}-[\da-f]{4}-|\{\{|undefined|NaN|Invalid Date|\[object/);
+  expect.soft(await page.evaluate(seriousViolations), name).toEqual([]);
+  await page.setViewportSize({ ...page.viewportSize(), width: narrowest });
+  await expect.poll(() => page.evaluate(textBeyondTheEdge), name).toEqual([]);
+}
+
+// One test for each view, so that each person's browser starts once.
+for (const { width, language, narrowest } of views) {
+  test(`every screen fits, reads and is accessible: ${width}, ${language}`, async ({ pabal, demo, open }) => {
+    test.setTimeout(test.info().timeout * features.length);
+    const pageOf = memoize(async (as) => {
+      const page = await open(as && { userId: as.userId, id: as.memberId }, 'about:blank', {
+        width,
+        language,
       });
+      await page.addInitScript(axe.source);
+      return page;
+    });
+
+    for (const feature of features) {
+      const { screens } = await import(`./screens/${feature}.screens.ts`);
       for (const { name, as, path } of await screens({ pabal, demo })) {
         const page = await pageOf(as);
         await page.setViewportSize(viewports[width]);
         await visit(page, path);
         if (SHOTS) await page.screenshot({ path: `${SHOTS}/${width}-${feature}-${name}.png` });
-
-        const text = await page.locator('#root').innerText();
-        expect
-          .soft(text, name)
-          .not.toMatch(/[\da-f]{8}-[\da-f]{4}-|\{\{|undefined|NaN|Invalid Date|\[object/);
-        expect.soft(await page.evaluate(seriousViolations), name).toEqual([]);
-        await page.setViewportSize({ ...viewports[width], width: narrowest });
-        await expect.poll(() => page.evaluate(textBeyondTheEdge), name).toEqual([]);
+        await inspect(page, `${feature} ${name}`, narrowest);
       }
-    });
-  }
+    }
+  });
 }
