@@ -1,5 +1,7 @@
 import { docxFile, drawnPng, hwpFile } from '@pabal/dev/demo/office-files';
 import { drawPdf } from '@pabal/backend/core/pdf';
+import { archive } from '@pabal/backend/test/archive';
+import { documentsApi } from '@pabal/contract/documents';
 import { button, expect, pickFiles, shown, test } from './support/fixtures';
 
 const pageImage = (page, number) => page.getByRole('img', { name: `Page ${number}`, exact: true });
@@ -145,4 +147,19 @@ test('several shots become one PDF, and neither a bad shot nor Escape loses the 
   await button(page, 'Remove Page 2').click();
   await button(page, 'Make PDF').click();
   await expect(shown(page, '검수 확인서.pdf')).toBeVisible();
+});
+
+test('a file opened by its link warns once its document is void, and Back leads to that document', async ({
+  pabal,
+  open,
+}) => {
+  const { admin } = await pabal.company();
+  const { id, fileId } = await archive(admin, { content: '공급 조건' });
+  const page = await open(admin, `/files/${fileId}`);
+  await expect(shown(page, '공급 조건')).toBeVisible();
+
+  await admin.call(documentsApi.markVoid, { id, reason: 'Registered twice' });
+  await expect(shown(page, 'This file belongs to a void document.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(`/documents/${id}`);
 });

@@ -20,7 +20,7 @@ import { serveSockets } from './core/realtime/sockets';
 import type { Settings } from './core/settings';
 import type { Storage } from './core/storage/storage';
 import { createTokens } from './core/tokens';
-import { guardDocumentFile } from './documents/file-guard';
+import { guardDocumentFile, markOfDocument } from './documents/file-guard';
 import { documentsFeature } from './documents/routes';
 import { guardFolderFile, isFileRoomFolder } from './drive/file-guard';
 import { findShareLink } from './drive/link';
@@ -47,7 +47,7 @@ import { receiptsFeature } from './receipts/routes';
 import { scheduleFeature } from './schedule/routes';
 import { tasksFeature } from './tasks/routes';
 import { corrections } from './transfers/corrections';
-import { guardTransferFile } from './transfers/file-guard';
+import { guardTransferFile, markOfTransfer } from './transfers/file-guard';
 import { findTransferLink } from './transfers/link';
 import { transferMailChecks } from './transfers/mail-check';
 import { openTransfer } from './transfers/receipts';
@@ -96,6 +96,7 @@ const links: Omit<Links, 'carriers'> = {
     approval: guardApprovalFile,
     fax: guardFaxFile,
   },
+  fileMarks: { document: markOfDocument, transfer: markOfTransfer },
   mailedLinks: { share: findShareLink, transfer: findTransferLink, community: findCommunityLink },
   mailChecks: transferMailChecks,
   corrections,

@@ -83,7 +83,7 @@ export const documentsApi = {
       void: flag.default(false),
     }),
     output: pageOf(documentHit),
-    refreshOn: ['document.updated', 'transfer.updated'],
+    refreshOn: ['document.updated', 'transfer.superseded'],
   }),
   register: endpoint({
     method: 'POST',
@@ -106,7 +106,7 @@ export const documentsApi = {
     caller: 'staff',
     input: atVersion,
     output: documentDetail,
-    refreshOn: ['document.updated', 'transfer.updated'],
+    refreshOn: ['document.updated', 'transfer.superseded'],
   }),
   addVersion: endpoint({
     method: 'POST',

@@ -46,6 +46,7 @@ export const homeApi = {
       'task.updated',
       'worklog.updated',
       'transfer.updated',
+      'transfer.superseded',
       'share.updated',
       'folder.updated',
       'community.updated',

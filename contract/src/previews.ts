@@ -54,9 +54,16 @@ const preview = z.discriminatedUnion('kind', [
 ]);
 export type Preview = z.output<typeof preview>;
 
+const fileMark = z.enum(['void', 'superseded']);
+export type FileMark = z.output<typeof fileMark>;
+
 const fileDetails = fileRecord.extend({
   latestVersion: z.number(),
   preview,
+  /** The app's route to the record that holds the file. */
+  ownerLink: z.string(),
+  /** Why that record no longer stands. */
+  mark: fileMark.nullable(),
   actions: z.array(z.enum(['readText', 'print', 'archive'])),
 });
 export type FileDetails = z.output<typeof fileDetails>;
@@ -71,7 +78,7 @@ export const previewsApi = {
     caller: 'member',
     input: fileVersionInput,
     output: fileDetails,
-    refreshOn: ['share.updated'],
+    refreshOn: ['share.updated', 'document.updated', 'transfer.superseded'],
   }),
   preview: endpoint({
     method: 'GET',

@@ -67,7 +67,7 @@ export const transfersApi = {
     }),
     /** `handlers` names who opens the organization's Inbox, for staff who do not. */
     output: pageOf(transferSummary).extend({ handlers: z.array(z.string()).optional() }),
-    refreshOn: ['transfer.updated', 'receipt.updated', 'member.updated'],
+    refreshOn: ['transfer.updated', 'transfer.superseded', 'receipt.updated', 'member.updated'],
   }),
   read: endpoint({
     method: 'GET',
@@ -76,7 +76,7 @@ export const transfersApi = {
     caller: 'member',
     input: byId,
     output: transfer,
-    refreshOn: ['transfer.updated', 'receipt.updated'],
+    refreshOn: ['transfer.updated', 'transfer.superseded', 'receipt.updated'],
   }),
   correspondents: endpoint({
     method: 'GET',
@@ -117,7 +117,7 @@ export const transfersApi = {
       q: search,
     }),
     output: pageOf(transferRecipient),
-    refreshOn: ['transfer.updated', 'receipt.updated'],
+    refreshOn: ['transfer.updated', 'transfer.superseded', 'receipt.updated'],
   }),
   remind: endpoint({
     method: 'POST',

@@ -6,6 +6,7 @@ export async function screens({ pabal, demo }) {
     (await searchDocuments(pabal.ctx, admin, { limit: 1, void: false, ...input })).items[0];
   const contract = await find({ q: '부품 공급계약서' });
   const payroll = await find({ q: '급여대장' });
+  const [voided, superseded] = [await find({ void: true }), await find({ q: '정기총회' })];
   const path = `/documents/${contract.id}`;
 
   return [
@@ -18,8 +19,10 @@ export async function screens({ pabal, demo }) {
     { name: 'history', as: admin, path: `${path}?pane=history` },
     { name: 'scan', as: employee, path: `/documents/${(await find({ q: '승인 도면' })).id}` },
     { name: 'restricted', as: admin, path: `/documents/${payroll.id}` },
-    { name: 'void', as: admin, path: `/documents/${(await find({ void: true })).id}?void=true` },
-    { name: 'superseded', as: admin, path: `/documents/${(await find({ q: '정기총회' })).id}` },
+    { name: 'void', as: admin, path: `/documents/${voided.id}?void=true` },
+    { name: 'void-file', as: admin, path: `/files/${voided.fileId}` },
+    { name: 'superseded', as: admin, path: `/documents/${superseded.id}` },
+    { name: 'superseded-file', as: admin, path: `/files/${superseded.fileId}` },
     { name: 'version', as: admin, path: `${path}/versions/1` },
     { name: 'compare', as: employee, path: `${path}/compare?from=1&to=3` },
     { name: 'edit', as: admin, path: `${path}/edit` },

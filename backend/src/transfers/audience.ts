@@ -64,7 +64,7 @@ export async function sendersSideOf(ctx: Context, { fromOrgId, senderId, documen
 /** Tells the sender's side and these recipients only, so that the others never learn of them. */
 export async function publishChange(
   ctx: Context,
-  event: 'transfer.updated' | 'receipt.updated',
+  event: 'transfer.updated' | 'transfer.superseded' | 'receipt.updated',
   transfer: TransferRow,
   recipients: Recipient[],
 ) {

@@ -1,4 +1,5 @@
 import { documentsApi } from '@pabal/contract/documents';
+import { previewsApi } from '@pabal/contract/previews';
 import { transfersApi } from '@pabal/contract/transfers';
 import { expect, test } from 'vitest';
 import { searchAll } from '../../test/archive';
@@ -35,6 +36,26 @@ test("the recipient's archived copy says that it is superseded: in search, on sc
   expect((await extractText(pabal.ctx, file)).text).toContain(
     'The sender has replaced this with a correction',
   );
+});
+
+test('a file that is opened alone says that its letter is superseded, or void', async () => {
+  const partner = await pabal.company();
+  const first = await sendLetter(sender, [partner]);
+  const copy = await partner.admin.call(documentsApi.read, { id: await receive(partner.admin, first) });
+  const bothFiles = () =>
+    Promise.all([first.fileId, copy.file.id].map((id) => partner.admin.call(previewsApi.details, { id })));
+  expect(await bothFiles()).toMatchObject([
+    { mark: null, ownerLink: `/transfers/${first.id}` },
+    { mark: null, ownerLink: `/documents/${copy.id}` },
+  ]);
+
+  const { events } = await partner.admin.listen();
+  await correct(first, [partner]);
+  await expect.poll(() => events).toContainEqual({ event: 'transfer.superseded', id: first.id });
+  expect(await bothFiles()).toMatchObject([{ mark: 'superseded' }, { mark: 'superseded' }]);
+
+  await partner.admin.call(documentsApi.markVoid, { id: copy.id, reason: '중복' });
+  expect(await bothFiles()).toMatchObject([{ mark: 'superseded' }, { mark: 'void' }]);
 });
 
 test('a superseded copy leads to the newest correction that its reader can open', async () => {

@@ -58,7 +58,7 @@ async function supersede(ctx: Context, actor: Staff, id: string, supersededAt: D
     .select()
     .from(transferRecipients)
     .where(and(eq(transferRecipients.transferId, id), isLive));
-  await publishChange(ctx, 'transfer.updated', earlier, recipients);
+  await publishChange(ctx, 'transfer.superseded', earlier, recipients);
 }
 
 /** Adds recipients to a transfer that is new or locked, and tells them. */

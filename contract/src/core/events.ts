@@ -11,6 +11,7 @@ export type EventName =
   | 'share.updated'
   | 'document.updated'
   | 'transfer.updated'
+  | 'transfer.superseded'
   | 'notice.updated'
   | 'event.updated'
   | 'worklog.updated'

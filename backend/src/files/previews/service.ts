@@ -12,6 +12,7 @@ import type { StoredFile } from '../policy';
 import { askReader } from '../readers/ask-reader';
 import { openFile } from '../service';
 import { printout, valueOf } from './as-pdf';
+import { describeOwner } from './owner';
 
 const PDF = 'application/pdf';
 
@@ -40,7 +41,7 @@ export async function describeFile(ctx: Context, actor: Actor, input: FileVersio
     archive:
       mayCall(actor.role, 'staff') && file.ownerKind !== 'document' && file.version === file.latestVersion,
   });
-  return { ...file, preview, actions };
+  return { ...file, ...(await describeOwner(ctx, file)), preview, actions };
 }
 
 export async function sendPreview(

@@ -72,11 +72,16 @@ export function FileScreen() {
   return (
     <View style={layout.grow}>
       <ScreenHead
-        back="/"
+        back={file?.ownerLink ?? '/'}
         title={file?.name ?? t('preview')}
         second={useSummary(file)}
         tools={file && <FileActions file={file} />}
       />
+      {file?.mark && (
+        <View style={styles.banner}>
+          <Banner tone={file.mark === 'void' ? 'red' : 'amber'} text={t(file.mark)} />
+        </View>
+      )}
       {file && file.version < file.latestVersion && (
         <View style={styles.banner}>
           <Banner

@@ -11,6 +11,11 @@ export const { useStrings, translate } = defineStrings('viewer', {
   version: { en: 'Version {{version}}', ko: '버전 {{version}}' },
   olderVersion: { en: 'There is a newer version.', ko: '더 새로운 버전이 있습니다.' },
   openLatest: { en: 'Open it', ko: '최신 버전 보기' },
+  void: { en: 'This file belongs to a void document.', ko: '무효 처리된 문서의 파일입니다.' },
+  superseded: {
+    en: 'This file belongs to a document that a correction has replaced.',
+    ko: '정정 문서로 대체된 문서의 파일입니다.',
+  },
 
   page: { en: 'Page {{page}}', ko: '{{page}}쪽' },
   goToPage: { en: 'Go to page', ko: '쪽 이동' },
