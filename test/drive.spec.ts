@@ -144,6 +144,28 @@ test('a partner who came too late to accept gets in from the same screen once th
   await expect(shown(page, '도면.dwg')).toBeVisible();
 });
 
+test("a closed share left on screen adds nothing to the host's log while the partner's company works", async ({
+  pabal,
+  open,
+}) => {
+  const { host, folder, supplier } = await bidOf(pabal);
+  await folder.put(host, '도면.dwg');
+  const page = await open(supplier, 'about:blank');
+  const [socket] = await Promise.all([page.waitForEvent('websocket'), page.goto(`/drive/${folder.id}`)]);
+  await expect(shown(page, '도면.dwg')).toBeVisible();
+  await host.call(driveApi.closeFolder, { id: folder.id });
+  await expect(button(page, 'Ask for more time')).toBeVisible();
+  const refusals = await folder.log({ action: 'refused' });
+
+  pabal.clock.advance({ minutes: 11 });
+  const heard = socket.waitForEvent('framereceived', ({ payload }) => payload.includes('folder.updated'));
+  await (await sharedFolderOf(supplier)).put(supplier, '우리 도면.dwg');
+  await heard;
+  await host.call(driveApi.changeShare, { id: supplier.share.id, expiresOn: addDays(today(), 2) });
+  await expect(shown(page, '도면.dwg')).toBeVisible();
+  expect(await folder.log({ action: 'refused' })).toEqual(refusals);
+});
+
 test('a share that expires while its list is cached shows no file names, even offline', async ({
   pabal,
   open,

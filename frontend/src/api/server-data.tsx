@@ -1,4 +1,5 @@
 import type { EventName } from '@pabal/contract/core/events';
+import { driveErrors } from '@pabal/contract/drive/errors';
 import {
   focusManager,
   QueryCache,
@@ -11,7 +12,7 @@ import throttle from 'lodash/throttle';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { toastError } from '@/src/components/overlays/toasts';
-import { ApiError, hasStatus } from './api-error';
+import { ApiError, hasCode, hasStatus } from './api-error';
 import { persistCache } from './cache-persistence';
 import { online } from './connection';
 import { RereadingClient } from './rereading-client';
@@ -38,14 +39,20 @@ function createQueryClient(gcTime: number) {
   return client;
 }
 
+function isRereadOn(name: EventName, { meta, state }: Query) {
+  // The host's log would show each reread as another attempt by an idle partner.
+  const hasEnded = [driveErrors.expired, driveErrors.revoked].some((spec) => hasCode(state.error, spec));
+  if (hasEnded && name !== 'share.updated') return false;
+  return (meta?.refreshOn as EventName[] | undefined)?.includes(name) ?? false;
+}
+
 function keepFresh(client: QueryClient) {
   // The first event of a kind refreshes at once; a burst of them, only a few times a second.
   const refresherFor = memoize((name: EventName) =>
-    throttle(() => {
-      const predicate = ({ meta }: Query) =>
-        (meta?.refreshOn as EventName[] | undefined)?.includes(name) ?? false;
-      void client.invalidateQueries({ predicate });
-    }, EVENT_BURST_MS),
+    throttle(
+      () => void client.invalidateQueries({ predicate: (query) => isRereadOn(name, query) }),
+      EVENT_BURST_MS,
+    ),
   );
   const refreshAll = () => void client.invalidateQueries();
 
