@@ -52,7 +52,10 @@ async function inspect(page, name, narrowest) {
   expect.soft(text, name).not.toMatch(/[\da-f]{8}-[\da-f]{4}-|\{\{|undefined|NaN|Invalid Date|\[object/);
   expect.soft(await page.evaluate(seriousViolations), name).toEqual([]);
   await page.setViewportSize({ ...page.viewportSize(), width: narrowest });
-  await expect.poll(() => page.evaluate(textBeyondTheEdge), name).toEqual([]);
+  await expect
+    .configure({ soft: true })
+    .poll(() => page.evaluate(textBeyondTheEdge), name)
+    .toEqual([]);
 }
 
 // One test for each view, so that each person's browser starts once.
