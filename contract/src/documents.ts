@@ -106,7 +106,7 @@ export const documentsApi = {
     caller: 'staff',
     input: atVersion,
     output: documentDetail,
-    refreshOn: ['document.updated', 'transfer.superseded'],
+    refreshOn: ['document.updated', 'transfer.updated', 'transfer.superseded'],
   }),
   addVersion: endpoint({
     method: 'POST',

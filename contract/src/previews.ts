@@ -54,7 +54,7 @@ const preview = z.discriminatedUnion('kind', [
 ]);
 export type Preview = z.output<typeof preview>;
 
-const fileMark = z.enum(['void', 'superseded']);
+const fileMark = z.enum(['void', 'superseded', 'outdated']);
 export type FileMark = z.output<typeof fileMark>;
 
 const fileDetails = fileRecord.extend({
@@ -62,7 +62,7 @@ const fileDetails = fileRecord.extend({
   preview,
   /** The app's route to the record that holds the file. */
   ownerLink: z.string(),
-  /** Why that record no longer stands. */
+  /** Why the file no longer stands. An `outdated` one is only in earlier versions of its document. */
   mark: fileMark.nullable(),
   actions: z.array(z.enum(['readText', 'print', 'archive'])),
 });

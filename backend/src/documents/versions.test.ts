@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { documentsApi } from '@pabal/contract/documents';
 import { filesApi } from '@pabal/contract/files';
+import { previewsApi } from '@pabal/contract/previews';
 import { expect, test } from 'vitest';
 import { archive, replaceFile, titlesFound } from '../../test/archive';
 import { pabalForFile } from '../../test/harness';
@@ -135,6 +136,19 @@ test('restoring repeats an earlier version as a new one, and search follows the 
   expect((await admin.call(documentsApi.versions, { id })).items[0].restoredFrom).toBe(1);
   expect(await titlesFound(admin, { q: 'arbitration' })).toEqual(['Original']);
   expect(await titlesFound(admin, { q: 'litigation' })).toEqual([]);
+});
+
+test('a file is marked as outdated for as long as the current version does not hold it', async () => {
+  const first = await archive(admin, { content: 'old price' });
+  const second = await replaceFile(admin, first, { content: 'new price' });
+  const marks = () =>
+    Promise.all(
+      [first, second].map(async ({ fileId: id }) => (await admin.call(previewsApi.details, { id })).mark),
+    );
+  expect(await marks()).toEqual(['outdated', null]);
+
+  await admin.call(documentsApi.addVersion, { id: first.id, baseVersion: 2, fileId: first.fileId });
+  expect(await marks()).toEqual([null, 'outdated']);
 });
 
 test('the history pages to the first version, with changes across each cut', async () => {

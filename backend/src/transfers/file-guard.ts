@@ -16,7 +16,7 @@ export const guardTransferFile: FileGuard = async (ctx, actor, { ownerId }, use)
   return (ctx) => openTransfer(ctx, actor, ownerId);
 };
 
-export const markOfTransfer: FindMark = async (ctx, id) =>
-  (await ctx.db.$count(transfers, and(eq(transfers.id, id), isNotNull(transfers.supersededAt))))
+export const markOfTransfer: FindMark = async (ctx, { ownerId }) =>
+  (await ctx.db.$count(transfers, and(eq(transfers.id, ownerId), isNotNull(transfers.supersededAt))))
     ? 'superseded'
     : null;

@@ -2,7 +2,7 @@ import type { FileMark } from '@pabal/contract/previews';
 import type { Context } from '../../core/context';
 import type { OwnerKind, StoredFile } from '../policy';
 
-export type FindMark = (ctx: Context, ownerId: string) => Promise<FileMark | null>;
+export type FindMark = (ctx: Context, file: StoredFile) => Promise<FileMark | null>;
 
 declare module '../../core/context' {
   interface Links {
@@ -27,5 +27,5 @@ async function linkToOwner(ctx: Context, { ownerKind, ownerId: id }: StoredFile)
 /** What a viewer that shows the file alone must know of the record that holds it. */
 export const describeOwner = async (ctx: Context, file: StoredFile) => ({
   ownerLink: await linkToOwner(ctx, file),
-  mark: (await ctx.links.fileMarks[file.ownerKind]?.(ctx, file.ownerId)) ?? null,
+  mark: (await ctx.links.fileMarks[file.ownerKind]?.(ctx, file)) ?? null,
 });

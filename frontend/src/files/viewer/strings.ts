@@ -11,6 +11,10 @@ export const { useStrings, translate } = defineStrings('viewer', {
   version: { en: 'Version {{version}}', ko: '버전 {{version}}' },
   olderVersion: { en: 'There is a newer version.', ko: '더 새로운 버전이 있습니다.' },
   openLatest: { en: 'Open it', ko: '최신 버전 보기' },
+  outdated: {
+    en: 'This file belongs to an earlier version of its document.',
+    ko: '문서의 이전 버전에 있던 파일입니다.',
+  },
   void: { en: 'This file belongs to a void document.', ko: '무효 처리된 문서의 파일입니다.' },
   superseded: {
     en: 'This file belongs to a document that a correction has replaced.',
