@@ -25,6 +25,7 @@ const trackMails = (ctx: Context, mailed: (Recipient & { mailIds: string[] })[])
 async function lockCurrent(ctx: Context, actor: Staff, id: string) {
   const transfer = await lockSent(ctx, actor, id);
   refuseUnless(!transfer.supersededAt, transferErrors.superseded);
+  refuseUnless(!transfer.document.voidedAt, transferErrors.isVoid);
   return transfer;
 }
 

@@ -135,6 +135,24 @@ test('nobody is automatically reminded to open a document that has since been ma
   expect(remindersTo(waiting)).toBe(0);
 });
 
+test('a void document is neither mailed again, nor chased, nor sent as its own correction', async () => {
+  const [waiting, address] = [await pabal.outsider(), `${unique()}@test.example`];
+  pabal.mailbox.refused.add(address);
+  const { id, documentId } = await sendLetter(sender, [waiting, address]);
+  await pabal.runJobs();
+  await sender.call(documentsApi.markVoid, { id: documentId, reason: 'Wrong sum' });
+
+  expect(await readAs(sender, { id })).toMatchObject({
+    isVoid: true,
+    refused: 1,
+    actions: ['correct', 'recall'],
+  });
+  expect(await readAs(waiting, { id })).not.toHaveProperty('isVoid');
+  await expect(sender.call(transfersApi.resend, { id })).rejects.toThrow('void');
+  await expect(remind({ id })).rejects.toThrow('void');
+  await expect(sendLetter(sender, [waiting], { documentId, supersedesId: id })).rejects.toThrow('void');
+});
+
 test('an address cannot be corrected to one that already has it', async () => {
   const transfer = await sendLetter(sender, ['first@test.example', 'second@test.example']);
   const [{ id }] = await recipientsOf(sender, transfer);

@@ -69,6 +69,8 @@ test('a superseded copy leads to the newest correction that its reader can open'
   const third = await correct(second, [partner]);
   const warning = { at: second.sentAt, senderName: '한빛금형협회' };
 
+  expect((await readAs(partner.admin, first)).correctionId).toBe(third.id);
+  expect(await readAs(other.admin, first)).not.toHaveProperty('correctionId');
   expect(await correctionOf(other.admin, leftOutCopy)).toEqual(warning);
   expect(await correctionOf(partner.admin, id)).toEqual({ ...warning, transferId: third.id });
   const documentId = await receive(partner.admin, third);
@@ -117,4 +119,20 @@ test('a correction that was recalled from everyone can be corrected, and the fir
 
   const right = await correct(mistaken, [{ recipientsOf: first.id }]);
   expect(await correctionOf(partner.admin, id)).toMatchObject({ transferId: right.id });
+  expect((await readAs(partner.admin, first)).correctionId).toBe(right.id);
+});
+
+test('a circular lists the correction of a reply, and marks the reply that it replaces', async () => {
+  const company = await pabal.company();
+  const { admin: member } = company;
+  const circular = await sendLetter(sender, [company]);
+  await openAs(member, circular);
+  const back = [{ orgId: sender.orgId }];
+  const reply = await sendLetter(member, back, { replyToId: circular.id });
+  const corrected = await sendLetter(member, back, { supersedesId: reply.id });
+
+  expect((await readAs(sender, circular)).related).toMatchObject([
+    { id: reply.id, relation: 'answeredBy', isSuperseded: true },
+    { id: corrected.id, relation: 'answeredBy', isSuperseded: false },
+  ]);
 });

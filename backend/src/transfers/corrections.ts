@@ -42,17 +42,19 @@ const selectSuperseded = prepared((db) =>
     .prepare('superseded_documents'),
 );
 
-/** A correction can be corrected in turn. This is the last one that the actor can open, in either place. */
+/** A correction can be corrected in turn. To join: each one's `chain.id`, numbered by `chain.step`. */
+export const chainFrom = (supersededId: string) => sql`(
+  with recursive chain (id, step) as (
+    select ${supersededId}::uuid, 0
+    union all select next.id, step + 1 from ${transfers} next join chain on next.supersedes_id = chain.id)
+  select * from chain where step > 0) chain`;
+
+/** The last correction that the actor can open, in the archive or in the Inbox. */
 async function newestWithinReach(ctx: Context, actor: Staff, supersededId: string) {
-  const chain = sql`(
-    with recursive chain (id, step) as (
-      select ${supersededId}::uuid, 0
-      union all select next.id, step + 1 from ${transfers} next join chain on next.supersedes_id = chain.id)
-    select * from chain where step > 0) chain`;
   const steps = await ctx.db
     .select({ transferId: transfers.id, documentId: documents.id, wasReceived: wasReceivedBy(actor) })
     .from(transfers)
-    .innerJoin(chain, sql`chain.id = ${transfers.id}`)
+    .innerJoin(chainFrom(supersededId), sql`chain.id = ${transfers.id}`)
     .leftJoin(documents, and(eq(documents.transferId, transfers.id), isReadableBy(actor)))
     .orderBy(sql`chain.step desc`);
   const newest = steps.find(({ documentId, wasReceived }) => documentId ?? wasReceived);

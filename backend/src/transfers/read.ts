@@ -5,6 +5,7 @@ import type { Context } from '../core/context';
 import { one } from '../core/db/database';
 import { documents } from '../documents/tables';
 import { attachmentsOf } from '../files/attachments';
+import { chainFrom } from './corrections';
 import {
   isLive,
   isOnSendersSide,
@@ -19,6 +20,8 @@ import { transferRecipients as recipients, transfers, type RecipientRow, type Tr
 
 type Relation = Transfer['related'][number]['relation'];
 
+const isOnEitherSide = (actor: Actor) => or(isOnSendersSide(actor), wasReceivedBy(actor));
+
 function relatedTo(ctx: Context, actor: Actor, { id, supersedesId, replyToId }: TransferRow) {
   return ctx.db
     .select({
@@ -26,6 +29,7 @@ function relatedTo(ctx: Context, actor: Actor, { id, supersedesId, replyToId }: 
       title: transfers.title,
       fromOrgName: transfers.fromOrgName,
       sentAt: transfers.sentAt,
+      isSuperseded: sql<boolean>`${transfers.supersededAt} is not null`,
       relation: sql<Relation>`case
         when ${transfers.id} = ${supersedesId} then 'corrects'
         when ${transfers.id} = ${replyToId} then 'answers'
@@ -41,10 +45,21 @@ function relatedTo(ctx: Context, actor: Actor, { id, supersedesId, replyToId }: 
           eq(transfers.supersedesId, id),
           eq(transfers.replyToId, id),
         ),
-        or(isOnSendersSide(actor), wasReceivedBy(actor)),
+        isOnEitherSide(actor),
       ),
     )
     .orderBy(transfers.sentAt);
+}
+
+async function newestCorrection(ctx: Context, actor: Actor, id: string) {
+  const [newest] = await ctx.db
+    .select({ correctionId: transfers.id })
+    .from(transfers)
+    .innerJoin(chainFrom(id), sql`chain.id = ${transfers.id}`)
+    .innerJoin(documents, eq(documents.id, transfers.documentId))
+    .where(isOnEitherSide(actor))
+    .orderBy(sql`chain.step desc`);
+  return newest;
 }
 
 async function contentOf(ctx: Context, { id, note }: TransferRow) {
@@ -54,7 +69,8 @@ async function contentOf(ctx: Context, { id, note }: TransferRow) {
 
 async function sendersView(ctx: Context, transfer: SentTransfer) {
   const { id, documentId, version, received, total, remindedAt } = transfer;
-  const remindAt = transfer.document.voidedAt ? null : transfer.remindAt;
+  const isVoid = transfer.document.voidedAt !== null;
+  const remindAt = isVoid ? null : transfer.remindAt;
   const tally = one(
     await ctx.db
       .select({
@@ -68,7 +84,7 @@ async function sendersView(ctx: Context, transfer: SentTransfer) {
       .from(recipients)
       .where(eq(recipients.transferId, id)),
   );
-  return { documentId, version, received, total, remindAt, remindedAt, ...tally };
+  return { documentId, version, received, total, isVoid, remindAt, remindedAt, ...tally };
 }
 
 async function recipientsView(ctx: Context, { transferId, orgId, sentAt, readAt, readByName }: RecipientRow) {
@@ -88,20 +104,22 @@ export async function readTransfer(ctx: Context, actor: Actor, { id }: { id: str
   const needsOpening = receipts.some(({ readAt }) => !readAt);
   const asSender = sent && (await sendersView(ctx, sent));
   const current = transfer.supersededAt ? undefined : asSender;
+  const inForce = current?.isVoid ? undefined : current;
 
   return {
     ...envelopeOf(transfer),
     ...asSender,
     ...(receipt && (await recipientsView(ctx, receipt))),
     ...(!needsOpening && (await contentOf(ctx, transfer))),
+    ...(transfer.supersededAt && (await newestCorrection(ctx, actor, id))),
     related: await relatedTo(ctx, actor, transfer),
     actions: allowed({
       open: needsOpening,
       reply: !sent && !needsOpening && isStaff(actor) && actor.orgId !== transfer.fromOrgId,
       // Those who hold the first letter still need a correction in place of a recalled one.
       correct: Boolean(current && (current.total || transfer.supersedesId)),
-      remind: Boolean(current?.remindable) && !wasRemindedToday(ctx, transfer, actor.timeZone),
-      resend: Boolean(current?.refused),
+      remind: Boolean(inForce?.remindable) && !wasRemindedToday(ctx, transfer, actor.timeZone),
+      resend: Boolean(inForce?.refused),
       recall: Boolean(sent) && transfer.received < transfer.total,
     }),
   };

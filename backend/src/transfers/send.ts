@@ -31,6 +31,7 @@ async function checkReply(ctx: Context, actor: Staff, replyToId: string, address
 /** Everything that the confirm step and the send itself must agree on. */
 async function planTransfer(ctx: Context, actor: Staff, input: NewTransfer) {
   const document = await readDocument(ctx, actor, { id: input.documentId, version: input.version });
+  refuseUnless(!document.isVoid, transferErrors.isVoid);
   refuseUnless(document.actions.includes('send'));
   if (input.openBy && input.openBy < dayOf(ctx.clock.now(), actor.timeZone))
     throw fieldRefusal('openBy', transferErrors.openByPassed);
@@ -59,6 +60,7 @@ async function supersede(ctx: Context, actor: Staff, id: string, supersededAt: D
     .from(transferRecipients)
     .where(and(eq(transferRecipients.transferId, id), isLive));
   await publishChange(ctx, 'transfer.superseded', earlier, recipients);
+  return earlier;
 }
 
 /** Adds recipients to a transfer that is new or locked, and tells them. */
@@ -83,7 +85,7 @@ export function sendTransfer(ctx: Context, actor: Staff, input: NewTransfer) {
   return transaction(ctx, async (ctx) => {
     const { document, addressees } = await planTransfer(ctx, actor, input);
     const sentAt = ctx.clock.now();
-    if (supersedesId) await supersede(ctx, actor, supersedesId, sentAt);
+    const earlier = supersedesId ? await supersede(ctx, actor, supersedesId, sentAt) : undefined;
     await markSent(ctx, documentId);
 
     const { title, docNumber } = document;
@@ -91,8 +93,9 @@ export function sendTransfer(ctx: Context, actor: Staff, input: NewTransfer) {
       await ctx.db
         .insert(transfers)
         .values({
-          ...pick(input, 'documentId', 'note', 'openBy', 'supersedesId', 'replyToId'),
+          ...pick(input, 'documentId', 'note', 'openBy', 'supersedesId'),
           ...pick(document, 'version', 'title', 'docNumber', 'type', 'date'),
+          replyToId: input.replyToId ?? earlier?.replyToId,
           sentAt,
           fromOrgId: actor.orgId,
           fromOrgName: actor.orgName,

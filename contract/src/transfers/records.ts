@@ -39,8 +39,11 @@ export const transfer = transferSummary.extend({
       title: z.string(),
       fromOrgName: z.string(),
       sentAt: timestamp,
+      isSuperseded: z.boolean(),
     }),
   ),
+  /** The newest correction, of this one or of its corrections, that the caller may see. */
+  correctionId: id.optional(),
   actions: z.array(z.enum(['open', 'reply', 'correct', 'remind', 'resend', 'recall'])),
 
   /** The content. A recipient gets it only with a receipt. */
@@ -55,6 +58,7 @@ export const transfer = transferSummary.extend({
 
   /** For the sender. */
   toOrgIds: z.array(id).optional(),
+  isVoid: z.boolean().optional(),
   refused: z.number().optional(),
   recalled: z.number().optional(),
   remindedAt: timestamp.nullable().optional(),

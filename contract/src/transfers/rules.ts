@@ -63,6 +63,14 @@ export const transferErrors = {
     en: 'The sender has recalled this document',
     ko: '발신처에서 회수한 문서입니다',
   }),
+  isVoid: refusal(409, 'document_void', {
+    en: 'This document is void and cannot be sent',
+    ko: '무효 처리된 문서는 발송할 수 없습니다',
+  }),
+  acceptedElsewhere: refusal(404, 'transfer_accepted_elsewhere', {
+    en: 'You accepted this document under another membership. If that has ended, ask the sender to send it again',
+    ko: '다른 소속으로 받은 문서입니다. 그 소속에서 퇴사했다면 발신처에 다시 보내 달라고 요청하세요',
+  }),
   mailLimit: refusal(429, 'outside_mail_limit', {
     en: 'An organization can mail documents to 3,000 outside addresses in 24 hours. Try again tomorrow',
     ko: '외부 이메일로는 24시간에 3,000통까지 보낼 수 있습니다. 내일 다시 시도해 주세요',

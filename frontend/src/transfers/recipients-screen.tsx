@@ -12,7 +12,7 @@ import { useCommon } from '@/src/i18n/common';
 import { ChaseButtons } from './chase-buttons';
 import { useChaseStrings } from './chase-strings';
 import { RecalledRecipients, RefusedRecipients, StandingRecipients } from './recipient-lists';
-import { SupersededBanner } from './superseded-banner';
+import { StandingBanner } from './standing-banner';
 import { recipientsPath } from './transfer-state';
 
 /** Up to this many are taken in at a glance, and need neither search nor a tab for each list. */
@@ -40,7 +40,7 @@ function Recipients({ transfer }: { transfer: Transfer }) {
 
   return (
     <>
-      <SupersededBanner transfer={transfer} onOpen={(id) => router.push(recipientsPath(id))} />
+      <StandingBanner transfer={transfer} onOpen={(id) => router.push(recipientsPath(id))} />
       <ChaseButtons transfer={transfer} />
       {(areMany || q !== '') && <SearchBox label={t('search')} value={q} onChange={setQ} />}
       {tabs.length > 0 && (

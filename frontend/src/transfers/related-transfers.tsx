@@ -20,14 +20,19 @@ export function RelatedTransfers({ related }: Pick<Transfer, 'related'>) {
   const [shown, setShown] = useState(AT_A_TIME);
   return (
     <Section title={t('related')} count={related.length}>
-      {related.slice(0, shown).map(({ id, relation, title, fromOrgName, sentAt }) => (
+      {related.slice(0, shown).map(({ id, relation, title, fromOrgName, sentAt, isSuperseded }) => (
         <Row
           key={id}
           icon="link-outline"
           tone="blue"
           title={title}
           second={fromOrgName}
-          capsules={<Capsule label={t(relation)} />}
+          capsules={
+            <>
+              <Capsule label={t(relation)} />
+              {isSuperseded && relation !== 'corrects' && <Capsule tone="amber" label={t('superseded')} />}
+            </>
+          }
           date={format.recent(sentAt)}
           onPress={() => select(id)}
         />

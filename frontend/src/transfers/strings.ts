@@ -62,6 +62,10 @@ export const { useStrings } = defineStrings('transfers', {
     en: 'A correction has replaced this document.',
     ko: '정정 문서로 대체되었습니다.',
   },
+  voidNote: {
+    en: 'This document is void in our archive, and its recipients have not been told. Recall or correct it.',
+    ko: '문서함에서 무효 처리된 문서이며, 수신처에는 알리지 않았습니다. 회수하거나 정정 발송하세요.',
+  },
   openCorrection: { en: 'Open it', ko: '정정본 보기' },
   related: { en: 'Linked transfers', ko: '관련 문서' },
   corrects: { en: 'Corrected by this one', ko: '정정 전 문서' },

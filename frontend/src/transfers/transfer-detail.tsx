@@ -12,7 +12,7 @@ import { FileRow } from '@/src/files/attachment-list';
 import { dotted, useFormat } from '@/src/i18n/format';
 import { RelatedTransfers } from './related-transfers';
 import { useStrings } from './strings';
-import { SupersededBanner } from './superseded-banner';
+import { StandingBanner } from './standing-banner';
 import { recipientsPath, stateOf, TransferCapsules, useRecipientLine } from './transfer-state';
 import { useOpenedTransfer } from './use-opened-transfer';
 
@@ -27,7 +27,7 @@ function Headline({ transfer }: Props) {
   const { deadline } = stateOf(transfer);
   return (
     <>
-      <SupersededBanner transfer={transfer} onOpen={select} />
+      <StandingBanner transfer={transfer} onOpen={select} />
       <FeaturedCard
         headline={transfer.title}
         capsules={<TransferCapsules transfer={transfer} />}

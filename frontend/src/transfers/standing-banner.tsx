@@ -7,14 +7,13 @@ interface Props {
   onOpen: (correctionId: string) => void;
 }
 
-export function SupersededBanner({ transfer: { isSuperseded, related }, onOpen }: Props) {
+export function StandingBanner({ transfer: { isSuperseded, correctionId, isVoid }, onOpen }: Props) {
   const t = useStrings();
-  if (!isSuperseded) return null;
-  const correction = related.find(({ relation }) => relation === 'correctedBy');
+  if (!isSuperseded) return isVoid && <Banner tone="red" text={t('voidNote')} />;
   return (
     <Banner
       text={t('supersededNote')}
-      action={correction && { label: t('openCorrection'), onPress: () => onOpen(correction.id) }}
+      action={correctionId ? { label: t('openCorrection'), onPress: () => onOpen(correctionId) } : undefined}
     />
   );
 }
