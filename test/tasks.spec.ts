@@ -97,3 +97,25 @@ test('someone with no company gets from the mail to the order, and is asked befo
   await button(page.getByRole('dialog', { name: 'Leave without saving?' }), 'Cancel').click();
   await expect(page.getByLabel('Comment')).toHaveValue('Half done');
 });
+
+test('a Back that is cancelled keeps the typed comment, and a filter chosen after it', async ({
+  pabal,
+  open,
+}) => {
+  const company = await pabal.company();
+  const member = await company.hire();
+  await company.admin.call(tasksApi.create, { title: 'Count the stock', assigneeIds: [member.id] });
+  const page = await open(member, '/approvals', { width: 'pc' });
+  await page.getByRole('link', { name: /^Task/ }).click();
+  await button(page, /^Count the stock/).click();
+  const comment = page.getByRole('textbox').last();
+  await comment.fill('Half done');
+  await page.getByRole('combobox').first().selectOption({ index: 2 });
+  await expect(page).toHaveURL(/state=/);
+  const filtered = page.url();
+
+  await page.evaluate(() => history.back());
+  await button(page.getByRole('dialog', { name: 'Leave without saving?' }), 'Cancel').click();
+  await expect(page).toHaveURL(filtered);
+  await expect(comment).toHaveValue('Half done');
+});

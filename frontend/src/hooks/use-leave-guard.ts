@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useId, useRef } from 'react';
 import { Platform } from 'react-native';
@@ -38,6 +38,8 @@ page?.addEventListener('popstate', (event) => {
   if (!entry || entry.state?.id === currentEntry().state?.id) return dismissPrompts();
   event.stopImmediatePropagation();
   page.history.pushState(entry.state, '', entry.href);
+  // The address may have gained a filter since the entry was noted, so the router writes it again.
+  router.setParams({});
   // An open question may hold input of its own, so it is answered first.
   if (!isPrompting()) void mayLeave().then((agreed) => agreed && page.history.back());
 });
