@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { transaction } from '../core/db/database';
@@ -22,6 +22,14 @@ export const handOverDrive = (ctx: Context, actor: Staff, leaverId: string, succ
       .set({ ownerId: successorId })
       .where(eq(roots.ownerId, leaverId))
       .returning({ id: roots.id });
+    // Partners are told to turn to whoever invited them.
+    await ctx.db
+      .update(shares)
+      .set({ invitedBy: sql`${roots.ownerId}` })
+      .from(roots)
+      .where(
+        and(eq(roots.id, shares.folderId), eq(shares.orgId, actor.orgId), eq(shares.invitedBy, leaverId)),
+      );
     for (const { id } of handed) await announce(ctx, actor, id);
     if (handed.length > 0 && successorId !== actor.memberId) {
       await notify(ctx, {

@@ -37,6 +37,7 @@ test("the leaver's partners keep their access, and the log keeps the leaver's na
 
   expect(namesOf(await folder.files(partner))).toEqual(['도면.pdf']);
   expect(JSON.stringify(await folder.log({ action: 'upload' }, colleague))).toContain(member.name);
+  expect((await partner.call(driveApi.ownShare, { id: folder.id })).invitedBy.id).toBe(colleague.id);
 });
 
 test('shares that the leaver received end, and their hosts are told', async () => {

@@ -39,6 +39,7 @@ function HandoverForm({ member, receivedShares, ...counts }: Holdings) {
             [t('handlerDuty'), member.handlesDocuments && t('included')],
           ]}
         />
+        <Text variant="second">{t('staysBehind')}</Text>
       </Section>
       {receivedShares > 0 && <Banner text={t('sharesEnd', { count: receivedShares })} />}
       <Card>

@@ -19,6 +19,10 @@ export const { useStrings } = defineStrings('handover', {
     enOne: '1 share from another company will end, and its host will be told.',
     ko: '다른 회사에서 받은 공유 {{count}}건은 종료되고, 해당 회사에 알림이 갑니다.',
   },
+  staysBehind: {
+    en: 'Their documents and transfers stay in the company’s archive and Outbox. They are not handed over, but admins keep access to all.',
+    ko: '등록한 문서와 발송 내역은 인계되지 않고 회사 문서함과 발신함에 남습니다. 관리자는 모두 볼 수 있습니다.',
+  },
   successor: { en: 'Successor', ko: '후임자' },
   successorHint: {
     en: 'Their own requests and work logs come to you to decide.',
