@@ -1,7 +1,8 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { bidOf, namesOf, sharedFolderOf, unzip } from '@pabal/backend/test/drive';
-import { button, expect, shown, test } from './support/fixtures';
+import { driveApi } from '@pabal/contract/drive';
+import { button, expect, pickFiles, shown, test } from './support/fixtures';
 
 const row = (page, name) => button(page, `Actions for ${name}`);
 
@@ -131,4 +132,30 @@ test('a partner can withdraw their own upload, and is offered no change to the h
   await button(page.getByRole('dialog', { name: 'Withdraw 견적서.pdf?' }), 'Withdraw').click();
   await expect(shown(page, 'Withdrawn')).toBeVisible();
   expect(namesOf(await folder.files(host))).toEqual(['도면.dwg']);
+});
+
+test('a file or folder named like a private one goes to all partners only after a question', async ({
+  pabal,
+  open,
+}, testInfo) => {
+  const { host, folder, supplier, solo } = await bidOf(pabal);
+  const onlySupplier = { shareId: supplier.share.id };
+  await folder.put(host, '단가표.txt', 'first', onlySupplier);
+  await folder.subfolder(host, '단가', onlySupplier);
+  const revised = testInfo.outputPath('단가', '단가표.txt');
+  await mkdir(path.dirname(revised), { recursive: true });
+  await writeFile(revised, 'second');
+  const page = await open(host, `/drive/${folder.id}`, { width: 'pc' });
+  const question = page.getByRole('dialog', { name: 'Add this for all partners?' });
+
+  await expect(row(page, '단가')).toBeVisible();
+  await dropFolder(page, path.dirname(revised));
+  await expect(question).toContainText('단가 (새봄정밀)');
+  await button(question, 'Cancel').click();
+  await pickFiles(page, button(page, 'Upload'), revised);
+  await expect(question).toContainText('단가표.txt (새봄정밀)');
+  expect(await unzip(await solo.request(driveApi.zip, { id: folder.id }))).toEqual({});
+
+  await button(question, 'Add for all').click();
+  await expect.poll(async () => namesOf(await folder.files(solo))).toEqual(['단가표.txt']);
 });

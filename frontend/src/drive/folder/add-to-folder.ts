@@ -1,5 +1,5 @@
 import { driveApi } from '@pabal/contract/drive';
-import type { Area } from '@pabal/contract/drive/folders';
+import type { Folder } from '@pabal/contract/drive/folders';
 import type { FileRecord } from '@pabal/contract/files';
 import { call } from '@/src/api/client';
 import { askText } from '@/src/components/overlays/ask-text';
@@ -8,22 +8,21 @@ import { chooseFiles } from '@/src/files/choose-files';
 import type { LocalFile } from '@/src/files/local-file';
 import { queueUploads } from '@/src/files/upload-queue';
 import { newId } from '@/src/utils/new-id';
-import { confirmReplacing } from './confirm-replacing';
+import { confirmReplacing, confirmWidening } from './confirm-namesakes';
 import { translate } from './strings';
 
 /** A folder, and the one partner that the host has picked, if any. */
 export interface Destination {
-  area: Area;
-  folderId: string;
+  folder: Folder;
   shareId?: string;
 }
 
 /** Makes the folders that dropped files came in, or finds them. Returns the files by their folder's id. */
-async function sortIntoFolders(files: LocalFile[], { folderId, shareId }: Destination) {
+async function sortIntoFolders(files: LocalFile[], { folder, shareId }: Destination) {
   const made = new Map<string, string>();
   const sorted = new Map<string, LocalFile[]>();
   for (const file of files) {
-    let parentId = folderId;
+    let parentId = folder.id;
     for (const name of file.folders ?? []) {
       const path = `${parentId}/${name}`;
       parentId =
@@ -47,9 +46,15 @@ function announcerOf(count: number) {
 
 export const uploadInto = (destination: Destination, files: LocalFile[]) =>
   attempt(async () => {
-    const { area, shareId } = destination;
+    const { folder, shareId } = destination;
+    const isForAll = !shareId && !folder.shareId;
+    const reachesAllPartners = isForAll && folder.actions.includes('invite');
+    const dropped = files.flatMap(({ folders = [] }) => folders.slice(0, 1).map((name) => ({ name })));
+    if (reachesAllPartners && !(await confirmWidening(new Map([[folder.id, dropped]]), 'folder'))) return;
+
     const sorted = await sortIntoFolders(files, destination);
-    if (area === 'fileroom' && !(await confirmReplacing(sorted))) return;
+    if (reachesAllPartners && !(await confirmWidening(sorted, 'file'))) return;
+    if (folder.area === 'fileroom' && !(await confirmReplacing(sorted, isForAll))) return;
 
     const batchId = newId();
     const onUploaded = announcerOf(files.length);
@@ -60,11 +65,11 @@ export const uploadInto = (destination: Destination, files: LocalFile[]) =>
 export const chooseAndUpload = (destination: Destination) =>
   attempt(async () => uploadInto(destination, await chooseFiles()));
 
-export const askForNewFolder = ({ folderId, shareId }: Destination) =>
+export const askForNewFolder = ({ folder, shareId }: Destination) =>
   askText({
     icon: 'folder-outline',
     title: translate('newFolder'),
     label: translate('nameColumn'),
     action: translate('create'),
-    save: (name) => call(driveApi.createFolder, { parentId: folderId, shareId, name }),
+    save: (name) => call(driveApi.createFolder, { parentId: folder.id, shareId, name }),
   });

@@ -69,7 +69,7 @@ export function FolderContent({ folder, intro, chip }: Props) {
   const folderPartner = partners.find((share) => share.id === folder.shareId);
   const [audience, setAudience] = useAudience(folder);
   const picksAudience = (partners.length > 0 || audience) && !folder.shareId && !folder.partnersSeeAll;
-  const destination = { area: folder.area, folderId: folder.id, shareId: audience?.id };
+  const destination = { folder, shareId: audience?.id };
   const mayUpload = folder.actions.includes('upload');
   const upload = { icon: 'cloud-upload-outline', onPress: () => chooseAndUpload(destination) } as const;
 

@@ -53,6 +53,12 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
     ko: '같은 이름이 있습니다: {{names}}. 올리면 모두에게 새 버전으로 표시됩니다. 따로 두려면 파일 이름을 바꿔서 올리세요.',
   },
   replace: { en: 'Replace', ko: '새 버전 올리기' },
+  widenTitle: { en: 'Add this for all partners?', ko: '모든 거래처에 공개할까요?' },
+  widenText: {
+    en: 'Private here under the same name: {{names}}. To keep yours private too, cancel and choose the partner under “Add for”.',
+    ko: '같은 이름의 비공개 항목이 있습니다: {{names}}. 한 거래처에만 올리려면 취소한 뒤 ‘올릴 대상’을 선택하세요.',
+  },
+  widen: { en: 'Add for all', ko: '모두에게 공개' },
   uploadFor: { en: 'Who sees what you add?', ko: '올리는 파일을 누구에게 공개할까요?' },
   addFor: { en: 'Add for: {{name}}', ko: '올릴 대상: {{name}}' },
   allPartners: { en: 'All partners', ko: '모든 거래처' },
