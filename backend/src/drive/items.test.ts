@@ -73,7 +73,7 @@ describe('moving', () => {
     expect((await solo.request(filesApi.download, { id: quote.id })).status).toBe(404);
   });
 
-  test('a file from a folder where everybody sees everything does not name its partner in a bid', async () => {
+  test('a file from a folder where everybody sees everything counts as the host’s in a bid', async () => {
     const { host, folder, supplier, solo } = await bidOf(pabal);
     const joint = await sharedFolderOf(host, { partnersSeeAll: true });
     await joint.admit(supplier);
@@ -84,6 +84,7 @@ describe('moving', () => {
     expect((await host.call(driveApi.history, { id })).versions).toMatchObject([
       { uploader: { id: supplier.id } },
     ]);
+    expect(await folder.put(host, 'minutes.txt')).toMatchObject({ id, version: 2 });
   });
 
   test('a clash of names refuses the whole move, and a rename', async () => {

@@ -12,6 +12,7 @@ import { members, orgs } from '../orgs/tables';
 import { mayChange, openItem, type Access } from './access';
 import { anyId, isUsualPage, withLimit } from './first-page';
 import { mayUpload } from './items';
+import { nameForHost } from './log';
 import { inAudienceOf, isMeantFor } from './policy';
 import { privateTo } from './share-views';
 import { items, reads, shares } from './tables';
@@ -67,6 +68,7 @@ const selectItems = (db: Db, side: Side, where: SQL, location = sql<string | nul
       updatedAt: items.updatedAt,
       uploadedBy: items.updatedBy,
       uploaderName: members.name,
+      uploaderEmail: members.email,
       uploaderOrgName: orgs.name,
       version: files.version,
       mime: blobs.mime,
@@ -93,11 +95,12 @@ function present(actor: Actor, access: Access, row: Row) {
   const isHost = !access.share;
   const isFile = row.kind === 'file';
   const isChangeable = mayChange(actor, access, row);
+  const { uploaderName: name, uploaderEmail: email, uploaderOrgName: orgName } = row;
   // Spreading so wide a row into a new object would take a third of the request's time.
   return Object.assign(row, {
     ownerOrgId: access.root.orgId,
     version: row.version ?? 1,
-    uploader: { id: row.uploadedBy, name: row.uploaderName, orgName: row.uploaderOrgName },
+    uploader: { id: row.uploadedBy, name: isHost ? nameForHost({ name, email, orgName }) : name, orgName },
     audience: audienceOf(row),
     holders: isFile && row.meantFor > 0 ? { latest: row.heldBy, total: row.meantFor } : null,
     actions: allowed({

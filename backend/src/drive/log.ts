@@ -24,7 +24,7 @@ export interface Entry {
 }
 
 /** Whoever came in by a code is named after their address, and `sales` could be any of five bidders. */
-export const nameForHost = ({ name, orgName, email }: Actor) =>
+export const nameForHost = ({ name, orgName, email }: Pick<Actor, 'name' | 'orgName' | 'email'>) =>
   !orgName && name === localPartOf(email) ? email : name;
 
 export const aboutItem = ({ id, name }: { id: string; name: string }) => ({ fileId: id, fileName: name });

@@ -6,7 +6,7 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { prepared, violates } from '../core/db/database';
 import { fieldRefusal } from '../core/refusal';
-import { items, NAME_RULE } from './tables';
+import { items, NAME_RULE, shares } from './tables';
 
 const LONGEST_ENDING = 12;
 
@@ -31,9 +31,14 @@ interface Place {
   shareId: string | null;
 }
 
+/** What a partner added for everyone counts as the host's in another shared folder or the file room. */
+const authorShareId = sql<string | null>`(${sql`
+  select ${shares.id} from ${shares}
+  where ${shares.id} = ${items.authorShareId} and (${shares.folderId} = ${items.rootId} or ${items.shareId} is not null)`})`;
+
 const namesakeQuery = prepared((db) =>
   db
-    .select({ id: items.id, kind: items.kind, name: items.name, authorShareId: items.authorShareId })
+    .select({ id: items.id, kind: items.kind, name: items.name, authorShareId })
     .from(items)
     .where(
       and(

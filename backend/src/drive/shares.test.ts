@@ -170,6 +170,10 @@ describe('invites', () => {
 
     expect((await bid.files(admin)).map((file) => file.privateTo).sort()).toEqual(emails);
     expect((await bid.log({ action: 'upload' })).map((row) => row.actorName).sort()).toEqual(emails);
+    const uploadersSeenBy = async (who) => (await joint.files(who)).map((file) => file.uploader.name).sort();
+    expect(await uploadersSeenBy(admin)).toEqual(emails);
+    expect(await uploadersSeenBy(bidders[0])).toEqual(['sales', 'sales']);
+    expect(JSON.stringify(await joint.files(bidders[0]))).not.toContain('@');
     const { people } = await admin.call(driveApi.activityPeople, { id: bid.id });
     expect(people.map((person) => person.name)).toEqual([admin.name, ...emails]);
     const newsOf = async (who) => JSON.stringify(await who.call(notificationsApi.list));
