@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Endpoint, InputOf, OutputOf } from '@pabal/contract/core/endpoint';
 import { issuesIn } from '@pabal/contract/core/issues';
+import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
 import { useRef, useState } from 'react';
 import {
   useForm,
@@ -36,10 +38,13 @@ interface FormOptions<Values extends FieldValues, Result> {
   asksBeforeLeaving?: boolean;
 }
 
-/** A form checked by a schema, whose values go to `save`. The idempotency key lasts until a save succeeds. */
+/**
+ * A form checked by a schema, whose values go to `save`. The idempotency key lasts until a save succeeds. An edit
+ * sends only its `changes`, so that it undoes nothing that a colleague has done since the form opened.
+ */
 export function useSchemaForm<Values extends FieldValues, Result>(
   schema: z.ZodType<unknown, Values>,
-  save: (values: Values, idempotencyKey: string) => Promise<Result>,
+  save: (values: Values, idempotencyKey: string, changes: Partial<Values>) => Promise<Result>,
   { defaultValues, success, onDone, onError, asksBeforeLeaving = true }: FormOptions<NoInfer<Values>, Result>,
 ): Form<Values> {
   const resolver = zodResolver(schema, issuesIn(useLanguage()), { raw: true }) as Resolver<Values>;
@@ -64,8 +69,11 @@ export function useSchemaForm<Values extends FieldValues, Result>(
   async function saveValid(values: Values) {
     if (holds.size > 0) return showHolds();
     const authorId = currentMemberId();
+    const changes = omitBy(values, (value, name) =>
+      isEqual(value, form.formState.defaultValues?.[name]),
+    ) as Partial<Values>;
     try {
-      const result = await save(values, (draftKey.current ??= newId()));
+      const result = await save(values, (draftKey.current ??= newId()), changes);
       draftKey.current = undefined;
       letGo();
       form.reset(values);

@@ -29,9 +29,9 @@ function FolderForm({ folder }: { folder?: Folder }) {
 
   const form = useSchemaForm(
     driveApi.createFolder.input,
-    (values, idempotencyKey) =>
+    (values, idempotencyKey, changes) =>
       folder
-        ? call(driveApi.changeFolder, { ...values, id: folder.id })
+        ? call(driveApi.changeFolder, { ...changes, id: folder.id })
         : call(driveApi.createFolder, values, { idempotencyKey }),
     {
       defaultValues: {

@@ -80,17 +80,18 @@ export function ExtendButtons({ share }: { share: Share }) {
       expiresOn && toast(t('extended', { name: partnerName, day: dayName(expiresOn) })),
   });
   if (!share.expiresOn) return null;
-  const from = share.state === 'expired' ? todayIn(share.timeZone) : share.expiresOn;
+  const isExpired = share.state === 'expired';
+  const from = isExpired ? todayIn(share.timeZone) : share.expiresOn;
 
   return (
     <Inline>
-      {EXTENSION_DAYS.map((count) => (
+      {(isExpired ? [0, ...EXTENSION_DAYS] : EXTENSION_DAYS).map((count) => (
         <Button
           key={count}
           small
           grow
           kind="outline"
-          label={t('moreDays', { count })}
+          label={count ? t('moreDays', { count }) : t('throughToday')}
           disabled={extend.isPending}
           onPress={() => extend.run({ id: share.id, expiresOn: addDays(from, count) })}
         />

@@ -3,6 +3,7 @@ import { email } from '@pabal/contract/core/fields';
 import { driveApi } from '@pabal/contract/drive';
 import type { Folder } from '@pabal/contract/drive/folders';
 import { MAX_INVITES_AT_ONCE } from '@pabal/contract/drive/limits';
+import type { Share } from '@pabal/contract/drive/shares';
 import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
 import { useIdentity } from '@/src/api/session';
@@ -11,7 +12,7 @@ import { Chip, ChipGroup } from '@/src/components/inputs/chips';
 import { fieldOf, TextField, ToggleField } from '@/src/components/inputs/fields';
 import { Labelled, type InputProps } from '@/src/components/inputs/labelled';
 import { keypads } from '@/src/components/inputs/text-box';
-import { FormScreen } from '@/src/components/screens/form-screen';
+import { FormLoader, FormScreen } from '@/src/components/screens/form-screen';
 import { goBack } from '@/src/components/screens/screen-head';
 import { useSchemaForm } from '@/src/hooks/use-form';
 import { useUrlState } from '@/src/hooks/use-url-state';
@@ -21,7 +22,6 @@ import { rootNameOf, rootPath } from '../places';
 import { inviteForm, parseAddresses } from './addresses';
 import { confirmIfPast, ExpiryField, usualLastDay } from './expiry';
 import { useStrings } from './strings';
-import { usePartners } from './use-partners';
 
 const MOST_SUGGESTIONS = 6;
 
@@ -57,11 +57,10 @@ function Suggestions({ folderId, label, value, onChange }: InputProps<string> & 
 
 const SuggestionsField = fieldOf(Suggestions);
 
-function InviteForm({ folder }: { folder: Folder }) {
+function InviteForm({ folder, partners }: { folder: Folder; partners: Share[] }) {
   const t = useStrings();
   const timeZone = useIdentity().org?.timeZone ?? DEFAULT_TIME_ZONE;
   const [partnerEmails] = useUrlState('email');
-  const partners = usePartners(folder).items ?? [];
   const folderId = folder.rootId;
   const form = useSchemaForm(
     inviteForm,
@@ -114,6 +113,16 @@ function InviteForm({ folder }: { folder: Folder }) {
   );
 }
 
+function InviteLoader({ folder }: { folder: Folder }) {
+  const t = useStrings();
+  const partners = useApi(driveApi.shares, { folderId: folder.rootId, limit: 200 });
+  return (
+    <FormLoader title={t('invitePartners')} back={rootPath(folder)} query={partners}>
+      {({ items }) => <InviteForm folder={folder} partners={items} />}
+    </FormLoader>
+  );
+}
+
 export const InviteScreen = () => (
-  <FolderGate needs="invite">{(folder) => <InviteForm folder={folder} />}</FolderGate>
+  <FolderGate needs="invite">{(folder) => <InviteLoader folder={folder} />}</FolderGate>
 );

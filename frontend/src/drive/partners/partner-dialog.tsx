@@ -1,6 +1,7 @@
 import { driveApi } from '@pabal/contract/drive';
 import type { Share } from '@pabal/contract/drive/shares';
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import { call } from '@/src/api/client';
 import { Button, type Actions } from '@/src/components/button';
 import { Card } from '@/src/components/card';
@@ -27,11 +28,12 @@ interface Props {
 function TermsForm({ share, onClose }: Props) {
   const t = useStrings();
   const { id, canUpload, expiresOn, timeZone } = share;
-  // Sending the same day again would reopen a share that was closed earlier that day.
-  const ifChanged = (day: string | null | undefined) => (day === expiresOn ? undefined : day);
+  // Sending an untouched day would reopen a share that was closed earlier on that day.
+  const isDayPicked = useRef(false);
+  const ifPicked = (day: string | null | undefined) => (isDayPicked.current ? day : undefined);
   const form = useSchemaForm(
     driveApi.changeShare.input,
-    (values) => call(driveApi.changeShare, { ...values, expiresOn: ifChanged(values.expiresOn) }),
+    (values) => call(driveApi.changeShare, { ...values, expiresOn: ifPicked(values.expiresOn) }),
     {
       defaultValues: { id, canUpload, expiresOn },
       success: useCommon()('saved'),
@@ -39,7 +41,17 @@ function TermsForm({ share, onClose }: Props) {
       onDone: onClose,
     },
   );
-  const submit = () => confirmIfPast(ifChanged(form.getValues('expiresOn')), timeZone, form.submit);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        name: 'expiresOn',
+        formState: { values: true },
+        callback: ({ name }) => (isDayPicked.current ||= name === 'expiresOn'),
+      }),
+    [subscribe],
+  );
+  const submit = () => confirmIfPast(ifPicked(form.getValues('expiresOn')), timeZone, form.submit);
 
   return (
     <Card>

@@ -28,6 +28,7 @@ export const { useStrings, translate } = defineStrings('drive-partners', {
   lastDay: { en: 'Last day', ko: '공유 기한' },
   lastDayPresets: { en: 'Common periods', ko: '자주 쓰는 기간' },
   inDays: { en: '{{count}} days', ko: '{{count}}일' },
+  throughToday: { en: 'Today', ko: '오늘까지' },
   moreDays: { en: '+{{count}} days', enOne: '+1 day', ko: '{{count}}일 연장' },
   extended: { en: '{{name}} now has until {{day}}', ko: '{{name}}의 기한을 {{day}}까지 연장했습니다' },
   lastDayForAll: { en: 'Last day for all partners', ko: '전체 기한 변경' },
