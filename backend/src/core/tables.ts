@@ -7,6 +7,7 @@ export const idempotencyKeys = pgTable(
     memberId: uuid().notNull(),
     endpoint: text().notNull(),
     key: text().notNull(),
+    inputHash: text(),
     recordId: uuid().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.endpoint, table.key] })],

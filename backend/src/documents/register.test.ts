@@ -65,6 +65,18 @@ test('a retry with the same key makes one document and uses one number', async (
   expect((await archive(admin)).docNumber).toMatch(/-0002$/);
 });
 
+test('a retry whose input has changed is told that the first attempt stands', async () => {
+  const { admin } = await pabal.company();
+  const input = { title: 'Payroll', type: 'Memo', fileId: (await admin.upload('a.txt', 'a')).id };
+  const send = (more) =>
+    admin.call(documentsApi.register, { ...input, ...more }, { 'Idempotency-Key': 'draft' });
+  await send();
+  await expect(send({ readers: { company: false } })).rejects.toMatchObject({
+    status: 409,
+    code: 'saved_earlier',
+  });
+});
+
 test('attachments keep their order, and the main file is not attached twice', async () => {
   const { admin } = await pabal.company();
   const [main, b, a] = await Promise.all(

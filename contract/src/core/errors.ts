@@ -33,6 +33,10 @@ export const errors = {
   }),
   tooLarge: refusal(413, 'too_large', { en: 'The request is too large', ko: '요청 크기가 너무 큽니다' }),
   invalid: refusal(422, 'invalid', { en: 'Check what you entered', ko: '입력한 내용을 확인해 주세요' }),
+  savedEarlier: refusal(409, 'saved_earlier', {
+    en: 'An earlier attempt went through, without your later changes. Check it before you submit this as well',
+    ko: '앞선 시도가 수정 전 내용으로 이미 처리되었습니다. 그 내용을 먼저 확인한 뒤 다시 제출하세요',
+  }),
   tooManyAttempts: refusal(429, 'too_many_attempts', {
     en: 'Too many attempts. Wait a while and try again',
     ko: '시도 횟수가 너무 많습니다. 잠시 후 다시 시도해 주세요',

@@ -1,9 +1,11 @@
 import type { Endpoint, ResultOf } from '@pabal/contract/core/endpoint';
+import { errors } from '@pabal/contract/core/errors';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import type { Actor } from '../actor';
 import type { Context } from '../context';
 import { prepared, transaction } from '../db/database';
+import { refuseUnless } from '../refusal';
 import { idempotencyKeys } from '../tables';
 import { sha256 } from '../tokens';
 import { route, type ActorOf, type Handler } from './route';
@@ -15,6 +17,7 @@ const keepKey = prepared((db) =>
       memberId: sql.placeholder('memberId'),
       endpoint: sql.placeholder('endpoint'),
       key: sql.placeholder('key'),
+      inputHash: sql.placeholder('inputHash'),
       recordId: sql.placeholder('recordId'),
     })
     .prepare('keep_idempotency_key'),
@@ -22,7 +25,7 @@ const keepKey = prepared((db) =>
 
 /**
  * Runs `create` in a transaction and returns the new record's id. A request that repeats an
- * `Idempotency-Key` is rolled back, and gets the id that the first one made.
+ * `Idempotency-Key` is rolled back, and gets the id that the first one made, unless its input differs.
  */
 export async function createOnce(
   ctx: Context,
@@ -36,10 +39,11 @@ export async function createOnce(
   const { memberId } = actor;
   const endpoint = `${req.method} ${req.path}`;
   const key = sha256(header);
+  const inputHash = sha256(header + JSON.stringify(req.body ?? {}));
   try {
     return await transaction(ctx, async (ctx) => {
       const recordId = await create(ctx);
-      await keepKey(ctx.db).execute({ memberId, endpoint, key, recordId });
+      await keepKey(ctx.db).execute({ memberId, endpoint, key, inputHash, recordId });
       return recordId;
     });
   } catch (error) {
@@ -55,6 +59,7 @@ export async function createOnce(
         ),
       );
     if (!earlier) throw error;
+    refuseUnless((earlier.inputHash ?? inputHash) === inputHash, errors.savedEarlier);
     return earlier.recordId;
   }
 }
