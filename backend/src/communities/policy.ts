@@ -8,7 +8,7 @@ import { communities, memberships, posts } from './tables';
 
 /** An actor, or the placeholders or columns that stand for one. */
 interface Who {
-  memberId: string | SQLWrapper;
+  memberId: string | SQLWrapper | null;
   orgId: string | SQLWrapper | null;
 }
 
@@ -18,6 +18,10 @@ export const communityIdsOf = ({ memberId, orgId }: Who) => sql`(
   where own.state = 'active' and (own.member_id = ${memberId} or own.org_id = ${orgId}))`;
 
 export const belongsTo = (who: Who, communityId: SQLWrapper) => sql`${communityId} in ${communityIdsOf(who)}`;
+
+/** What someone does in a community that they joined in person is no business of their company. */
+export const companyBelongsTo = (orgId: string, communityId: SQLWrapper) =>
+  belongsTo({ memberId: null, orgId }, communityId);
 
 /** A subquery: the other organizations that share a community with this one. */
 export const orgIdsSharingCommunityWith = (orgId: string) => sql`(

@@ -4,10 +4,13 @@ import { SOCKET_SIGNED_OUT } from '@pabal/contract/core/events';
 import { driveApi } from '@pabal/contract/drive';
 import { handoverApi } from '@pabal/contract/handover';
 import { notificationsApi } from '@pabal/contract/notifications';
+import { scheduleApi } from '@pabal/contract/schedule';
 import { sessionsApi } from '@pabal/contract/sessions';
+import { tasksApi } from '@pabal/contract/tasks';
 import { workLogsApi } from '@pabal/contract/work-logs';
 import { expect, test } from 'vitest';
 import { busyMember } from '../../test/busy-member';
+import { communityOf } from '../../test/community';
 import { namesOf } from '../../test/drive';
 import { pabalForFile } from '../../test/harness';
 import { devices } from '../notifications/tables';
@@ -47,6 +50,42 @@ test('shares that the leaver received end, and their hosts are told', async () =
 
   expect((await otherHost.call(driveApi.share, { id: received.id })).state).toBe('revoked');
   expect((await otherHost.call(notificationsApi.list)).unread).toBe(1);
+});
+
+test('the employer inherits nothing from a community that the leaver joined in person', async () => {
+  const [union, company] = [await pabal.company({ kind: 'union' }), await pabal.company()];
+  const leaver = await company.hire();
+  const { id: communityId } = await communityOf(union, leaver);
+  const task = await union.admin.call(tasksApi.create, {
+    title: 'Collect sign-ups',
+    assigneeIds: [leaver.id],
+    communityId,
+  });
+  const day = '2099-02-01';
+  const event = await leaver.call(scheduleApi.create, {
+    title: 'Meeting',
+    allDay: true,
+    start: day,
+    end: day,
+    communityId,
+  });
+  expect(await company.admin.call(handoverApi.preview, { id: leaver.id })).toMatchObject({
+    tasks: 0,
+    events: 0,
+  });
+  await remove(company.admin, leaver, company.admin);
+
+  await expect(company.admin.call(tasksApi.read, { id: task.id })).rejects.toMatchObject({ status: 404 });
+  await expect(company.admin.call(scheduleApi.read, { id: event.id })).rejects.toMatchObject({ status: 404 });
+  expect(JSON.stringify(await union.admin.call(notificationsApi.list))).toContain('with no successor');
+});
+
+test("an assignee who succeeds an order's issuer does not come to confirm their own work", async () => {
+  const company = await pabal.company();
+  const [manager, assignee] = [await company.hire({ role: 'manager' }), await company.hire()];
+  const { id } = await manager.call(tasksApi.create, { title: 'Count', assigneeIds: [assignee.id] });
+  await remove(company.admin, manager, assignee);
+  expect((await assignee.call(tasksApi.read, { id })).issuerId).toBe(company.admin.id);
 });
 
 test('removal ends requests, sockets and pushes at once, but not the login outside the company', async () => {

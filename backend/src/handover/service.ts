@@ -27,7 +27,7 @@ export async function previewHandover(ctx: Context, admin: Staff, { id }: { id: 
     receivedShares: shares,
     approvals: await countApprovalsNeeding(ctx, id),
     workLogs: await countLogsToApprove(ctx, id),
-    tasks: await countOpenTasksOf(ctx, id),
+    tasks: await countOpenTasksOf(ctx, admin, id),
     events: await countEventsToHandOver(ctx, admin, id),
   };
 }

@@ -26,11 +26,16 @@ function timesOf({ start, end, allDay }: EventInput, timeZone: string) {
   return { start: startOfDay(toDay(start), timeZone), end: endOfDay(toDay(end), timeZone) };
 }
 
-async function checkedColumns(ctx: Context, actor: Staff, input: EventInput) {
+async function checkedColumns(
+  ctx: Context,
+  actor: Staff,
+  input: EventInput,
+  keptCommunityId?: string | null,
+) {
   const { title, allDay, shared, recurrence = null, communityId = null } = input;
   const { timeZone } = actor;
   await requireColleagues(ctx, actor, input.attendeeIds);
-  if (communityId) await requireCommunity(ctx, actor, communityId);
+  if (communityId && communityId !== keptCommunityId) await requireCommunity(ctx, actor, communityId);
 
   const times = timesOf(input, timeZone);
   const repeatUntil = recurrence && (input.repeatUntil ?? null);
@@ -80,7 +85,7 @@ export function createEvent(ctx: Context, actor: Staff, input: EventInput) {
 export function updateEvent(ctx: Context, actor: Staff, { id, ...input }: EventInput & { id: string }) {
   return transaction(ctx, async (ctx) => {
     const before = await takeOwnEvent(ctx, actor, id);
-    const columns = await checkedColumns(ctx, actor, input);
+    const columns = await checkedColumns(ctx, actor, input, before.communityId);
     const event = one(await ctx.db.update(events).set(columns).where(eq(events.id, id)).returning());
     const attendeeIds = await addAttendees(ctx, id, input.attendeeIds);
     await announceChange(ctx, actor, { before, after: { ...event, attendeeIds } });

@@ -1,10 +1,12 @@
 import { dayOf } from '@pabal/contract/core/days';
 import { and, eq, gte, isNotNull, isNull, or } from 'drizzle-orm';
+import { companyBelongsTo } from '../communities/policy';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
+import { isAnyOf } from '../core/db/columns';
 import { transaction } from '../core/db/database';
 import { publish } from '../core/realtime/publish';
-import { events } from './tables';
+import { eventAttendees, events } from './tables';
 
 const stillRepeats = (today: string) =>
   and(isNotNull(events.recurrence), or(isNull(events.repeatUntil), gte(events.repeatUntil, today)));
@@ -16,7 +18,7 @@ function needsAnOwner(ctx: Context, admin: Staff, memberId: string) {
   const now = ctx.clock.now();
   return and(
     ownedBy(admin, memberId),
-    or(eq(events.shared, true), isNotNull(events.communityId)),
+    or(eq(events.shared, true), companyBelongsTo(admin.orgId, events.communityId)),
     or(gte(events.end, now), stillRepeats(dayOf(now, admin.timeZone))),
   );
 }
@@ -33,10 +35,16 @@ export function handOverEvents(
 ) {
   const today = dayOf(ctx.clock.now(), admin.timeZone);
   return transaction(ctx, async (ctx) => {
-    await ctx.db
+    const handed = await ctx.db
       .update(events)
       .set({ ownerId: successorId })
-      .where(needsAnOwner(ctx, admin, memberId));
+      .where(needsAnOwner(ctx, admin, memberId))
+      .returning({ id: events.id });
+    const isHanded = isAnyOf(
+      eventAttendees.eventId,
+      handed.map(({ id }) => id),
+    );
+    await ctx.db.delete(eventAttendees).where(and(isHanded, eq(eventAttendees.memberId, successorId)));
     await ctx.db
       .update(events)
       .set({ repeatUntil: today })

@@ -1,5 +1,6 @@
 import { openStates } from '@pabal/contract/tasks/moves';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { companyBelongsTo } from '../communities/policy';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { isAnyOf } from '../core/db/columns';
@@ -8,6 +9,13 @@ import { announceTask } from './announce';
 import { taskAssignees, tasks } from './tables';
 
 const handedOverNews = { en: 'A task order was handed over', ko: '업무지시가 후임자에게 인계되었습니다' };
+const leftNews = {
+  en: 'Someone on a task order has left, with no successor',
+  ko: '업무지시 당사자가 후임자 없이 떠났습니다',
+};
+
+const isCompanyWork = ({ orgId }: Staff) =>
+  or(isNull(tasks.communityId), companyBelongsTo(orgId, tasks.communityId));
 
 function isOpenWith(ctx: Context, memberId: string) {
   const issued = ctx.db
@@ -22,8 +30,8 @@ function isOpenWith(ctx: Context, memberId: string) {
 }
 
 /** The open orders that a member issued or was given. */
-export const countOpenTasksOf = (ctx: Context, memberId: string) =>
-  ctx.db.$count(tasks, isOpenWith(ctx, memberId));
+export const countOpenTasksOf = (ctx: Context, admin: Staff, memberId: string) =>
+  ctx.db.$count(tasks, and(isOpenWith(ctx, memberId), isCompanyWork(admin)));
 
 /** Puts the successor in a member's place on their open orders. Finished orders and history keep the old name. */
 export function handOverTasks(
@@ -32,16 +40,23 @@ export function handOverTasks(
   { memberId, successorId }: { memberId: string; successorId: string },
 ) {
   return transaction(ctx, async (ctx) => {
-    const open = await ctx.db
-      .select({ id: tasks.id })
-      .from(tasks)
-      .where(isOpenWith(ctx, memberId))
-      .for('update');
-    const ids = open.map((task) => task.id);
+    const lockOpen = async (which?: SQL) =>
+      (
+        await ctx.db
+          .select({ id: tasks.id })
+          .from(tasks)
+          .where(and(isOpenWith(ctx, memberId), which))
+          .for('update')
+      ).map(({ id }) => id);
+    const ids = await lockOpen(isCompanyWork(actor));
 
+    // Nobody confirms their own work, so the acting admin takes over an order to the successor.
+    const isToSuccessor = sql`exists (
+      select from ${taskAssignees} where ${taskAssignees.taskId} = ${tasks.id} and ${taskAssignees.memberId} = ${successorId})`;
+    const deputyId = actor.memberId === memberId ? successorId : actor.memberId;
     await ctx.db
       .update(tasks)
-      .set({ issuerId: successorId })
+      .set({ issuerId: sql`case when ${isToSuccessor} then ${deputyId}::uuid else ${successorId} end` })
       .where(and(isAnyOf(tasks.id, ids), eq(tasks.issuerId, memberId)));
     const assignments = await ctx.db
       .delete(taskAssignees)
@@ -54,5 +69,6 @@ export function handOverTasks(
         .onConflictDoNothing();
     }
     for (const id of ids) await announceTask(ctx, id, handedOverNews, actor.memberId);
+    for (const id of await lockOpen()) await announceTask(ctx, id, leftNews, memberId);
   });
 }

@@ -165,7 +165,7 @@ test('a handover moves open orders, issued or given, and history keeps the old n
   await make(leaver, await issue({ title: 'finished' }), 'cancel');
   await give('given', leaver);
   await give('given to both', leaver, successor);
-  expect(await countOpenTasksOf(pabal.ctx, leaver.id)).toBe(3);
+  expect(await countOpenTasksOf(pabal.ctx, leaver.actor, leaver.id)).toBe(3);
 
   await handOverTasks(pabal.ctx, company.admin.actor, { memberId: leaver.id, successorId: successor.id });
   expect(await titles(leaver, {})).toEqual(['finished']);
