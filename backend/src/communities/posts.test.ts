@@ -118,3 +118,20 @@ test("a board post is open to all, and only its author or the host's admins dele
   await hostAdmin.call(api.deletePost, { id });
   expect(await readers()).toEqual([]);
 });
+
+test("a deleted thread leaves the consultants' notifications", async () => {
+  const [host, firm] = [await pabal.company(), await pabal.company()];
+  const community = await communityOf(host, firm);
+  await community.appoint(firm);
+  const { id } = await host.admin.call(api.createPost, {
+    communityId: community.id,
+    kind: 'advice',
+    title: 'Overtime',
+    body: '?',
+  });
+  const news = async () => JSON.stringify(await firm.admin.call(notificationsApi.list));
+  expect(await news()).toContain('Overtime');
+
+  await host.admin.call(api.deletePost, { id });
+  expect(await news()).not.toContain('Overtime');
+});

@@ -7,10 +7,10 @@ import { one, transaction } from '../core/db/database';
 import { keyset } from '../core/db/keyset';
 import { publish } from '../core/realtime/publish';
 import { found, refuseUnless } from '../core/refusal';
-import { notify } from '../notifications/notify';
+import { notify, retract } from '../notifications/notify';
 import { nameWithOrg, personOf } from '../orgs/people';
 import { announceToCommunity, consultantIdsOf } from './audience';
-import { isHostedBy, maySeePost, requireCommunity } from './policy';
+import { isHostedBy, maySeePost, requireCommunity, seatsIn } from './policy';
 import { communities, posts, replies } from './tables';
 
 export const postLink = (id: string) => `/communities/posts/${id}`;
@@ -123,6 +123,7 @@ export function deletePost(ctx: Context, actor: Actor, { id }: { id: string }) {
     const post = await readPost(ctx, actor, { id });
     refuseUnless(post.actions.includes('delete'));
     await ctx.db.delete(posts).where(eq(posts.id, id));
+    await retract(ctx, sql`(select member_id from ${seatsIn([post.communityId])} seats)`, postLink(id));
     await announceToCommunity(ctx, post.communityId);
   });
 }

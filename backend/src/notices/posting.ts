@@ -68,6 +68,7 @@ export const deleteNotice = (ctx: Context, actor: Staff, { id }: { id: string })
     await replaceAttachments(ctx, actor, [], { kind: 'notice', id });
     await ctx.db.delete(noticeReceipts).where(eq(noticeReceipts.noticeId, id));
     await ctx.db.delete(notices).where(eq(notices.id, id));
-    await retract(ctx, actor.orgId, linkTo(id));
+    const staff = ctx.db.select({ id: members.id }).from(members).where(eq(members.orgId, actor.orgId));
+    await retract(ctx, staff, linkTo(id));
     await publish(ctx, { event: 'notice.updated', id, to: [actor.orgId] });
   });

@@ -1,10 +1,9 @@
 import type { Localized } from '@pabal/contract/core/language';
 import type { NotificationKind } from '@pabal/contract/notifications';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { statement } from '../core/db/database';
 import { publishing } from '../core/realtime/publish';
-import { members } from '../orgs/tables';
 import { mutedKinds, notifications } from './tables';
 
 export interface NewNotification {
@@ -41,10 +40,8 @@ export async function notify(ctx: Context, notification: NewNotification) {
   if (to.length > 0) await store(ctx, { onceKey: null, ...notification, to, now: ctx.clock.now() });
 }
 
-/** Deletes an organization's notifications of a record that is gone. */
-export async function retract(ctx: Context, orgId: string, link: string) {
-  const staff = ctx.db.select({ id: members.id }).from(members).where(eq(members.orgId, orgId));
-  await ctx.db
+/** Deletes the notifications of a record that is gone, from the members that a subquery names. */
+export const retract = (ctx: Context, memberIds: SQLWrapper, link: string) =>
+  ctx.db
     .delete(notifications)
-    .where(and(inArray(notifications.memberId, staff), eq(notifications.link, link)));
-}
+    .where(and(inArray(notifications.memberId, memberIds), eq(notifications.link, link)));
