@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addressFields, type ContactDetails, type RosterOutcome } from '@pabal/contract/contacts';
 import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
 import type { RosterRow } from './roster-check';
 
 type Known = ContactDetails & { id: string };
@@ -15,13 +16,33 @@ const addsNothing = (row: ContactDetails, contact: ContactDetails) =>
 const sharesAddress = (row: ContactDetails, contact: ContactDetails) =>
   addressFields.some((field) => row[field] && row[field] === contact[field]);
 
+const KOREAN_MOBILE = /^\+821[016789]\d{7,8}$/;
+
+/** A roster with only an office number leaves a known mobile alone. */
+function withoutLandline(row: RosterRow, namesakes: Known[] = []) {
+  const isLandline = row.mobile.startsWith('+82') && !KOREAN_MOBILE.test(row.mobile);
+  const hasMobile = namesakes.some(
+    (contact) => sharesAddress(row, contact) && KOREAN_MOBILE.test(contact.mobile),
+  );
+  return isLandline && hasMobile ? { ...row, mobile: '' } : row;
+}
+
+const blanksIn = (row: ContactDetails) => addressFields.filter((field) => !row[field]).length;
+
 /**
  * Gives each row the id of the contact that it is, or will be. A row with a contact's names and one of its
  * addresses updates that contact, unless another row of the roster stands for it. An empty cell erases nothing.
  */
-export function matchRows(rows: RosterRow[], book: Known[]) {
+export function matchRows(roster: RosterRow[], book: Known[]) {
   const byNames = groupBy(book, namesOf);
-  const unchanged = rows.map((row) => byNames[namesOf(row)]?.find((contact) => addsNothing(row, contact)));
+  // The fullest first, so that a row which says less of the same person repeats it, wherever it stands.
+  const rows = sortBy(
+    roster.map((row, place) => ({ row: withoutLandline(row, byNames[namesOf(row)]), place })),
+    ({ row }) => blanksIn(row),
+  );
+  const unchanged = rows.map(({ row }) =>
+    byNames[namesOf(row)]?.find((contact) => addsNothing(row, contact)),
+  );
   const spokenFor = new Set(unchanged);
   const earlier = new Map<string, MatchedRow[]>();
 
@@ -39,9 +60,10 @@ export function matchRows(rows: RosterRow[], book: Known[]) {
     return { ...row, ...addresses, id: older.id, outcome: 'changed' };
   }
 
-  return rows.map((row, index) => {
+  const placed = rows.map(({ row, place }, index) => {
     const matched = match(row, unchanged[index]);
     earlier.set(namesOf(row), [...(earlier.get(namesOf(row)) ?? []), matched]);
-    return matched;
+    return { matched, place };
   });
+  return sortBy(placed, 'place').map(({ matched }) => matched);
 }

@@ -102,6 +102,19 @@ test('importing twice at once makes no duplicates, and a corrected roster update
   });
 });
 
+test('an office number replaces no mobile, and a thinner row of the same person makes no second contact', async () => {
+  const { admin } = await pabal.company();
+  const load = (table) => admin.call(contactsApi.importRoster, { text: stringify(table) });
+  const [company, person, email] = body[0];
+  await load([header, [company, person, email, '', ''], body[0]]);
+  await load([
+    ['회사명', '담당자', '이메일', '전화번호'],
+    [company, person, email, '02-555-0199'],
+  ]);
+
+  expect((await admin.call(contactsApi.all)).contacts).toMatchObject([expected[0]]);
+});
+
 test.for([
   ['roster_has_no_header', 'a.csv', stringify(body)],
   ['roster_open_quote', 'a.csv', 'Company,E-mail\n"Gaon,a@gaon.example\nHanul,b@hanul.example'],
