@@ -95,7 +95,7 @@ test('an earlier version is opened from the history, exported and restored', asy
   await expect(button(page, /First wording/)).toBeVisible();
 });
 
-test('dropped files are each registered under their names, except one that is already archived', async ({
+test('dropped files are each registered under their names, except copies of each other or of what is archived', async ({
   pabal,
   open,
 }) => {
@@ -108,17 +108,19 @@ test('dropped files are each registered under their names, except one that is al
     for (const [name, text] of [
       ['1월 회의록.txt', 'one'],
       ['v1.2 회의록.txt', 'two'],
+      ['v1.2 회의록 (1).txt', 'two'],
       ['copy.txt', 'known bytes'],
     ])
       transfer.items.add(new File([text], name));
     return transfer;
   });
   await button(page, /Old minutes/).dispatchEvent('drop', { dataTransfer });
-  const dialog = page.getByRole('dialog', { name: 'Register 3 documents' });
+  const dialog = page.getByRole('dialog', { name: 'Register 4 documents' });
   await dialog.getByRole('combobox', { name: 'Type' }).selectOption('Minutes');
   await button(dialog, 'Register').click();
 
   await expect(shown(page, /Skipped copy.txt: it is already in .* Old minutes/)).toBeVisible();
+  await expect(shown(page, /Skipped v1\.2 회의록/)).toBeVisible();
   for (const title of [/^1월 회의록 /, /^v1\.2 회의록 /]) await expect(button(page, title)).toBeVisible();
   expect(await searchAll(admin, { type: 'Minutes' })).toHaveLength(2);
 });

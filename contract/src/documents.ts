@@ -12,7 +12,7 @@ import {
 } from './documents/records';
 import { attachmentIds, fileRecord } from './files';
 
-const MAX_TITLE_LENGTH = 200;
+export const MAX_TITLE_LENGTH = 200;
 export const MAX_LABEL_LENGTH = 50;
 const MAX_TAGS = 20;
 const MAX_NOTE_LENGTH = 500;

@@ -28,11 +28,13 @@ export const fold = (text: string) =>
 export const initialsOf = (folded: string) =>
   folded.replace(/[가-힣]/g, (syllable) => syllable.normalize('NFD').charAt(0));
 
+// Rows show a tag as `#금형`. Before a number, the sign is taken literally.
+const TAG_SIGN = /^#(?=\p{L})/u;
 const wordPiece = new RegExp(`.{1,${MAX_WORD_LENGTH}}`, 'gu');
 
 /** The folded words of a query. A document matches when it holds every one. */
 export const wordsOf = (query = '') => [
-  ...new Set(query.split(/\s+/).flatMap((word) => fold(word).match(wordPiece) ?? [])),
+  ...new Set(query.split(/\s+/).flatMap((word) => fold(word).replace(TAG_SIGN, '').match(wordPiece) ?? [])),
 ];
 
 /** The length of the shortest start of `text` that folds to at least `foldedLength`. */

@@ -1,7 +1,8 @@
 import { documentsApi } from '@pabal/contract/documents';
+import type { FileRecord } from '@pabal/contract/files';
 import { router } from 'expo-router';
 import * as z from 'zod';
-import { call } from '@/src/api/client';
+import { call, type CallOptions } from '@/src/api/client';
 import { DateField, ToggleField } from '@/src/components/inputs/fields';
 import { Dialog } from '@/src/components/overlays/dialog';
 import { toast } from '@/src/components/overlays/toasts';
@@ -23,17 +24,23 @@ const shared = documentsApi.register.input
   .extend({ skipsArchived: z.boolean() });
 
 function registerEach(files: LocalFile[], { skipsArchived, ...details }: z.input<typeof shared>) {
+  async function register({ id: fileId, name }: FileRecord, attempt: CallOptions) {
+    const [holder] = skipsArchived ? (await call(documentsApi.checkFile, { fileId }, attempt)).alreadyIn : [];
+    if (!holder)
+      return call(documentsApi.register, { ...details, fileId, title: titleFromFileName(name) }, attempt);
+    toast(translate('skipped', { name, document: numberAndTitle(holder) }), {
+      tone: 'amber',
+      action: { label: translate('open'), onPress: () => router.push(`/documents/${holder.id}`) },
+    });
+  }
+
+  // Copies of one file take turns, so that the second finds the first in the archive.
+  const turns = new Map<string, Promise<unknown>>();
   queueUploads(files, {
-    async onUploaded({ id: fileId, name }, attempt) {
-      const [holder] = skipsArchived
-        ? (await call(documentsApi.checkFile, { fileId }, attempt)).alreadyIn
-        : [];
-      if (!holder)
-        return call(documentsApi.register, { ...details, fileId, title: titleFromFileName(name) }, attempt);
-      toast(translate('skipped', { name, document: numberAndTitle(holder) }), {
-        tone: 'amber',
-        action: { label: translate('open'), onPress: () => router.push(`/documents/${holder.id}`) },
-      });
+    onUploaded(file, attempt) {
+      const turn = Promise.allSettled([turns.get(file.sha256)]).then(() => register(file, attempt));
+      turns.set(file.sha256, turn);
+      return turn;
     },
   });
 }
