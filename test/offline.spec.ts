@@ -114,6 +114,20 @@ test('a form that shows a queued message closes when the queue sends it', async 
   await expect(button(page, 'Send')).toBeHidden();
 });
 
+test('a draft that is open in two tabs keeps what is typed in each', async ({ pabal, open }) => {
+  const { page } = await atMessages({ pabal, open });
+  await compose(page, 'Quote');
+  await expect(page).toHaveURL(/draft=/);
+  const other = await page.context().newPage();
+  await other.goto(page.url());
+
+  await textbox(other, 'Body').fill('Written in the second tab');
+  await expect(textbox(page, 'Body')).toHaveValue('Written in the second tab');
+  await textbox(page, 'Subject').fill('Final quote');
+  await expect(textbox(other, 'Subject')).toHaveValue('Final quote');
+  await expect(textbox(other, 'Body')).toHaveValue('Written in the second tab');
+});
+
 test('two tabs keep each other’s drafts, and each queued message goes once', async ({ pabal, open }) => {
   const { ann, page } = await atMessages({ pabal, open });
   await expect(shown(page, 'No messages yet')).toBeVisible();

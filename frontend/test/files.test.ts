@@ -21,6 +21,7 @@ describe('an upload', () => {
     }));
 
   beforeEach(async () => {
+    api.answer(driveApi.fileRoom, { shareId: null });
     api.answer(driveApi.items, { items: [] });
     await launchSignedIn('/file-room');
     await press('Choose files');

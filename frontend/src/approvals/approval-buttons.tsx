@@ -32,7 +32,7 @@ function WithdrawButton({ approval: { id } }: Props) {
 /** Copies the request into a new draft, without the approvers who have left since. */
 function RewriteButton({ approval: { formType, title, body, attachmentIds, steps } }: Props) {
   const t = useStrings();
-  const { colleagues } = useDirectory();
+  const { colleagues, isFetched } = useDirectory();
   const { run, isPending } = useAction(approvalsApi.create, {
     onDone: ({ id }) => router.push(`/approvals/${id}/edit`),
   });
@@ -43,6 +43,7 @@ function RewriteButton({ approval: { formType, title, body, attachmentIds, steps
     <Button
       icon="copy-outline"
       label={t('rewrite')}
+      disabled={!isFetched}
       busy={isPending}
       onPress={() => run({ formType, title, body, attachmentIds, approverIds, draft: true })}
     />

@@ -17,12 +17,14 @@ import { useDraftSlot, type FormSlot } from '@/src/offline/use-drafts';
 import { useDirectory } from '@/src/orgs/use-directory';
 import { RichTextField } from '@/src/rich-text/rich-text-field';
 import { TitleField } from '@/src/rich-text/title-field';
+import { applyEdits } from '@/src/utils/apply-edits';
 import { useStrings } from './strings';
 
 export const REQUEST_DRAFT = 'approval';
 
-/** With an `id`, it continues a draft that the server holds. */
-export type RequestValues = InputOf<typeof approvalsApi.create> & Attachments & { id?: string };
+/** With an `id`, it continues a draft that the server holds, and `opened` is that draft as editing began. */
+export type RequestValues = InputOf<typeof approvalsApi.create> &
+  Attachments & { id?: string; opened?: object };
 
 const blank: RequestValues = {
   formType: 'general',
@@ -35,10 +37,18 @@ const blank: RequestValues = {
 
 function valuesOf({ id, formType, title, body, attachmentIds, steps }: Approval): RequestValues {
   const approverIds = steps.map((step) => step.approverId);
-  return { ...blank, id, formType, title, body, attachmentIds, approverIds };
+  const opened = { ...blank, id, formType, title, body, attachmentIds, approverIds };
+  return { ...opened, opened };
 }
 
-const callFor = ({ id, files, ...input }: RequestValues) =>
+/** Another device may have changed the server's draft, or deleted it with its files, since these edits were made. */
+function resume(kept: RequestValues, saved?: Approval) {
+  if (!saved) return kept.id ? { ...kept, id: undefined, attachmentIds: [] } : kept;
+  const latest = valuesOf(saved);
+  return { ...(applyEdits(kept.opened, kept, latest) as RequestValues), opened: latest.opened };
+}
+
+const callFor = ({ id, files, opened, ...input }: RequestValues) =>
   id
     ? queuedCall(approvalsApi.replaceDraft, { ...input, id }, { files })
     : queuedCall(approvalsApi.create, input, { files });
@@ -48,6 +58,7 @@ function RequestForm({ slot, saved }: { slot: FormSlot; saved?: Approval }) {
   const { members, colleagues } = useDirectory();
   const draftForm = useDraftForm<RequestValues, Approval>(slot, approvalsApi.create.input, {
     defaultValues: saved ? valuesOf(saved) : blank,
+    resume: (kept) => resume(kept, saved),
     callFor: (values) => callFor({ ...values, id: saved?.id }),
     onSent({ id, state }) {
       toast(t(state === 'draft' ? 'draftSaved' : 'submitted'));
@@ -96,7 +107,7 @@ function RequestForm({ slot, saved }: { slot: FormSlot; saved?: Approval }) {
 
 export function NewRequestScreen() {
   const slot = useDraftSlot(REQUEST_DRAFT);
-  return slot && <RequestForm key={slot.id} slot={slot} />;
+  return slot && <RequestForm key={slot.formKey} slot={slot} />;
 }
 
 export function EditRequestScreen() {
@@ -105,10 +116,10 @@ export function EditRequestScreen() {
   const slot = useDraftSlot(REQUEST_DRAFT, id);
   const query = useApi(approvalsApi.read, { id });
   // It was deleted on another device, so what was typed here becomes a new request.
-  if (hasStatus(query.error, 404)) return slot && <RequestForm key={id} slot={slot} />;
+  if (hasStatus(query.error, 404)) return slot && <RequestForm key={slot.formKey} slot={slot} />;
   return (
     <FormLoader title={t('editDraft')} back={`/approvals/${id}`} query={query}>
-      {(saved) => slot && <RequestForm key={id} slot={slot} saved={saved} />}
+      {(saved) => slot && <RequestForm key={slot.formKey} slot={slot} saved={saved} />}
     </FormLoader>
   );
 }

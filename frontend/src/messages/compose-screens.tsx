@@ -110,7 +110,7 @@ function ComposeForm({ slot, original }: { slot: FormSlot; original?: Message })
 
 export function NewMessageScreen() {
   const slot = useDraftSlot(MESSAGE_DRAFT);
-  return slot && <ComposeForm key={slot.id} slot={slot} />;
+  return slot && <ComposeForm key={slot.formKey} slot={slot} />;
 }
 
 export function ReplyScreen() {
@@ -119,7 +119,7 @@ export function ReplyScreen() {
   const slot = useDraftSlot(MESSAGE_DRAFT);
   return (
     <FormLoader title={t('reply')} back={`/messages/${id}`} query={useApi(messagesApi.read, { id })}>
-      {(original) => slot && <ComposeForm key={slot.id} slot={slot} original={original} />}
+      {(original) => slot && <ComposeForm key={slot.formKey} slot={slot} original={original} />}
     </FormLoader>
   );
 }

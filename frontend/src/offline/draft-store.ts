@@ -41,6 +41,16 @@ onSignOut(() => {
   return keptFiles.clear();
 });
 
-// The browser tells a tab what the others have stored.
-if (Platform.OS === 'web')
-  window.addEventListener('storage', ({ key }) => void ((key === null || isDraftKey(key)) && readDrafts()));
+/** How often another tab has typed in each draft, by its key. */
+export const editsElsewhere = observable<Record<string, number>>({});
+
+const valuesIn = (json: string | null) => json && JSON.stringify((JSON.parse(json) as Draft).values);
+
+async function followOtherTab({ key, oldValue, newValue }: StorageEvent) {
+  if (key !== null && !isDraftKey(key)) return;
+  await readDrafts();
+  if (!key || !newValue || valuesIn(newValue) === valuesIn(oldValue)) return;
+  editsElsewhere.set({ ...editsElsewhere.get(), [key]: (editsElsewhere.get()[key] ?? 0) + 1 });
+}
+
+if (Platform.OS === 'web') window.addEventListener('storage', (event) => void followOtherTab(event));

@@ -15,6 +15,8 @@ import { announceOutcome } from './use-flush';
 interface Options<Values, Answer> {
   /** What the form starts with when the slot holds no draft. */
   defaultValues: Values;
+  /** Brings a kept draft up to date with its record. */
+  resume?: (kept: Values) => Values;
   callFor: (values: Values) => QueuedCall;
   onSent: (answer: Answer) => unknown;
   /** Leaves the form once the queue has taken over. */
@@ -84,10 +86,10 @@ function useSentMeanwhile<Values extends FieldValues>(
 export function useDraftForm<Values extends FieldValues, Answer = unknown>(
   slot: FormSlot,
   schema: z.ZodType<unknown, Values>,
-  { defaultValues, callFor, onSent, onQueued }: Options<NoInfer<Values>, Answer>,
+  { defaultValues, resume = (kept) => kept, callFor, onSent, onQueued }: Options<NoInfer<Values>, Answer>,
 ) {
   const navigation = useNavigation();
-  const [initial] = useState(() => ({ ...defaultValues, ...draftIn(slot)?.values }));
+  const [initial] = useState(() => resume({ ...defaultValues, ...draftIn(slot)?.values }));
 
   async function send(values: Values) {
     const stored = draftIn(slot);

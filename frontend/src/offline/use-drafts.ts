@@ -4,7 +4,7 @@ import { useUrlState } from '@/src/hooks/use-url-state';
 import { newId } from '@/src/utils/new-id';
 import { useObservable } from '@/src/utils/observable';
 import type { Draft, DraftSlot } from './draft';
-import { draftIn, drafts } from './draft-store';
+import { draftIn, drafts, editsElsewhere, keyOf } from './draft-store';
 
 /** The member's drafts of one kind, queued or not, newest first. */
 export function useDrafts<Values>(kind: string) {
@@ -17,6 +17,8 @@ export function useDrafts<Values>(kind: string) {
 export const useDraft = (slot: DraftSlot) => useSyncExternalStore(drafts.subscribe, () => draftIn(slot));
 
 export interface FormSlot extends DraftSlot {
+  /** Key the form by it, so that it starts afresh from what another tab has typed. */
+  formKey: string;
   onSaved: () => void;
 }
 
@@ -31,5 +33,7 @@ export function useDraftSlot(kind: string, recordId?: string): FormSlot | undefi
   const areRead = useSyncExternalStore(drafts.subscribe, () => drafts.get() !== undefined);
   const knownId = recordId || namedId;
   const onSaved = () => void (knownId || nameInUrl(freshId));
-  return areRead ? { authorId: member.id, kind, id: knownId || freshId, onSaved } : undefined;
+  const slot = { authorId: member.id, kind, id: knownId || freshId };
+  const formKey = `${slot.id} ${useObservable(editsElsewhere)[keyOf(slot)] ?? 0}`;
+  return areRead ? { ...slot, formKey, onSaved } : undefined;
 }

@@ -6,7 +6,7 @@ import { useIdentity } from '@/src/api/session';
 /** The company's people and departments as picker options. `colleagues` leaves out the member themselves. */
 export function useDirectory() {
   const { member, org } = useIdentity();
-  const { data } = useApi(peopleApi.directory, {}, { enabled: org !== null });
+  const { data, isFetched } = useApi(peopleApi.directory, {}, { enabled: org !== null });
 
   return useMemo(() => {
     const departmentNames = new Map<string | null, string>(
@@ -20,6 +20,7 @@ export function useDirectory() {
       role,
     }));
     return {
+      isFetched,
       members,
       colleagues: members.filter((option) => option.value !== member.id),
       departments: (data?.departments ?? []).map(({ id, name, parentId }) => ({
@@ -29,5 +30,5 @@ export function useDirectory() {
         icon: 'people-outline' as const,
       })),
     };
-  }, [data, member.id]);
+  }, [data, isFetched, member.id]);
 }

@@ -46,7 +46,9 @@ function DayEditor({ date, slot }: { date: string; slot: FormSlot }) {
 
   // Until something is typed, the form starts afresh from each newer version.
   const baseVersion = (draft ? draft.values.baseVersion : log?.version) ?? 0;
-  return <LogForm key={baseVersion} date={date} log={log} slot={slot} choices={choices} />;
+  return (
+    <LogForm key={`${slot.formKey} ${baseVersion}`} date={date} log={log} slot={slot} choices={choices} />
+  );
 }
 
 export function DayEditorScreen() {

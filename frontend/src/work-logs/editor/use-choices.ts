@@ -14,11 +14,12 @@ export function useChoices(log?: WorkLog | null) {
     projectId && projectName ? { id: projectId, name: projectName, client } : [],
   );
   const clients = [...(earlier?.clients ?? []), ...active.map((project) => project.client)];
-  const approvers = useDirectory().colleagues.filter(({ role }) => isManager(role));
+  const directory = useDirectory();
+  const approvers = directory.colleagues.filter(({ role }) => isManager(role));
   const rejecter = approvers.find(({ value }) => value === log?.approverId);
 
   return {
-    isFetched,
+    isFetched: isFetched && directory.isFetched,
     clients: uniqBy(clients.filter(Boolean), foldClient),
     projects: uniqBy([...active, ...inLog], 'id'),
     approvers,
