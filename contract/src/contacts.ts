@@ -215,9 +215,13 @@ export const contactsApi = {
   changeGroup: endpoint({
     method: 'PATCH',
     path: '/contact-groups/:id',
-    summary: 'Renames a group or replaces its contacts',
+    summary: 'Renames a group, or adds and removes contacts',
     caller: 'staff',
-    input: byId.extend({ name: groupName.optional(), contactIds: z.array(id).max(MAX_CONTACTS).optional() }),
+    input: byId.extend({
+      name: groupName.optional(),
+      addIds: z.array(id).max(MAX_CONTACTS).default([]),
+      removeIds: z.array(id).max(MAX_CONTACTS).default([]),
+    }),
     output: contactGroup,
   }),
   removeGroup: endpoint({

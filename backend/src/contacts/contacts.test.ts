@@ -44,14 +44,15 @@ test('a group filters the book, and deleting it keeps its contacts', async () =>
   const { admin } = await pabal.company();
   const { id } = await admin.call(contactsApi.createGroup, { name: '고객사' });
   const contact = await admin.call(contactsApi.create, hanul);
-  await admin.call(contactsApi.create, { ...hanul, company: '가온전자', groupIds: [id] });
+  const other = await admin.call(contactsApi.create, { ...hanul, company: '가온전자', groupIds: [id] });
   await expect(admin.call(contactsApi.createGroup, { name: '고객사' })).rejects.toMatchObject({
     status: 409,
   });
 
-  expect(await admin.call(contactsApi.changeGroup, { id, contactIds: [contact.id] })).toMatchObject({
-    size: 1,
+  expect(await admin.call(contactsApi.changeGroup, { id, addIds: [contact.id] })).toMatchObject({
+    size: 2,
   });
+  await admin.call(contactsApi.changeGroup, { id, removeIds: [other.id] });
   expect(await namesFound(admin, { groupId: id })).toEqual(['한울상사']);
   await admin.call(contactsApi.removeGroup, { id });
   expect(await namesFound(admin, {})).toEqual(['가온전자', '한울상사']);

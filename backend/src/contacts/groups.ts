@@ -102,7 +102,7 @@ export function createGroup(ctx: Context, actor: Staff, { name }: { name: string
 export function changeGroup(
   ctx: Context,
   actor: Staff,
-  { id, name, contactIds }: ParsedInputOf<typeof contactsApi.changeGroup>,
+  { id, name, addIds, removeIds }: ParsedInputOf<typeof contactsApi.changeGroup>,
 ) {
   return transaction(ctx, async (ctx) => {
     await lockOrg(ctx, actor.orgId);
@@ -111,14 +111,14 @@ export function changeGroup(
       await requireFreeName(ctx, actor, name);
       await ctx.db.update(contactGroups).set({ name }).where(eq(contactGroups.id, id));
     }
-    if (contactIds) {
-      const chosen = await expandContacts(ctx, actor, { contactIds });
-      await ctx.db.delete(contactGroupings).where(eq(contactGroupings.groupId, id));
-      await joinGroups(
-        ctx,
-        chosen.map((contact) => ({ groupId: id, contactId: contact.id })),
-      );
-    }
+    const added = await expandContacts(ctx, actor, { contactIds: addIds });
+    await ctx.db
+      .delete(contactGroupings)
+      .where(and(eq(contactGroupings.groupId, id), isAnyOf(contactGroupings.contactId, removeIds)));
+    await joinGroups(
+      ctx,
+      added.map((contact) => ({ groupId: id, contactId: contact.id })),
+    );
     return readGroup(ctx, actor, { id });
   });
 }

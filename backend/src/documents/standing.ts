@@ -15,6 +15,7 @@ export const updateDocument = async (ctx: Context, id: string, values: Partial<D
   one(await ctx.db.update(documents).set(values).where(eq(documents.id, id)).returning());
 
 export async function requireReaders(ctx: Context, actor: Staff, readers: Readers) {
+  if (readers.company) return;
   await requireDepartments(ctx, actor, readers.departmentIds);
   await requireColleagues(ctx, actor, readers.memberIds);
 }

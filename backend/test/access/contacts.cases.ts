@@ -45,7 +45,7 @@ export const cases = [
   ],
   [
     contactsApi.changeGroup,
-    onBook(({ group, contact }) => ({ input: { id: group.id, contactIds: [contact.id] } })),
+    onBook(({ group, contact }) => ({ input: { id: group.id, addIds: [contact.id] } })),
   ],
   [contactsApi.removeGroup, onBook(({ group }) => ({ input: { id: group.id }, openTo: [] }))],
 ];

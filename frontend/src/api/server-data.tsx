@@ -1,5 +1,4 @@
 import type { EventName } from '@pabal/contract/core/events';
-import { driveErrors } from '@pabal/contract/drive/errors';
 import {
   focusManager,
   QueryCache,
@@ -12,7 +11,7 @@ import throttle from 'lodash/throttle';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { toastError } from '@/src/components/overlays/toasts';
-import { ApiError, hasCode, hasStatus } from './api-error';
+import { ApiError, hasStatus } from './api-error';
 import { persistCache } from './cache-persistence';
 import { online } from './connection';
 import { RereadingClient } from './rereading-client';
@@ -39,10 +38,11 @@ function createQueryClient(gcTime: number) {
   return client;
 }
 
+const accessEvents: EventName[] = ['share.updated', 'member.updated'];
+
 function isRereadOn(name: EventName, { meta, state }: Query) {
-  // The host's log would show each reread as another attempt by an idle partner.
-  const hasEnded = [driveErrors.expired, driveErrors.revoked].some((spec) => hasCode(state.error, spec));
-  if (hasEnded && name !== 'share.updated') return false;
+  // Each reread of an ended share would stand in the host's log as another attempt by an idle partner.
+  if (hasStatus(state.error, 403) && !accessEvents.includes(name)) return false;
   return (meta?.refreshOn as EventName[] | undefined)?.includes(name) ?? false;
 }
 

@@ -16,6 +16,12 @@ import { useGroupOptions } from './use-group-options';
 
 const blank = { company: '', person: '', email: '', mobile: '', fax: '', orgCode: '' };
 
+const valuesOf = (contact: Contact) => ({
+  ...contact,
+  mobile: formatPhoneNumber(contact.mobile),
+  fax: formatPhoneNumber(contact.fax),
+});
+
 function ContactForm({ contact }: { contact?: Contact }) {
   const t = useStrings();
   const common = useCommon();
@@ -23,14 +29,12 @@ function ContactForm({ contact }: { contact?: Contact }) {
   const [groupId] = useUrlState('groupId');
   const form = useSchemaForm(
     contactInput,
-    (values, idempotencyKey) =>
+    async (values, idempotencyKey, editsOver) =>
       contact
-        ? call(contactsApi.replace, { ...values, id: contact.id })
+        ? call(contactsApi.replace, editsOver(valuesOf(await call(contactsApi.read, { id: contact.id }))))
         : call(contactsApi.create, values, { idempotencyKey }),
     {
-      defaultValues: contact
-        ? { ...contact, mobile: formatPhoneNumber(contact.mobile), fax: formatPhoneNumber(contact.fax) }
-        : { ...blank, groupIds: groupId ? [groupId] : [] },
+      defaultValues: contact ? valuesOf(contact) : { ...blank, groupIds: groupId ? [groupId] : [] },
       success: common('saved'),
       onDone: () => goBack('/contacts'),
     },

@@ -1,5 +1,6 @@
 import { contactsApi } from '@pabal/contract/contacts';
 import type { ContactGroup } from '@pabal/contract/contacts/records';
+import partition from 'lodash/partition';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { call } from '@/src/api/client';
@@ -14,28 +15,27 @@ import { useCommon } from '@/src/i18n/common';
 import { useStrings } from './strings';
 import { useAddressBook } from './use-address-book';
 
+interface Changes {
+  addIds: string[];
+  removeIds: string[];
+}
+
 /** Closing it hands over the choice, if anything was picked. */
-function ContactsPicker({
-  group,
-  onClose,
-}: {
-  group: ContactGroup;
-  onClose: (contactIds?: string[]) => void;
-}) {
+function ContactsPicker({ group, onClose }: { group: ContactGroup; onClose: (changes?: Changes) => void }) {
   const { contacts } = useAddressBook();
   const [toggled, setToggled] = useState<string[]>([]);
   const saved = contacts
     .filter(({ contact }) => contact.groupIds.includes(group.id))
     .map(({ value }) => value);
-  const chosen = xor(saved, toggled);
+  const [removeIds, addIds] = partition(toggled, (id) => saved.includes(id));
   return (
     <PickerDialog
       multiple
       title={group.name}
       options={contacts}
-      chosen={chosen}
+      chosen={xor(saved, toggled)}
       onPick={(id) => setToggled(xor(toggled, [id]))}
-      onClose={() => onClose(toggled.length > 0 ? chosen : undefined)}
+      onClose={() => onClose(toggled.length > 0 ? { addIds, removeIds } : undefined)}
     />
   );
 }
@@ -63,9 +63,9 @@ function GroupRow({ group }: { group: ContactGroup }) {
     if (await confirm({ ...question, action: common('delete'), danger: true })) remove.run({ id });
   }
 
-  function finishPicking(contactIds?: string[]) {
+  function finishPicking(changes?: Changes) {
     setIsPicking(false);
-    if (contactIds) change.run({ id, contactIds });
+    if (changes) change.run({ id, ...changes });
   }
 
   return (

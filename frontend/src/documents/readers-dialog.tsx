@@ -1,29 +1,36 @@
 import { documentsApi } from '@pabal/contract/documents';
 import type { DocumentDetail } from '@pabal/contract/documents/records';
+import { call } from '@/src/api/client';
 import { Dialog } from '@/src/components/overlays/dialog';
 import { FormButtons } from '@/src/components/screens/form-screen';
-import { useApiForm } from '@/src/hooks/use-form';
+import { useSchemaForm } from '@/src/hooks/use-form';
 import { useCommon } from '@/src/i18n/common';
 import { ReadersField } from './readers-field';
 import { useStrings } from './strings';
 
+const valuesOf = ({ id, readers: { company, departments, members } }: DocumentDetail) => ({
+  id,
+  readers: {
+    company,
+    departmentIds: departments.map(({ id }) => id),
+    memberIds: members.map(({ id }) => id),
+  },
+});
+
 export function ReadersDialog({ document, onClose }: { document: DocumentDetail; onClose: () => void }) {
   const t = useStrings();
   const common = useCommon();
-  const { company, departments, members } = document.readers;
-  const form = useApiForm(documentsApi.setReaders, {
-    defaultValues: {
-      id: document.id,
-      readers: {
-        company,
-        departmentIds: departments.map(({ id }) => id),
-        memberIds: members.map(({ id }) => id),
-      },
+  const form = useSchemaForm(
+    documentsApi.setReaders.input,
+    async (_values, _key, editsOver) =>
+      call(documentsApi.setReaders, editsOver(valuesOf(await call(documentsApi.read, { id: document.id })))),
+    {
+      defaultValues: valuesOf(document),
+      asksBeforeLeaving: false,
+      success: common('saved'),
+      onDone: onClose,
     },
-    asksBeforeLeaving: false,
-    success: common('saved'),
-    onDone: onClose,
-  });
+  );
   return (
     <Dialog
       title={t('changeReaders')}

@@ -1,5 +1,6 @@
 import { documentsApi } from '@pabal/contract/documents';
 import { useState } from 'react';
+import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
 import { Card } from '@/src/components/card';
 import { fieldOf } from '@/src/components/inputs/fields';
@@ -7,7 +8,7 @@ import type { InputProps } from '@/src/components/inputs/labelled';
 import { TextBox } from '@/src/components/inputs/text-box';
 import { FormLoader, FormScreen } from '@/src/components/screens/form-screen';
 import { goBack } from '@/src/components/screens/screen-head';
-import { useApiForm } from '@/src/hooks/use-form';
+import { useSchemaForm } from '@/src/hooks/use-form';
 import { useCommon } from '@/src/i18n/common';
 import { useStrings } from './strings';
 
@@ -27,11 +28,16 @@ const LinesField = fieldOf(LinesInput);
 function TypesForm({ items }: { items: string[] }) {
   const t = useStrings();
   const common = useCommon();
-  const form = useApiForm(documentsApi.setTypes, {
-    defaultValues: { items },
-    success: common('saved'),
-    onDone: () => goBack('/documents'),
-  });
+  const form = useSchemaForm(
+    documentsApi.setTypes.input,
+    async (_values, _key, editsOver) =>
+      call(documentsApi.setTypes, editsOver(await call(documentsApi.types, {}))),
+    {
+      defaultValues: { items },
+      success: common('saved'),
+      onDone: () => goBack('/documents'),
+    },
+  );
   return (
     <FormScreen title={t('types')} back="/documents" form={form}>
       <Card>

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Endpoint, InputOf, OutputOf } from '@pabal/contract/core/endpoint';
+import { errors } from '@pabal/contract/core/errors';
 import { issuesIn } from '@pabal/contract/core/issues';
-import isEqual from 'lodash/isEqual';
-import omitBy from 'lodash/omitBy';
 import { useRef, useState } from 'react';
 import {
   useForm,
@@ -13,11 +12,12 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { ApiError, hasStatus, isTransient, messageOf } from '@/src/api/api-error';
+import { ApiError, hasCode, hasStatus, isTransient, messageOf } from '@/src/api/api-error';
 import { call } from '@/src/api/client';
 import { currentMemberId } from '@/src/api/session';
-import { toast, toastError } from '@/src/components/overlays/toasts';
+import { toast, toastError, withdrawRetry } from '@/src/components/overlays/toasts';
 import { useLanguage } from '@/src/i18n';
+import { applyEdits } from '@/src/utils/apply-edits';
 import { newId } from '@/src/utils/new-id';
 import { useRefresh } from './use-action';
 import { useLeaveGuard } from './use-leave-guard';
@@ -39,12 +39,15 @@ interface FormOptions<Values extends FieldValues, Result> {
 }
 
 /**
- * A form checked by a schema, whose values go to `save`. The idempotency key lasts until a save succeeds. An edit
- * sends only its `changes`, so that it undoes nothing that a colleague has done since the form opened.
+ * Lays the user's edits over the record as it is now or, for a PATCH, over just its id. Saving that undoes nothing
+ * that a colleague has done since the form opened.
  */
+type EditsOver<Values> = <Latest extends object>(latest: Latest) => Latest & Partial<Values>;
+
+/** A form checked by a schema, whose values go to `save`. The idempotency key lasts until something is saved. */
 export function useSchemaForm<Values extends FieldValues, Result>(
   schema: z.ZodType<unknown, Values>,
-  save: (values: Values, idempotencyKey: string, changes: Partial<Values>) => Promise<Result>,
+  save: (values: Values, idempotencyKey: string, editsOver: EditsOver<Values>) => Promise<Result>,
   { defaultValues, success, onDone, onError, asksBeforeLeaving = true }: FormOptions<NoInfer<Values>, Result>,
 ): Form<Values> {
   const resolver = zodResolver(schema, issuesIn(useLanguage()), { raw: true }) as Resolver<Values>;
@@ -54,9 +57,13 @@ export function useSchemaForm<Values extends FieldValues, Result>(
   const [holds] = useState(() => new Map<Path<Values>, string>());
   const draftKey = useRef<string>(undefined);
   const isBusy = useRef(false);
+  const offeredRetry = useRef<() => void>(undefined);
 
   function showError(error: unknown, authorId?: string) {
-    if (isTransient(error) && !hasStatus(error, 401, 429)) return toastError(error, submit, authorId);
+    if (isTransient(error) && !hasStatus(error, 401, 429)) {
+      offeredRetry.current = submit;
+      return toastError(error, submit, authorId);
+    }
     const fields = Object.entries(error instanceof ApiError ? error.fields : {}) as [Path<Values>, string][];
     for (const [name, message] of fields) if (name) form.setError(name, { message });
     // Only a field that is drawn has a `ref`, and it says what is wrong itself.
@@ -69,11 +76,10 @@ export function useSchemaForm<Values extends FieldValues, Result>(
   async function saveValid(values: Values) {
     if (holds.size > 0) return showHolds();
     const authorId = currentMemberId();
-    const changes = omitBy(values, (value, name) =>
-      isEqual(value, form.formState.defaultValues?.[name]),
-    ) as Partial<Values>;
+    const editsOver = ((latest) =>
+      applyEdits(form.formState.defaultValues, values, latest)) as EditsOver<Values>;
     try {
-      const result = await save(values, (draftKey.current ??= newId()), changes);
+      const result = await save(values, (draftKey.current ??= newId()), editsOver);
       draftKey.current = undefined;
       letGo();
       form.reset(values);
@@ -81,6 +87,7 @@ export function useSchemaForm<Values extends FieldValues, Result>(
       if (success) toast(success);
       await onDone?.(result);
     } catch (error) {
+      if (hasCode(error, errors.savedEarlier)) draftKey.current = undefined;
       if (!onError?.(error)) showError(error, authorId);
     }
   }
@@ -88,6 +95,7 @@ export function useSchemaForm<Values extends FieldValues, Result>(
   function submit() {
     if (isBusy.current) return;
     isBusy.current = true;
+    if (offeredRetry.current) withdrawRetry(offeredRetry.current);
     void form
       .handleSubmit(saveValid, showHolds)()
       .finally(() => (isBusy.current = false));

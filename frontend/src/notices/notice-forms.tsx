@@ -62,21 +62,27 @@ function NewNoticeForm({ slot }: { slot: FormSlot }) {
 
 function NewNotice() {
   const slot = useDraftSlot(NOTICE_DRAFT);
-  return slot && <NewNoticeForm key={slot.id} slot={slot} />;
+  return slot && <NewNoticeForm key={slot.formKey} slot={slot} />;
 }
+
+const valuesOf = ({ title, body, pinned, attachmentIds }: Notice) => ({ title, body, pinned, attachmentIds });
 
 function EditNoticeForm({ notice }: { notice: Notice }) {
   const t = useStrings();
   const common = useCommon();
   const fileStrings = useFileStrings();
-  const { id, title, body, pinned, attachmentIds } = notice;
+  const { id } = notice;
   const back = `/notices/${id}`;
-  const save = (values: NoticeValues) => call(noticesApi.update, { ...values, id });
-  const form = useSchemaForm<NoticeValues, Notice>(noticesApi.create.input, save, {
-    defaultValues: { title, body, pinned, attachmentIds },
-    success: common('saved'),
-    onDone: () => goBack(back),
-  });
+  const form = useSchemaForm<NoticeValues, Notice>(
+    noticesApi.create.input,
+    async (_values, _key, editsOver) =>
+      call(noticesApi.update, { ...editsOver(valuesOf(await call(noticesApi.read, { id }))), id }),
+    {
+      defaultValues: valuesOf(notice),
+      success: common('saved'),
+      onDone: () => goBack(back),
+    },
+  );
   return (
     <FormScreen title={t('editNotice')} back={back} form={form}>
       <NoticeFields form={form}>

@@ -23,9 +23,9 @@ function DepartmentDialog({ id, name, parentId, onClose }: Draft & { onClose: ()
   const t = useStrings();
   const form = useSchemaForm(
     orgsApi.createDepartment.input,
-    (values, idempotencyKey) =>
+    (values, idempotencyKey, editsOver) =>
       id
-        ? call(orgsApi.updateDepartment, { ...values, id })
+        ? call(orgsApi.updateDepartment, editsOver({ id }))
         : call(orgsApi.createDepartment, values, { idempotencyKey }),
     { defaultValues: { name, parentId }, asksBeforeLeaving: false, onDone: onClose },
   );

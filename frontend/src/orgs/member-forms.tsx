@@ -1,6 +1,7 @@
 import { INVITE_DAYS, orgsApi, staffRole, type ManagedMember } from '@pabal/contract/orgs';
 import { router } from 'expo-router';
 import type { FieldValues, Path } from 'react-hook-form';
+import { call } from '@/src/api/client';
 import { useApi } from '@/src/api/queries';
 import { useIdentity } from '@/src/api/session';
 import { Card } from '@/src/components/card';
@@ -8,7 +9,7 @@ import { ChoiceField, TextField, ToggleField, useField } from '@/src/components/
 import { keypads } from '@/src/components/inputs/text-box';
 import { FormLoader, FormScreen } from '@/src/components/screens/form-screen';
 import { goBack } from '@/src/components/screens/screen-head';
-import { useApiForm, type Form } from '@/src/hooks/use-form';
+import { useApiForm, useSchemaForm, type Form } from '@/src/hooks/use-form';
 import { useUrlState } from '@/src/hooks/use-url-state';
 import { adminOnly } from './admin-only';
 import { DepartmentField } from './department-field';
@@ -63,11 +64,15 @@ function EditMemberForm({ id, name, role, deptId, handlesDocuments }: ManagedMem
   const t = useStrings();
   const isSelf = useIdentity().member.id === id;
   const back = `/members/${id}`;
-  const form = useApiForm(orgsApi.updateMember, {
-    defaultValues: { id, name, role: staffRole.parse(role), deptId, handlesDocuments },
-    // An admin who has stepped down can no longer open the member list.
-    onDone: (saved) => (isSelf && saved.role !== 'admin' ? router.replace('/more') : goBack(back)),
-  });
+  const form = useSchemaForm(
+    orgsApi.updateMember.input,
+    (_values, _key, editsOver) => call(orgsApi.updateMember, editsOver({ id })),
+    {
+      defaultValues: { id, name, role: staffRole.parse(role), deptId, handlesDocuments },
+      // An admin who has stepped down can no longer open the member list.
+      onDone: (saved) => (isSelf && saved.role !== 'admin' ? router.replace('/more') : goBack(back)),
+    },
+  );
   return (
     <FormScreen title={t('editMember')} back={back} form={form}>
       <Card>

@@ -86,15 +86,19 @@ export function NewEventScreen() {
   );
 }
 
+const valuesOf = (event: ScheduleEvent) =>
+  event.allDay ? { ...event, start: event.firstDay, end: event.lastDay } : event;
+
 function EditEventForm({ event }: { event: ScheduleEvent }) {
   const t = useStrings();
-  const { id, allDay, firstDay, lastDay } = event;
+  const { id } = event;
   const back = `/schedule/${id}`;
   const form = useSchemaForm(
     scheduleApi.create.input,
-    (values) => call(scheduleApi.update, { ...values, id }),
+    async (_values, _key, editsOver) =>
+      call(scheduleApi.update, editsOver(valuesOf(await call(scheduleApi.read, { id })))),
     {
-      defaultValues: allDay ? { ...event, start: firstDay, end: lastDay } : event,
+      defaultValues: valuesOf(event),
       success: useCommon()('saved'),
       onDone: () => goBack(back),
     },

@@ -49,6 +49,9 @@ export function toastError(error: unknown, retry?: () => unknown, authorId = cur
   });
 }
 
+export const withdrawRetry = (retry: () => unknown) =>
+  shown.set(shown.get().filter(({ action }) => action?.onPress !== retry));
+
 /** Runs work that no form or button state covers. A failure shows a toast with a retry. */
 export function attempt(work: () => Promise<unknown>): Promise<unknown> {
   const authorId = currentMemberId();

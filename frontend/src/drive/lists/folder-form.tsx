@@ -19,28 +19,29 @@ import { useStrings } from './strings';
 
 const modes = ['apart', 'together'] as const;
 
+function valuesOf(folder?: Folder) {
+  const { companyWide = false, memberIds = [], departmentIds = [] } = folder?.host ?? {};
+  const { name = '', partnersSeeAll = false } = folder ?? {};
+  return { name, partnersSeeAll, companyWide, memberIds, departmentIds };
+}
+
 function FolderForm({ folder }: { folder?: Folder }) {
   const t = useStrings();
   const { member } = useIdentity();
   const { members, departments } = useDirectory();
   const owner = folder?.owner ?? member;
   const back = folder ? folderPath(folder) : areaPaths.webdrive;
-  const { companyWide = false, memberIds = [], departmentIds = [] } = folder?.host ?? {};
+  const defaultValues = valuesOf(folder);
 
   const form = useSchemaForm(
     driveApi.createFolder.input,
-    (values, idempotencyKey, changes) =>
-      folder
-        ? call(driveApi.changeFolder, { ...changes, id: folder.id })
-        : call(driveApi.createFolder, values, { idempotencyKey }),
+    async (values, idempotencyKey, editsOver) => {
+      if (!folder) return call(driveApi.createFolder, values, { idempotencyKey });
+      const { id } = folder;
+      return call(driveApi.changeFolder, { ...editsOver(valuesOf(await call(driveApi.folder, { id }))), id });
+    },
     {
-      defaultValues: {
-        name: folder?.name ?? '',
-        partnersSeeAll: folder?.partnersSeeAll ?? false,
-        companyWide,
-        memberIds,
-        departmentIds,
-      },
+      defaultValues,
       onDone: (saved) => (folder ? goBack(back) : router.replace(folderPath(saved))),
     },
   );
@@ -72,7 +73,7 @@ function FolderForm({ folder }: { folder?: Folder }) {
                 name="memberIds"
                 label={t('colleagues')}
                 options={members.filter(
-                  (option) => option.value !== owner.id || memberIds.includes(owner.id),
+                  (option) => option.value !== owner.id || defaultValues.memberIds.includes(owner.id),
                 )}
               />
               <MultiPickerField

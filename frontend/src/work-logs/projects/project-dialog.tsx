@@ -12,9 +12,9 @@ export function ProjectDialog({ project, onClose }: { project?: Project; onClose
   const t = useStrings();
   const form = useSchemaForm(
     workLogsApi.createProject.input,
-    (values, idempotencyKey) =>
+    (values, idempotencyKey, editsOver) =>
       project
-        ? call(workLogsApi.updateProject, { ...values, id: project.id })
+        ? call(workLogsApi.updateProject, editsOver({ id: project.id }))
         : call(workLogsApi.createProject, values, { idempotencyKey }),
     {
       defaultValues: { name: project?.name ?? '', client: project?.client ?? '' },
