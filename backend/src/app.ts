@@ -24,6 +24,7 @@ import { guardDocumentFile, markOfDocument } from './documents/file-guard';
 import { documentsFeature } from './documents/routes';
 import { guardFolderFile, isFileRoomFolder } from './drive/file-guard';
 import { findShareLink } from './drive/link';
+import { driveMailChecks } from './drive/mail-check';
 import { driveFeature } from './drive/routes';
 import { folderUploads } from './drive/uploads';
 import type { Carriers } from './fax-sms/carriers';
@@ -98,7 +99,7 @@ const links: Omit<Links, 'carriers'> = {
   },
   fileMarks: { document: markOfDocument, transfer: markOfTransfer },
   mailedLinks: { share: findShareLink, transfer: findTransferLink, community: findCommunityLink },
-  mailChecks: transferMailChecks,
+  mailChecks: { ...driveMailChecks, ...transferMailChecks },
   corrections,
   folderUploads,
   isFileRoomFolder,

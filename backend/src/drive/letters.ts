@@ -34,6 +34,7 @@ const letterTo = (
   subject,
   paragraphs: [opening, deadlineOf(share), ...more],
   action: { label: { en: 'Open the folder', ko: '폴더 열기' }, url: linkOf(ctx, share.id) },
+  about: { check: 'shareNotice', id: share.id },
 });
 
 const contactOf = ({ name, email }: Actor): Localized => ({

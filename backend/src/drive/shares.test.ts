@@ -181,6 +181,32 @@ describe('invites', () => {
     expect(await newsOf(bidders[0])).toContain('sales uploaded');
   });
 
+  test('a bidder who is invited again cannot take one company’s files to another, or to none', async () => {
+    const { host, folder, supplier } = await bidOf(pabal);
+    const { email, share } = supplier;
+    await folder.put(supplier, '견적서.pdf');
+    await host.call(driveApi.revokeShare, { id: share.id });
+    await folder.invite(email);
+
+    for (const other of [await (await pabal.company()).hire({ email }), await pabal.outsider({ email })])
+      await expect(other.call(driveApi.acceptShare, { id: share.id })).rejects.toThrow(
+        'first accepted it for',
+      );
+    await supplier.call(driveApi.acceptShare, { id: share.id });
+    expect(await folder.files(supplier)).toHaveLength(1);
+  });
+
+  test('an invite that is revoked while its mail waits is not mailed', async () => {
+    const { host, folder } = await bidOf(pabal);
+    const [wrong, right] = [
+      await folder.invite(`${unique()}@test.example`),
+      await folder.invite(`${unique()}@test.example`),
+    ];
+    await host.call(driveApi.revokeShare, { id: wrong.id });
+    await pabal.runJobs();
+    expect([wrong, right].map(({ partnerEmail }) => pabal.mailTo(partnerEmail).length)).toEqual([0, 1]);
+  });
+
   test('an address that already hosts the folder is refused', async () => {
     const { company, host, folder } = await bidOf(pabal);
     for (const { email } of [host, company.admin])

@@ -3,10 +3,11 @@ import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import { errors } from '@pabal/contract/core/errors';
 import type { driveApi } from '@pabal/contract/drive';
 import { driveErrors } from '@pabal/contract/drive/errors';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { Actor, Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { refuseUnless } from '../core/refusal';
+import { members } from '../orgs/tables';
 import { openAsHost, refuseIfEnded } from './access';
 import { newDeadlineLetter } from './letters';
 import { changingDrive } from './locks';
@@ -14,7 +15,7 @@ import { aboutShare, record, type Entry } from './log';
 import { isOpenAt, remindedAtFor } from './policy';
 import { findParties, partiesTo, type Parties } from './parties';
 import { readShare } from './share-views';
-import { shares } from './tables';
+import { activity, items, shares } from './tables';
 import { tellHost, tellPartner, writeToPartner } from './tell';
 
 /** Changes a share, and returns the rows to log. */
@@ -104,11 +105,26 @@ export const closeFolder = (ctx: Context, actor: Staff, { id }: { id: string }) 
     await record(ctx, actor, root.id, entries);
   });
 
+/** A share that is opened again brings its private files back. They stay with the company that had them. */
+async function requireSameCompany(ctx: Context, actor: Actor, { id, folderId }: Parties) {
+  const [before] = await ctx.db
+    .select({ orgId: members.orgId })
+    .from(activity)
+    .innerJoin(members, eq(members.id, activity.actorId))
+    .where(and(eq(activity.rootId, folderId), eq(activity.action, 'accept'), eq(activity.shareId, id)))
+    .orderBy(desc(activity.seq))
+    .limit(1);
+  if (!before?.orgId || before.orgId === actor.orgId) return;
+  const theirs = await ctx.db.$count(items, or(eq(items.shareId, id), eq(items.authorShareId, id)));
+  refuseUnless(theirs === 0, driveErrors.heldByAnotherCompany);
+}
+
 export const acceptShare = (ctx: Context, actor: Actor, { id }: { id: string }) =>
   applyChange(ctx, actor, id, async (ctx, share) => {
     refuseUnless(share.partnerEmail === actor.email, errors.notFound);
     refuseIfEnded(actor, share.state, { rootId: share.folderId, shareId: id });
     if (share.state === 'active') return [];
+    await requireSameCompany(ctx, actor, share);
     await update(ctx, share, { partnerMemberId: actor.memberId });
     await tellPartner(ctx, share);
     return [aboutShare(share, 'accept')];

@@ -30,6 +30,10 @@ export const driveErrors = {
       en: `Already has this folder as one of your company: ${emails.join(', ')}`,
       ko: `이미 이 폴더를 열 수 있는 사내 구성원입니다: ${emails.join(', ')}`,
     }),
+  heldByAnotherCompany: refusal(409, 'share_held_by_another_company', {
+    en: 'This share holds files of the company that you first accepted it for. Open it as a member of that company, or ask for an invite to another address',
+    ko: '처음 수락한 회사의 파일이 남아 있는 공유입니다. 그 회사 소속으로 열거나, 다른 이메일 주소로 초대를 요청하세요',
+  }),
   shareEnded: refusal(409, 'share_ended', {
     en: 'This share has ended. Invite the partner again',
     ko: '이미 끝난 공유입니다. 거래처를 다시 초대해 주세요',
