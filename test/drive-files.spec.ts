@@ -141,20 +141,25 @@ test('a file or folder named like a private one goes to all partners only after 
   const { host, folder, supplier, solo } = await bidOf(pabal);
   const onlySupplier = { shareId: supplier.share.id };
   await folder.put(host, '단가표.txt', 'first', onlySupplier);
-  await folder.subfolder(host, '단가', onlySupplier);
-  const revised = testInfo.outputPath('단가', '단가표.txt');
+  const { id: parentId } = await folder.subfolder(host, '입찰');
+  await folder.subfolder(host, '단가', { ...onlySupplier, parentId });
+  const revised = testInfo.outputPath('입찰', '단가', '단가표.txt');
   await mkdir(path.dirname(revised), { recursive: true });
   await writeFile(revised, 'second');
   const page = await open(host, `/drive/${folder.id}`, { width: 'pc' });
   const question = page.getByRole('dialog', { name: 'Add this for all partners?' });
 
-  await expect(row(page, '단가')).toBeVisible();
-  await dropFolder(page, path.dirname(revised));
+  await expect(row(page, '입찰')).toBeVisible();
+  await dropFolder(page, testInfo.outputPath('입찰'));
   await expect(question).toContainText('단가 (새봄정밀)');
+  await button(question, 'Cancel').click();
+  await page.route('**/api/files?*limit=200*', (route) => route.abort(), { times: 1 });
+  await pickFiles(page, button(page, 'Upload'), revised);
+  await expect(question).toContainText('could not be checked');
   await button(question, 'Cancel').click();
   await pickFiles(page, button(page, 'Upload'), revised);
   await expect(question).toContainText('단가표.txt (새봄정밀)');
-  expect(await unzip(await solo.request(driveApi.zip, { id: folder.id }))).toEqual({});
+  expect(await unzip(await solo.request(driveApi.zip, { id: folder.id }))).toEqual({ '입찰/': '' });
 
   await button(question, 'Add for all').click();
   await expect.poll(async () => namesOf(await folder.files(solo))).toEqual(['단가표.txt']);

@@ -49,13 +49,10 @@ export const uploadInto = (destination: Destination, files: LocalFile[]) =>
     const { folder, shareId } = destination;
     const isForAll = !shareId && !folder.shareId;
     const reachesAllPartners = isForAll && folder.actions.includes('invite');
-    const dropped = files.flatMap(({ folders = [] }) => folders.slice(0, 1).map((name) => ({ name })));
-    if (reachesAllPartners && !(await confirmWidening(new Map([[folder.id, dropped]]), 'folder'))) return;
+    if (reachesAllPartners && !(await confirmWidening(folder.id, files))) return;
+    if (folder.area === 'fileroom' && !(await confirmReplacing(folder.id, files, isForAll))) return;
 
     const sorted = await sortIntoFolders(files, destination);
-    if (reachesAllPartners && !(await confirmWidening(sorted, 'file'))) return;
-    if (folder.area === 'fileroom' && !(await confirmReplacing(sorted, isForAll))) return;
-
     const batchId = newId();
     const onUploaded = announcerOf(files.length);
     for (const [folderId, group] of sorted)

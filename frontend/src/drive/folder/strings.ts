@@ -58,6 +58,10 @@ export const { useStrings, translate } = defineStrings('drive-folder', {
     en: 'Private here under the same name: {{names}}. To keep yours private too, cancel and choose the partner under “Add for”.',
     ko: '같은 이름의 비공개 항목이 있습니다: {{names}}. 한 거래처에만 올리려면 취소한 뒤 ‘올릴 대상’을 선택하세요.',
   },
+  widenUnchecked: {
+    en: 'The folder could not be checked for a private file of the same name.',
+    ko: '같은 이름의 비공개 항목이 있는지 확인하지 못했습니다.',
+  },
   widen: { en: 'Add for all', ko: '모두에게 공개' },
   uploadFor: { en: 'Who sees what you add?', ko: '올리는 파일을 누구에게 공개할까요?' },
   addFor: { en: 'Add for: {{name}}', ko: '올릴 대상: {{name}}' },
