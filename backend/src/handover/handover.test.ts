@@ -88,6 +88,21 @@ test("an assignee who succeeds an order's issuer does not come to confirm their 
   expect((await assignee.call(tasksApi.read, { id })).issuerId).toBe(company.admin.id);
 });
 
+test('after the company has left a community, an order with a colleague is handed over and one without is cancelled', async () => {
+  const [host, company] = [await pabal.company(), await pabal.company()];
+  const [manager, colleague] = [await company.hire({ role: 'manager' }), await company.hire()];
+  const community = await communityOf(host, company);
+  const order = (...assigneeIds) =>
+    manager.call(tasksApi.create, { title: 'Count', assigneeIds, communityId: community.id });
+  const [joint, outside] = [await order(host.admin.id, colleague.id), await order(host.admin.id)];
+  await community.remove(company);
+  await remove(company.admin, manager, company.admin);
+
+  const read = ({ id }) => host.admin.call(tasksApi.read, { id });
+  expect(await read(joint)).toMatchObject({ state: 'issued', issuerId: company.admin.id });
+  expect(await read(outside)).toMatchObject({ state: 'cancelled', issuerId: manager.id });
+});
+
 test('removal ends requests, sockets and pushes at once, but not the login outside the company', async () => {
   const company = await pabal.company();
   const leaver = await company.hire();

@@ -1,12 +1,13 @@
 import { openStates } from '@pabal/contract/tasks/moves';
-import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { companyBelongsTo } from '../communities/policy';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { isAnyOf } from '../core/db/columns';
 import { transaction } from '../core/db/database';
+import { members } from '../orgs/tables';
 import { announceTask } from './announce';
-import { taskAssignees, tasks } from './tables';
+import { taskAssignees, taskComments, tasks } from './tables';
 
 const handedOverNews = { en: 'A task order was handed over', ko: '업무지시가 후임자에게 인계되었습니다' };
 const leftNews = {
@@ -14,8 +15,17 @@ const leftNews = {
   ko: '업무지시 당사자가 후임자 없이 떠났습니다',
 };
 
-const isCompanyWork = ({ orgId }: Staff) =>
-  or(isNull(tasks.communityId), companyBelongsTo(orgId, tasks.communityId));
+const involvesColleague = (orgId: string, memberId: string) => sql`exists (
+  select from ${members} where ${members.orgId} = ${orgId} and ${members.id} <> ${memberId} and ${members.id} in (
+    select ${tasks.issuerId} union all
+    select ${taskAssignees.memberId} from ${taskAssignees} where ${taskAssignees.taskId} = ${tasks.id}))`;
+
+const isCompanyWork = ({ orgId }: Staff, memberId: string) =>
+  or(
+    isNull(tasks.communityId),
+    companyBelongsTo(orgId, tasks.communityId),
+    involvesColleague(orgId, memberId),
+  );
 
 function isOpenWith(ctx: Context, memberId: string) {
   const issued = ctx.db
@@ -31,7 +41,17 @@ function isOpenWith(ctx: Context, memberId: string) {
 
 /** The open orders that a member issued or was given. */
 export const countOpenTasksOf = (ctx: Context, admin: Staff, memberId: string) =>
-  ctx.db.$count(tasks, and(isOpenWith(ctx, memberId), isCompanyWork(admin)));
+  ctx.db.$count(tasks, and(isOpenWith(ctx, memberId), isCompanyWork(admin, memberId)));
+
+async function cancelIssuedBy(ctx: Context, issuerId: string) {
+  const at = ctx.clock.now();
+  const cancelled = await ctx.db
+    .update(tasks)
+    .set({ state: 'cancelled', updatedAt: at })
+    .where(and(eq(tasks.issuerId, issuerId), inArray(tasks.state, openStates), ne(tasks.state, 'resolved')))
+    .returning({ taskId: tasks.id, state: tasks.state });
+  for (const step of cancelled) await ctx.db.insert(taskComments).values({ ...step, authorId: issuerId, at });
+}
 
 /** Puts the successor in a member's place on their open orders. Finished orders and history keep the old name. */
 export function handOverTasks(
@@ -48,9 +68,9 @@ export function handOverTasks(
           .where(and(isOpenWith(ctx, memberId), which))
           .for('update')
       ).map(({ id }) => id);
-    const ids = await lockOpen(isCompanyWork(actor));
+    const ids = await lockOpen(isCompanyWork(actor, memberId));
 
-    // Nobody confirms their own work, so the acting admin takes over an order to the successor.
+    // The successor must not confirm work that was ordered of them, so the acting admin takes that over.
     const isToSuccessor = sql`exists (
       select from ${taskAssignees} where ${taskAssignees.taskId} = ${tasks.id} and ${taskAssignees.memberId} = ${successorId})`;
     const deputyId = actor.memberId === memberId ? successorId : actor.memberId;
@@ -68,7 +88,9 @@ export function handOverTasks(
         .values({ ...assignment, memberId: successorId })
         .onConflictDoNothing();
     }
-    for (const id of ids) await announceTask(ctx, id, handedOverNews, actor.memberId);
+    for (const id of ids)
+      await announceTask(ctx, id, handedOverNews, successorId === actor.memberId ? successorId : memberId);
     for (const id of await lockOpen()) await announceTask(ctx, id, leftNews, memberId);
+    await cancelIssuedBy(ctx, memberId);
   });
 }
