@@ -122,14 +122,17 @@ export function removeContact(ctx: Context, actor: Staff, { id }: { id: string }
   });
 }
 
-/** Gives every contact that has a wrong e-mail address the right one, or their organization's code. */
-export const correctContacts = (
+/** Gives a contact the right e-mail address, or their organization's code. Another may have that address by right. */
+export async function correctContact(
   ctx: Context,
   actor: Staff,
-  wrongEmail: string,
+  wrong: { name: string; email: string },
   right: { email: string } | { orgCode: string },
-) =>
-  ctx.db
+) {
+  const hasAddress = and(isOwnContact(actor), eq(contacts.email, wrong.email));
+  const isNamed = sql`trim(${contacts.company} || ' ' || ${contacts.person}) = ${wrong.name}`;
+  await ctx.db
     .update(contacts)
     .set('email' in right ? { email: right.email } : { orgCode: right.orgCode })
-    .where(and(isOwnContact(actor), eq(contacts.email, wrongEmail)));
+    .where(and(hasAddress, isNamed.if((await ctx.db.$count(contacts, hasAddress)) > 1)));
+}

@@ -43,7 +43,12 @@ export function matchRows(roster: RosterRow[], book: Known[]) {
   const unchanged = rows.map(({ row }) =>
     byNames[namesOf(row)]?.find((contact) => addsNothing(row, contact)),
   );
-  const spokenFor = new Set(unchanged);
+  const inRoster = groupBy(rows, ({ row }) => namesOf(row));
+  const isThinner = (row: RosterRow) =>
+    inRoster[namesOf(row)]?.some(
+      (other) => blanksIn(other.row) < blanksIn(row) && addsNothing(row, other.row),
+    );
+  const spokenFor = new Set(rows.map(({ row }, index) => !isThinner(row) && unchanged[index]));
   const earlier = new Map<string, MatchedRow[]>();
 
   function match(row: RosterRow, same?: Known): MatchedRow {

@@ -106,7 +106,9 @@ test('an office number replaces no mobile, and a thinner row of the same person 
   const { admin } = await pabal.company();
   const load = (table) => admin.call(contactsApi.importRoster, { text: stringify(table) });
   const [company, person, email] = body[0];
-  await load([header, [company, person, email, '', ''], body[0]]);
+  const thin = [company, person, email, '', ''];
+  await load([header, thin]);
+  await load([header, thin, body[0]]);
   await load([
     ['회사명', '담당자', '이메일', '전화번호'],
     [company, person, email, '02-555-0199'],

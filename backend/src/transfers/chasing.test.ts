@@ -1,3 +1,4 @@
+import { contactsApi } from '@pabal/contract/contacts';
 import { documentsApi } from '@pabal/contract/documents';
 import { filesApi } from '@pabal/contract/files';
 import { transfersApi } from '@pabal/contract/transfers';
@@ -151,6 +152,20 @@ test('a void document is neither mailed again, nor chased, nor sent as its own c
   await expect(sender.call(transfersApi.resend, { id })).rejects.toThrow('void');
   await expect(remind({ id })).rejects.toThrow('void');
   await expect(sendLetter(sender, [waiting], { documentId, supersedesId: id })).rejects.toThrow('void');
+});
+
+test('correcting an address in Contacts leaves the contact whose address it really is', async () => {
+  const { admin } = await pabal.company();
+  const add = (company) => admin.call(contactsApi.create, { company, email: 'info@gaon.example' });
+  await add('Gaon');
+  const transfer = await sendLetter(admin, [{ contactId: (await add('Maru')).id }]);
+  const [{ id }] = await recipientsOf(admin, transfer);
+  await admin.call(transfersApi.readdress, { id, to: { email: 'info@maru.example' }, updateContacts: true });
+
+  expect((await admin.call(contactsApi.all)).contacts).toMatchObject([
+    { company: 'Gaon', email: 'info@gaon.example' },
+    { company: 'Maru', email: 'info@maru.example' },
+  ]);
 });
 
 test('an address cannot be corrected to one that already has it', async () => {

@@ -2,7 +2,7 @@ import type { ParsedInputOf } from '@pabal/contract/core/endpoint';
 import type { transfersApi } from '@pabal/contract/transfers';
 import { transferErrors } from '@pabal/contract/transfers/rules';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { correctContacts } from '../contacts/contacts';
+import { correctContact } from '../contacts/contacts';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { one, transaction } from '../core/db/database';
@@ -68,7 +68,8 @@ export function readdress(
     const { addressees } = await resolveAddresses(ctx, actor, [{ name, ...to }]);
     await requireNewTo(ctx, transfer, one(addressees));
     await recall(ctx, actor, transfer, eq(recipients.id, id));
-    if (updateContacts && recipient.email) await correctContacts(ctx, actor, recipient.email, to);
+    if (updateContacts && recipient.email)
+      await correctContact(ctx, actor, { name: recipient.name, email: recipient.email }, to);
     return one(await deliver(ctx, actor, transfer, addressees)).id;
   });
 }
