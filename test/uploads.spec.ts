@@ -118,3 +118,32 @@ test('pictures go up upright, in their own format and never larger, or untouched
   const [shot] = await files();
   expect((await stored(shot.name)).equals(photo.buffer)).toBe(true);
 });
+
+test('a batch waits while its member is in another organization, and goes on when they return', async ({
+  pabal,
+  open,
+}) => {
+  const { admin } = await pabal.company({ name: 'Alpha' });
+  await pabal.company({ name: 'Beta', admin: { email: admin.email } });
+  const folder = await sharedFolderOf(admin);
+  const page = await open(admin, `/drive/${folder.id}`, { width: 'pc' });
+  async function switchTo(name) {
+    await button(page, /switch organization/).click();
+    await button(page.getByRole('dialog'), name).click();
+  }
+  const held = [];
+  await page.route(UPLOADS, (route) => (held.length < 3 ? void held.push(route) : route.continue()));
+  await pickFiles(
+    page,
+    button(page, 'Upload'),
+    [1, 2, 3, 4, 5].map((number) => ({ ...quote, name: `${number}.txt` })),
+  );
+  await expect.poll(() => held.length).toBe(3);
+
+  await switchTo(/Beta/);
+  await expect(shown(page, '5 uploads wait')).toBeVisible();
+  for (const route of held) await route.continue();
+  await expect(shown(page, '2 uploads wait')).toBeVisible();
+  await switchTo(/Alpha/);
+  await expect.poll(() => folder.files(admin)).toHaveLength(5);
+});

@@ -7,6 +7,7 @@ import { hasCode, hasStatus } from '@/src/api/api-error';
 import { useApi } from '@/src/api/queries';
 import { DetailScreen } from '@/src/components/screens/screen';
 import { useUrlState } from '@/src/hooks/use-url-state';
+import { OtherCompanyHint } from '@/src/orgs/company-switcher';
 import { EndedShareScreen } from './ended-share-screen';
 import { InvitedScreen } from './partners/invited-screen';
 import { areaPaths, folderPath } from './places';
@@ -43,7 +44,12 @@ export function FolderGate({ needs, children }: Props) {
   if (folder && needs && !folder.actions.includes(needs)) return <Redirect href={folderPath(folder)} />;
   if (folder) return children(folder);
   return (
-    <DetailScreen title={t(area)} back={areaPaths[area]} query={query}>
+    <DetailScreen
+      title={t(area)}
+      back={areaPaths[area]}
+      query={query}
+      footer={isMissing && <OtherCompanyHint />}
+    >
       {() => null}
     </DetailScreen>
   );

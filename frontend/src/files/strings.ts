@@ -27,6 +27,11 @@ export const { useStrings, translate } = defineStrings('files', {
   cancelUpload: { en: 'Cancel the upload of {{name}}', ko: '{{name}} 올리기 취소' },
   cancelAll: { en: 'Cancel all', ko: '모두 취소' },
   retryAll: { en: 'Retry all', ko: '모두 다시 시도' },
+  waitingElsewhere: {
+    en: '{{count}} uploads wait until you switch back to their organization.',
+    enOne: '1 upload waits until you switch back to its organization.',
+    ko: '이전 조직으로 돌아가면 남은 파일 {{count}}개를 이어서 올립니다.',
+  },
   filesLeft: { en: '{{count}} left', ko: '{{count}}개 남음' },
   filesFailed: { en: '{{count}} failed', ko: '{{count}}개 실패' },
   waitForUploads: {

@@ -1,5 +1,5 @@
 import type { FileRecord } from '@pabal/contract/files';
-import { currentMemberId, onSignOut } from '@/src/api/session';
+import { currentMemberId, onSignOut, signIn } from '@/src/api/session';
 import { newId } from '@/src/utils/new-id';
 import { observable } from '@/src/utils/observable';
 import type { LocalFile } from './local-file';
@@ -56,7 +56,8 @@ async function send({ id, memberId, file, target = {}, controller, onUploaded }:
 
 function sendNext() {
   const inState = (state: QueuedUpload['state']) => uploads.get().filter((upload) => upload.state === state);
-  for (const upload of inState('waiting').slice(0, AT_ONCE - inState('sending').length)) void send(upload);
+  const ready = inState('waiting').filter(({ memberId }) => memberId === currentMemberId());
+  for (const upload of ready.slice(0, AT_ONCE - inState('sending').length)) void send(upload);
 }
 
 export function queueUploads(files: LocalFile[], order: Order = {}) {
@@ -84,4 +85,6 @@ export function cancelUpload({ id, controller }: QueuedUpload) {
   controller.abort();
 }
 
+// Uploads wait while their member has switched to another organization.
+signIn.subscribe(sendNext);
 onSignOut(() => uploads.get().forEach(cancelUpload));

@@ -94,14 +94,21 @@ export function UploadTray() {
   const t = useStrings();
   const client = useQueryClient();
   const { member } = useIdentity();
-  const mine = useObservable(uploads).filter((upload) => !upload.fieldId && upload.memberId === member.id);
+  const all = useObservable(uploads).filter((upload) => !upload.fieldId);
+  const mine = all.filter((upload) => upload.memberId === member.id);
   const inState = (state: QueuedUpload['state']) => mine.filter((upload) => upload.state === state);
   useEffect(
     () => finishedUploads.subscribe(throttle(() => void client.invalidateQueries(), REFRESH_MS)),
     [client],
   );
-  useWarningOnClose(mine.length > 0);
-  if (mine.length === 0) return null;
+  useWarningOnClose(all.length > 0);
+  if (all.length === 0) return null;
+  if (mine.length === 0)
+    return (
+      <Column style={styles.tray}>
+        <Text variant="second">{t('waitingElsewhere', { count: all.length })}</Text>
+      </Column>
+    );
   const failed = inState('failed').length;
   const left = mine.length - failed;
 

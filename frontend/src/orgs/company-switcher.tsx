@@ -9,7 +9,7 @@ import { Column } from '@/src/components/layout';
 import { Dialog } from '@/src/components/overlays/dialog';
 import { attempt } from '@/src/components/overlays/toasts';
 import { Row, type RowProps } from '@/src/components/row';
-import { Loaded } from '@/src/components/states';
+import { Banner, Loaded } from '@/src/components/states';
 import { mayLeave } from '@/src/hooks/use-leave-guard';
 import { useStrings } from './strings';
 
@@ -61,6 +61,24 @@ export function CompanyDialog({ onClose }: { onClose: () => void }) {
         <Button kind="quiet" label={t('haveInvite')} onPress={() => leaveFor('/invite')} />
       </Column>
     </Dialog>
+  );
+}
+
+/** For a record that was not found, which another of the user's organizations may hold. */
+export function OtherCompanyHint() {
+  const t = useStrings();
+  const count = useApi(orgsApi.memberships, {}).data?.items.length ?? 0;
+  const [isOpen, setIsOpen] = useState(false);
+  if (count < 2) return null;
+  return (
+    <>
+      <Banner
+        tone="blue"
+        text={t('maybeElsewhere')}
+        action={{ label: t('switchCompany'), onPress: () => setIsOpen(true) }}
+      />
+      {isOpen && <CompanyDialog onClose={() => setIsOpen(false)} />}
+    </>
   );
 }
 

@@ -37,6 +37,10 @@ export const { useStrings } = defineStrings('orgs', {
   consultancy: { en: 'Consultancy', ko: '자문 기관' },
 
   noCompany: { en: 'No company', ko: '개인 (소속 없음)' },
+  maybeElsewhere: {
+    en: 'It may be in another of your organizations.',
+    ko: '소속된 다른 조직의 항목일 수 있습니다.',
+  },
   switchCompany: { en: 'Switch organization', ko: '조직 전환' },
   switchFrom: { en: '{{name}}, switch organization', ko: '{{name}}, 조직 전환' },
   createOrg: { en: 'Create an organization', ko: '조직 만들기' },

@@ -1,5 +1,7 @@
+import { errors } from '@pabal/contract/core/errors';
 import type { Transfer } from '@pabal/contract/transfers/records';
 import { router } from 'expo-router';
+import { hasCode } from '@/src/api/api-error';
 import { Button } from '@/src/components/button';
 import { FeaturedCard, Section } from '@/src/components/card';
 import { Facts } from '@/src/components/facts';
@@ -10,6 +12,7 @@ import { Text } from '@/src/components/text';
 import { Tiles } from '@/src/components/tiles';
 import { FileRow } from '@/src/files/attachment-list';
 import { dotted, useFormat } from '@/src/i18n/format';
+import { OtherCompanyHint } from '@/src/orgs/company-switcher';
 import { RelatedTransfers } from './related-transfers';
 import { useStrings } from './strings';
 import { StandingBanner } from './standing-banner';
@@ -137,8 +140,14 @@ function Buttons({ transfer }: Props) {
 
 export function TransferDetail({ id }: { id: string }) {
   const t = useStrings();
+  const query = useOpenedTransfer(id);
   return (
-    <DetailScreen title={t('transfer')} back="/transfers" query={useOpenedTransfer(id)}>
+    <DetailScreen
+      title={t('transfer')}
+      back="/transfers"
+      query={query}
+      footer={hasCode(query.error, errors.notFound) && <OtherCompanyHint />}
+    >
       {(transfer) => (
         <>
           <Headline transfer={transfer} />
