@@ -22,8 +22,14 @@ export function ReadersDialog({ document, onClose }: { document: DocumentDetail;
   const common = useCommon();
   const form = useSchemaForm(
     documentsApi.setReaders.input,
-    async (_values, _key, editsOver) =>
-      call(documentsApi.setReaders, editsOver(valuesOf(await call(documentsApi.read, { id: document.id })))),
+    async ({ id, readers: { company } }, _key, editsOver) => {
+      const { readers } = editsOver(valuesOf(await call(documentsApi.read, { id })));
+      // A dialog that shows chosen people never saves the whole company.
+      return call(documentsApi.setReaders, {
+        id,
+        readers: { ...readers, company: company && readers.company },
+      });
+    },
     {
       defaultValues: valuesOf(document),
       asksBeforeLeaving: false,

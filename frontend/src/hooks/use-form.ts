@@ -87,7 +87,10 @@ export function useSchemaForm<Values extends FieldValues, Result>(
       if (success) toast(success);
       await onDone?.(result);
     } catch (error) {
-      if (hasCode(error, errors.savedEarlier)) draftKey.current = undefined;
+      if (hasCode(error, errors.savedEarlier)) {
+        draftKey.current = undefined;
+        refresh();
+      }
       if (!onError?.(error)) showError(error, authorId);
     }
   }

@@ -89,7 +89,11 @@ export function useDraftForm<Values extends FieldValues, Answer = unknown>(
   { defaultValues, resume = (kept) => kept, callFor, onSent, onQueued }: Options<NoInfer<Values>, Answer>,
 ) {
   const navigation = useNavigation();
-  const [initial] = useState(() => resume({ ...defaultValues, ...draftIn(slot)?.values }));
+  const [initial] = useState(() => {
+    const draft = draftIn(slot);
+    const kept = { ...defaultValues, ...draft?.values };
+    return draft && !isQueued(draft) ? resume(kept) : kept;
+  });
 
   async function send(values: Values) {
     const stored = draftIn(slot);

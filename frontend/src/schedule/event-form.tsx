@@ -95,8 +95,14 @@ function EditEventForm({ event }: { event: ScheduleEvent }) {
   const back = `/schedule/${id}`;
   const form = useSchemaForm(
     scheduleApi.create.input,
-    async (_values, _key, editsOver) =>
-      call(scheduleApi.update, editsOver(valuesOf(await call(scheduleApi.read, { id })))),
+    async (values, _key, editsOver) => {
+      const { start, end, allDay } = values;
+      const edits = editsOver({ id });
+      // The three make sense only together.
+      const times = (edits.start ?? edits.end ?? edits.allDay) !== undefined && { start, end, allDay };
+      const latest = valuesOf(await call(scheduleApi.read, { id }));
+      return call(scheduleApi.update, { ...editsOver(latest), ...times });
+    },
     {
       defaultValues: valuesOf(event),
       success: useCommon()('saved'),
