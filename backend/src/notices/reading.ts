@@ -17,9 +17,8 @@ const anyReader = { orgId: sql.placeholder('orgId'), memberId: sql.placeholder('
 const receiptOf = (memberId: string | SQLWrapper) =>
   sql`(select read_at from ${noticeReceipts} where notice_id = ${sql`${notices.id}`} and recipient_id = ${memberId})`;
 
-const isUnreadBy = (memberId: string | SQLWrapper) => sql<boolean>`
-  ${asksToBeRead(sql`(select created_at from ${members} where id = ${memberId})`)}
-  and not exists ${receiptOf(memberId)}`;
+const isAskedOf = (memberId: string | SQLWrapper) =>
+  asksToBeRead(sql`(select created_at from ${members} where id = ${memberId})`);
 
 const summaryFor = ({ memberId }: { memberId: string | SQLWrapper }) => ({
   id: notices.id,
@@ -30,7 +29,8 @@ const summaryFor = ({ memberId }: { memberId: string | SQLWrapper }) => ({
   pinned: notices.pinned,
   createdAt: notices.createdAt,
   readAt: receiptOf(memberId).mapWith((value: string): Date | null => new Date(value)),
-  isUnread: isUnreadBy(memberId),
+  // With `not exists`, PostgreSQL would hash all of the member's receipts for one page.
+  isUnread: sql<boolean>`${isAskedOf(memberId)} and ${receiptOf(memberId)} is null`,
 });
 
 export async function listNotices(ctx: Context, actor: Staff, input: PageInput) {
@@ -80,7 +80,13 @@ const unreadCount = prepared((db) =>
   db
     .select({ unread: count() })
     .from(notices)
-    .where(and(maySeeNotice(anyReader), isUnreadBy(anyReader.memberId)))
+    .where(
+      and(
+        maySeeNotice(anyReader),
+        isAskedOf(anyReader.memberId),
+        sql`not exists ${receiptOf(anyReader.memberId)}`,
+      ),
+    )
     .prepare('unread_notices'),
 );
 
