@@ -54,11 +54,11 @@ test('shares that the leaver received end, and their hosts are told', async () =
 
 test('the employer inherits nothing from a community that the leaver joined in person', async () => {
   const [union, company] = [await pabal.company({ kind: 'union' }), await pabal.company()];
-  const leaver = await company.hire();
-  const { id: communityId } = await communityOf(union, leaver);
+  const [leaver, fellow] = [await company.hire(), await company.hire()];
+  const { id: communityId } = await communityOf(union, leaver, fellow);
   const task = await union.admin.call(tasksApi.create, {
     title: 'Collect sign-ups',
-    assigneeIds: [leaver.id],
+    assigneeIds: [leaver.id, fellow.id],
     communityId,
   });
   const day = '2099-02-01';

@@ -1,6 +1,6 @@
 import { openStates } from '@pabal/contract/tasks/moves';
-import { and, eq, inArray, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
-import { companyBelongsTo } from '../communities/policy';
+import { and, eq, inArray, isNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { belongsTo, companyBelongsTo } from '../communities/policy';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
 import { isAnyOf } from '../core/db/columns';
@@ -20,11 +20,13 @@ const involvesColleague = (orgId: string, memberId: string) => sql`exists (
     select ${tasks.issuerId} union all
     select ${taskAssignees.memberId} from ${taskAssignees} where ${taskAssignees.taskId} = ${tasks.id}))`;
 
+const joinedInPerson = (memberId: string) => belongsTo({ memberId, orgId: null }, tasks.communityId);
+
 const isCompanyWork = ({ orgId }: Staff, memberId: string) =>
   or(
     isNull(tasks.communityId),
     companyBelongsTo(orgId, tasks.communityId),
-    involvesColleague(orgId, memberId),
+    and(involvesColleague(orgId, memberId), not(joinedInPerson(memberId))),
   );
 
 function isOpenWith(ctx: Context, memberId: string) {
