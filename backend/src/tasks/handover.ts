@@ -1,5 +1,5 @@
-import { openStates } from '@pabal/contract/tasks/moves';
-import { and, eq, inArray, isNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { openStates, unresolvedStates } from '@pabal/contract/tasks/moves';
+import { and, eq, inArray, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 import { belongsTo, companyBelongsTo } from '../communities/policy';
 import type { Staff } from '../core/actor';
 import type { Context } from '../core/context';
@@ -50,7 +50,7 @@ async function cancelIssuedBy(ctx: Context, issuerId: string) {
   const cancelled = await ctx.db
     .update(tasks)
     .set({ state: 'cancelled', updatedAt: at })
-    .where(and(eq(tasks.issuerId, issuerId), inArray(tasks.state, openStates), ne(tasks.state, 'resolved')))
+    .where(and(eq(tasks.issuerId, issuerId), inArray(tasks.state, unresolvedStates)))
     .returning({ taskId: tasks.id, state: tasks.state });
   for (const step of cancelled) await ctx.db.insert(taskComments).values({ ...step, authorId: issuerId, at });
 }
